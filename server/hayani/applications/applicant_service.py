@@ -1,0 +1,88 @@
+"""A recruiter's actions on the applications to their clinic's postings."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hayani.applications import transitions
+from hayani.applications.applicant_schemas import (
+    Applicant,
+    ApplicantDetail,
+    ApplicantQuery,
+    StatusRequest,
+)
+from hayani.applications.errors import InvalidTransitionError
+from hayani.applications.models import Application
+from hayani.applications.notices import notify_seeker
+from hayani.applications.schemas import ApplicationProgress
+from hayani.applications.statuses import RECRUITER_TRANSITIONS, ApplicationStatus
+from hayani.core.clock import get_current_time
+from hayani.core.errors import InvalidFieldError
+from hayani.core.pagination import Page, fetch_page
+from hayani.notifications.models import NotificationKind
+from hayani.postings.models import Posting
+from hayani.skills.service import build_tag_mask, filter_tags_by_mask
+
+
+def build_access_condition(clinic_id: UUID, posting_id: UUID | None = None) -> ColumnElement[bool]:
+    is_own_posting = Posting.clinic_id == clinic_id
+    return and_(is_own_posting, Posting.id == posting_id) if posting_id else is_own_posting
+
+
+def build_applicant(application: Application) -> Applicant:
+    resume = application.resume_snapshot or {}
+    skill_mask = build_tag_mask(resume.get("skills", []))
+    return Applicant(
+        **dict(ApplicationProgress.model_validate(application)),
+        posting_title=application.posting.title,
+        name=resume.get("name"),
+        matched_tags=filter_tags_by_mask(application.posting.tags, skill_mask),
+        allowed_statuses=RECRUITER_TRANSITIONS[application.status],
+    )
+
+
+async def list_applicants(
+    session: AsyncSession, query: ApplicantQuery, *, clinic_id: UUID
+) -> Page[Applicant]:
+    statement = transitions.select_applications(build_access_condition(clinic_id, query.posting_id))
+    if query.status:
+        statement = statement.where(Application.status == query.status)
+    sort_keys = [Application.created_at, Application.id]
+    page = await fetch_page(session, statement, query, sort_keys=sort_keys)
+    return Page(items=list(map(build_applicant, page.items)), next_cursor=page.next_cursor)
+
+
+async def advance_application(
+    session: AsyncSession, application: Application, status: ApplicationStatus
+) -> None:
+    transitions.set_status(session, application, status)
+    await notify_seeker(session, application, NotificationKind.APPLICATION_STATUS, status=status)
+
+
+async def open_applicant(
+    session: AsyncSession, application_id: UUID, *, clinic_id: UUID
+) -> ApplicantDetail:
+    access_condition = build_access_condition(clinic_id)
+    application = await transitions.lock_application(session, application_id, access_condition)
+    if application.status == ApplicationStatus.SUBMITTED and application.resume_snapshot:
+        await advance_application(session, application, ApplicationStatus.VIEWED)
+    return ApplicantDetail(
+        **dict(build_applicant(application)), resume_snapshot=application.resume_snapshot
+    )
+
+
+async def change_status(
+    session: AsyncSession, application_id: UUID, request: StatusRequest, *, clinic_id: UUID
+) -> Applicant:
+    access_condition = build_access_condition(clinic_id)
+    application = await transitions.lock_application(session, application_id, access_condition)
+    if request.status not in RECRUITER_TRANSITIONS[application.status]:
+        raise InvalidTransitionError(f"status={application.status} cannot become {request.status}")
+    if request.status == ApplicationStatus.INTERVIEW:
+        if request.interview_at and request.interview_at < get_current_time():
+            raise InvalidFieldError("interviewAt", "time_in_past")
+        application.interview_at = request.interview_at
+        application.interview_note = request.interview_note
+    await advance_application(session, application, request.status)
+    return build_applicant(application)

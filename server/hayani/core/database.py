@@ -1,0 +1,57 @@
+"""Database connections, transactions and actions that follow a commit."""
+
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from functools import cache
+from typing import Annotated
+
+from fastapi import Depends
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+from hayani.core.settings import get_settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+AFTER_COMMIT_KEY = "after_commit_actions"
+
+logger = logging.getLogger(__name__)
+
+
+@cache
+def get_engine() -> AsyncEngine:
+    settings = get_settings()
+    return create_async_engine(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Statement parameters hold personal data and must not reach exception messages.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def run_after_commit(session: AsyncSession, action: Callable[[], Awaitable[object]]) -> None:
+    """Run action once session commits. A rollback discards it, and its failure is only logged."""
+    session.info.setdefault(AFTER_COMMIT_KEY, []).append(action)
+
+
+@asynccontextmanager
+async def open_transaction() -> AsyncIterator[AsyncSession]:
+    """Yield a session that commits on success and rolls back on an exception."""
+    async with AsyncSession(get_engine(), expire_on_commit=False) as session:
+        yield session
+        await session.commit()
+    for action in session.info.get(AFTER_COMMIT_KEY, []):
+        try:
+            await action()
+        except Exception:
+            logger.exception("After-commit action failed; the transaction remains committed")
+
+
+async def provide_session() -> AsyncIterator[AsyncSession]:
+    async with open_transaction() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so a failed commit never returns 2xx.
+DatabaseSession = Annotated[AsyncSession, Depends(provide_session, scope="function")]

@@ -1,0 +1,52 @@
+"""The API application. Run it with `uvicorn hayani.main:app`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from hayani.core.body_limit import BodyLimitMiddleware
+from hayani.core.database import get_engine
+from hayani.core.discovery import import_domain_modules
+from hayani.core.error_handlers import register_error_handlers
+from hayani.core.errors import ErrorResponse
+from hayani.core.log_redaction import install_log_redaction
+from hayani.core.redis_client import get_redis
+from hayani.core.settings import get_settings
+from hayani.realtime.router import event_documentation_router
+from hayani.realtime.subscriber import run_subscriber
+
+
+@asynccontextmanager
+async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+    # Fails the start-up with the name of each missing or invalid setting.
+    get_settings()
+    install_log_redaction()
+    subscriber = asyncio.create_task(run_subscriber())
+    yield
+    subscriber.cancel()
+    await get_redis().aclose()
+    await get_engine().dispose()
+
+
+def create_app() -> FastAPI:
+    app = FastAPI(
+        title="Hayani API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        # The app's hook names derive from these ids: list_postings becomes useListPostingsQuery.
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorResponse}},
+        webhooks=event_documentation_router,
+        openapi_url=None,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    for module in import_domain_modules("router"):
+        app.include_router(module.router)
+    return app
+
+
+app = create_app()

@@ -1,0 +1,37 @@
+from fastapi import APIRouter
+
+from hayani.auth.dependencies import CurrentUser, SignedInUser
+from hayani.users import service
+from hayani.users.models import User
+from hayani.users.schemas import Coordinates, OnboardingRequest, ProfileRequest, UserResponse
+
+router = APIRouter(prefix="/users/me", tags=["user"])
+
+
+@router.get("", response_model=UserResponse)
+async def get_current_user(user: SignedInUser) -> User:
+    return user
+
+
+@router.post("/onboarding", response_model=UserResponse)
+async def complete_onboarding(request: OnboardingRequest, user: SignedInUser) -> User:
+    service.complete_onboarding(user, request)
+    return user
+
+
+@router.patch("", response_model=UserResponse)
+async def update_profile(request: ProfileRequest, user: CurrentUser) -> User:
+    service.update_profile(user, request)
+    return user
+
+
+@router.put("/location", response_model=UserResponse)
+async def save_location(location: Coordinates, user: CurrentUser) -> User:
+    service.set_location(user, location)
+    return user
+
+
+@router.delete("/location", response_model=UserResponse)
+async def delete_location(user: CurrentUser) -> User:
+    service.set_location(user, None)
+    return user
