@@ -1,0 +1,75 @@
+"""Development entry point: `python -m dev --help`. The npm scripts run these commands."""
+
+import asyncio
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from dev import environment
+from dev.event_emitter import serve_events
+from dev.isolation import isolate_environment
+from dev.preparation import prepare_services
+from hayani import worker
+from hayani.core.settings import Language
+
+commands = typer.Typer(pretty_exceptions_enable=False)
+
+
+@commands.callback()
+def configure_environment(
+    context: typer.Context,
+    isolate: Annotated[str, typer.Option(help="Use a disposable database with this suffix.")] = "",
+) -> None:
+    context.obj = isolate
+    if isolate:
+        isolate_environment(isolate)
+    else:
+        environment.create_env_file_if_absent()
+        environment.apply_development_defaults()
+    environment.DATA_DIRECTORY.mkdir(exist_ok=True)
+
+
+@commands.command("prepare")
+def prepare_database(context: typer.Context, locale: Language = "ko") -> None:
+    prepare_services(locale=locale, recreate=bool(context.obj))
+
+
+@commands.command("api")
+def run_api(reload: bool = False) -> None:
+    uvicorn.run(
+        "hayani.main:app",
+        port=environment.API_PORT,
+        log_level="warning",
+        timeout_keep_alive=600,
+        reload=reload,
+        reload_dirs=["hayani"] if reload else None,
+    )
+
+
+@commands.command("providers")
+def run_mock_providers() -> None:
+    port = environment.MOCK_PROVIDERS_PORT
+    uvicorn.run("dev.mock_providers.main:app", port=port, log_level="warning")
+
+
+@commands.command("worker")
+def run_worker() -> None:
+    worker.register_tasks()
+    worker.run_worker(log_level="WARNING")
+
+
+@commands.command("beat")
+def run_beat() -> None:
+    worker.register_tasks()
+    worker.run_beat(environment.DATA_DIRECTORY / "beat-schedule", log_level="WARNING")
+
+
+@commands.command("events")
+def run_event_emitter(port: int = 8765) -> None:
+    """Stand-in for /ws: sends each JSON event typed on standard input to all clients."""
+    asyncio.run(serve_events(port))
+
+
+if __name__ == "__main__":
+    commands()

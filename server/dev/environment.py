@@ -1,0 +1,49 @@
+"""Development defaults for the server's settings. The environment and .env override them."""
+
+import os
+import secrets
+
+from dotenv import load_dotenv
+
+from dev.mock_providers.credentials import build_provider_settings
+from hayani.core.settings import SERVER_DIRECTORY
+
+ENV_FILE_PATH = SERVER_DIRECTORY / ".env"
+DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
+
+load_dotenv(ENV_FILE_PATH)
+
+API_PORT = int(os.environ.get("BASE_PORT", "8000"))
+MOCK_PROVIDERS_PORT = API_PORT + 1
+MAIL_SINK_PORT = API_PORT + 2
+
+LOCAL_SERVICE_SETTINGS = {
+    "DATABASE_URL": "postgresql:///hayani",
+    "REDIS_URL": "redis://127.0.0.1:6379/0",
+    "MEDIA_DIRECTORY": str(DATA_DIRECTORY / "media"),
+    "PUBLIC_URL": f"http://localhost:{API_PORT}",
+}
+MAIL_SINK_SETTINGS = {
+    "SMTP_HOST": "127.0.0.1",
+    "SMTP_PORT": str(MAIL_SINK_PORT),
+    "SMTP_SECURITY": "none",
+    "MAIL_SENDER": "Hayani <hayani@example.com>",
+}
+
+
+def create_env_file_if_absent() -> None:
+    """Write the required settings, so that alembic and hayani.cli run without further setup."""
+    if ENV_FILE_PATH.exists():
+        return
+    settings = LOCAL_SERVICE_SETTINGS | {"SESSION_SECRET": secrets.token_urlsafe(32)}
+    ENV_FILE_PATH.write_text("".join(f"{name}={value}\n" for name, value in settings.items()))
+
+
+def apply_development_defaults() -> None:
+    defaults = {
+        **LOCAL_SERVICE_SETTINGS,
+        **MAIL_SINK_SETTINGS,
+        **build_provider_settings(f"http://127.0.0.1:{MOCK_PROVIDERS_PORT}"),
+    }
+    for name, value in defaults.items():
+        os.environ[name] = os.environ.get(name) or value
