@@ -1,0 +1,88 @@
+"""Groups the labelled text of a section into one list of spans per entry."""
+
+from dataclasses import dataclass
+from itertools import groupby
+
+from hayani.resume_parsing.engine.dates import Period
+from hayani.resume_parsing.engine.geometry import Fragment, Row
+from hayani.resume_parsing.engine.labelling.tokens import Label, Token
+from hayani.resume_parsing.engine.text import trim_value
+from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
+
+# An entry has one value in each slot, so a repeated slot starts the next entry.
+SLOTS = {
+    Label.EMPLOYER: "organization",
+    Label.SCHOOL: "organization",
+    Label.ROLE: "title",
+    Label.MAJOR: "title",
+    Label.DATE: "date",
+}
+# Added to the gap, in points, above a row that starts like the first entry of the section.
+LEADING_SLOT_BONUS = 4
+
+
+@dataclass(slots=True)
+class Span:
+    label: Label
+    text: str
+    cell: Fragment
+    period: Period | None = None
+
+
+@dataclass(slots=True)
+class LabelledRow:
+    row: Row
+    spans: list[Span]
+
+    @property
+    def slots(self) -> set[str]:
+        return {
+            "end" if span.period and span.cell.field_kind == FieldKind.END else SLOTS[span.label]
+            for span in self.spans
+            if span.label in SLOTS
+        }
+
+
+def build_labelled_rows(
+    rows: list[Row], tokens: list[Token], labels: list[Label]
+) -> list[LabelledRow]:
+    labelled_rows = [LabelledRow(row, []) for row in rows]
+    pairs = zip(tokens, labels, strict=True)
+    for (cell, label), group in groupby(pairs, key=lambda pair: (pair[0].cell, pair[1])):
+        run = [token for token, _ in group]
+        spans = labelled_rows[run[0].row_index].spans
+        if label == Label.DATE:
+            spans += [Span(label, token.text, cell, token.period) for token in run if token.period]
+        elif text := trim_value(cell.text[run[0].start_index : run[-1].end_index]):
+            spans.append(Span(label, text, cell))
+    return labelled_rows
+
+
+def group_rows(rows: list[LabelledRow]) -> list[list[LabelledRow]]:
+    leading_slots = next((row.slots for row in rows if row.slots), set())
+    groups: list[list[LabelledRow]] = [[]]
+    for index, row in enumerate(rows):
+        group = groups[-1]
+        repeated_slots = row.slots & {slot for member in group for slot in member.slots}
+        group.append(row)
+        # A second title starts an entry only if an organization or a date accompanies it.
+        is_anchored = any(other.slots - {"title"} for other in rows[index : index + 3])
+        if repeated_slots and is_anchored:
+            boundary = find_boundary(group, repeated_slots, leading_slots)
+            groups[-1:] = [group[:boundary], group[boundary:]]
+    return groups
+
+
+def find_boundary(
+    group: list[LabelledRow], repeated_slots: set[str], leading_slots: set[str]
+) -> int:
+    """Return the index of the row that starts the entry to which the last row belongs."""
+    first_index = 1 + max(
+        index for index, row in enumerate(group[:-1]) if row.slots & repeated_slots
+    )
+
+    def score_boundary(index: int) -> tuple[int, int]:
+        bonus = LEADING_SLOT_BONUS if group[index].slots & leading_slots else 0
+        return round(group[index].row.gap_above + bonus), index
+
+    return max(range(first_index, len(group)), key=score_boundary)

@@ -1,0 +1,120 @@
+"""Attaches column headers and form labels to the cells that they describe."""
+
+import re
+from dataclasses import replace
+from itertools import pairwise
+
+from hayani.resume_parsing.engine.dates import has_date
+from hayani.resume_parsing.engine.geometry import Fragment, Row
+from hayani.resume_parsing.engine.text import EDGE_PUNCTUATION
+from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
+
+CAPTION_END = re.compile(r"\s*[:\]]\s*|\s{2}")
+# 입사 and 졸업 are captions before a date, and otherwise state what happened on a date.
+EVENT_KINDS = (FieldKind.START, FieldKind.END)
+LIST_KINDS = (FieldKind.DUTIES, FieldKind.SKILLS)
+
+
+def is_header_row(cells: list[Fragment]) -> bool:
+    if len(cells) < 2 or any(re.search(r"\d\d|@", cell.text) for cell in cells):
+        return False
+    kinds = [classify_caption(cell.text) for cell in cells]
+    has_adjacent_captions = any(left and right for left, right in pairwise(kinds))
+    has_name_value = any(left == FieldKind.NAME and not right for left, right in pairwise(kinds))
+    return has_adjacent_captions and not has_name_value and kinds.count(None) < len(kinds) / 2
+
+
+def attach_captions(rows: list[Row]) -> list[Row]:
+    """Return rows without their captions, which move into the cells that hold the values."""
+    headers: list[Fragment] = []
+    pending_caption: Fragment | None = None
+    pending_gap = 0.0
+    value_rows: list[Row] = []
+    for row in rows:
+        pending_gap = max(pending_gap, row.gap_above)
+        if is_header_row(row.cells):
+            headers = row.cells
+            continue
+        first_kind = classify_caption(row.cells[0].text)
+        if len(row.cells) == 1 and first_kind and first_kind not in EVENT_KINDS:
+            pending_caption = row.cells[0]
+            continue
+        if len(row.cells) > 1 and headers:
+            for cell in row.cells:
+                set_caption(cell, find_header(cell, headers).text)
+        elif pending_caption and not has_date(row.cells[0].text):
+            set_caption(row.cells[0], pending_caption.text)
+        elif value_rows:
+            continue_list(row.cells[0], value_rows[-1])
+        cells = [part for cell in attach_left_captions(row.cells) for part in split_inline(cell)]
+        if cells:
+            value_rows.append(Row(cells, pending_gap))
+        pending_caption, pending_gap = None, 0
+    return value_rows
+
+
+def set_caption(cell: Fragment, caption: str) -> None:
+    cell.caption, cell.field_kind = (
+        caption.strip(EDGE_PUNCTUATION + "[("),
+        classify_caption(caption),
+    )
+
+
+def find_header(cell: Fragment, headers: list[Fragment]) -> Fragment:
+    """Return the header that cell is aligned with on the left, in the centre or on the right."""
+    return min(
+        headers,
+        key=lambda header: min(
+            abs(header.left - cell.left),
+            abs(header.center_x - cell.center_x),
+            abs(header.right - cell.right),
+        ),
+    )
+
+
+def continue_list(cell: Fragment, previous_row: Row) -> None:
+    """Give cell the caption of the list item directly above it."""
+    for above in previous_row.cells:
+        is_aligned = min(abs(above.left - cell.left), abs(above.center_x - cell.center_x)) < 2
+        is_alike = above.style == cell.style and above.is_bulleted == cell.is_bulleted
+        if above.field_kind in LIST_KINDS and is_aligned and is_alike and not has_date(cell.text):
+            set_caption(cell, above.caption)
+
+
+def attach_left_captions(cells: list[Fragment]) -> list[Fragment]:
+    values = []
+    for cell, following in zip(cells, [*cells[1:], None], strict=True):
+        kind = classify_caption(cell.text)
+        is_event = kind in EVENT_KINDS and not (following and has_date(following.text))
+        if kind and following and not is_event:
+            set_caption(following, cell.text)
+        else:
+            values.append(cell)
+    return values
+
+
+def split_inline(cell: Fragment) -> list[Fragment]:
+    """Split text such as "근무처: 한빛치과 / 직위: 팀장" into one captioned cell per value."""
+    parts = [replace(cell)]
+    value_start = 0
+    for mark in CAPTION_END.finditer(cell.text):
+        caption_start = find_caption_start(cell.text, value_start, mark)
+        if caption_start is not None:
+            parts[-1].text = cell.text[value_start:caption_start].rstrip(" ,|/·([")
+            parts.append(replace(cell, text=cell.text[mark.end() :], is_bulleted=False))
+            parts[-1].left += cell.width * mark.end() / len(cell.text)
+            set_caption(parts[-1], cell.text[caption_start : mark.start()])
+            value_start = mark.end()
+    return [part for part in parts if part.text.strip(EDGE_PUNCTUATION)]
+
+
+def find_caption_start(text: str, start: int, mark: re.Match[str]) -> int | None:
+    """Return the index of the longest caption in text[start:] that ends at mark."""
+    has_colon = not mark[0].isspace()
+    for index in range(max(start, mark.start() - 24), mark.start()):
+        starts_phrase = index == 0 or text[:index].endswith(("  ", "| ", "· ", "/ "))
+        if starts_phrase or (has_colon and text[index - 1] in " (" and not text[index].isascii()):
+            kind = classify_caption(text[index : mark.start()])
+            if kind and (has_colon or kind not in EVENT_KINDS):
+                return index
+    return None

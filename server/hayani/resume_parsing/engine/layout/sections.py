@@ -1,0 +1,111 @@
+"""Stage 2: arranges positioned words into sections of rows and cells, in reading order."""
+
+import re
+from dataclasses import dataclass
+
+from hayani.resume_parsing.engine.geometry import Document, Fragment, Graphics, Row, group_lines
+from hayani.resume_parsing.engine.layout.captions import attach_captions
+from hayani.resume_parsing.engine.layout.columns import Column, split_cards, split_columns
+from hayani.resume_parsing.engine.layout.headings import Heading, find_headings
+from hayani.resume_parsing.engine.layout.lines import build_fragments
+from hayani.resume_parsing.engine.layout.wrapping import join_wrapped_lines
+from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
+
+# In points. The gap at a page break is unknown, so it gets the value of an ordinary line gap.
+RULE_GAP_BONUS = 8
+FIRST_ROW_GAP = 100
+PAGE_BREAK_GAP = 7
+
+
+@dataclass(slots=True)
+class Section:
+    kind: SectionKind
+    heading: str
+    rows: list[Row]
+
+
+def build_sections(document: Document) -> list[Section]:
+    fragments = build_fragments(document)
+    if not fragments:
+        return []
+    headings = find_headings(fragments, document.graphics)
+    page_box = document.pages[0].box
+    left_margin = min(fragment.left for fragment in fragments) - page_box.left
+    text_right = max(page_box.right - left_margin, *(fragment.right for fragment in fragments))
+    sections = [Section(SectionKind.PROFILE, "", [])]
+    for column in split_columns(Column(fragments, text_right), headings, document):
+        if column.is_beside_previous:
+            sections.append(Section(SectionKind.PROFILE, "", []))
+        for heading, content in split_at_headings(column.fragments, headings):
+            if heading:
+                sections.append(Section(headings[heading].kind, heading.text, []))
+            for card in split_cards(Column(content, column.right)):
+                sections[-1].rows += attach_captions(build_rows(card, document))
+    return sections
+
+
+def split_at_headings(
+    fragments: list[Fragment], headings: dict[Fragment, Heading]
+) -> list[tuple[Fragment | None, list[Fragment]]]:
+    """Return each heading with its content. The first item continues the previous section."""
+    groups: list[tuple[Fragment | None, list[Fragment]]] = [(None, [])]
+    for line in group_lines(fragments):
+        for fragment in line:
+            current = groups[-1][0]
+            if fragment not in headings:
+                groups[-1][1].append(fragment)
+            elif current and is_subheading(headings[fragment], headings[current]):
+                fragment.text += ":"
+                groups[-1][1].append(fragment)
+            else:
+                groups.append((fragment, []))
+    return groups
+
+
+def is_subheading(heading: Heading, parent: Heading) -> bool:
+    """Recognise a label inside a section, such as Languages in Skills or Projects in a job."""
+    if heading.is_major or not parent.is_major:
+        return False
+    if parent.kind == SectionKind.SKILLS:
+        return heading.kind in (SectionKind.EXTRAS, SectionKind.UNKNOWN, SectionKind.ACTIVITIES)
+    return parent.kind in (SectionKind.EXPERIENCE, SectionKind.EDUCATION) and heading.kind not in (
+        SectionKind.EXPERIENCE,
+        SectionKind.EDUCATION,
+    )
+
+
+def build_rows(column: Column, document: Document) -> list[Row]:
+    rows: list[Row] = []
+    page_tops = [page.box.top for page in document.pages]
+    for cells in group_lines(join_wrapped_lines(column, document.graphics)):
+        gap = (
+            measure_gap(rows[-1].cells, cells, document.graphics, page_tops)
+            if rows
+            else FIRST_ROW_GAP
+        )
+        rows.append(Row(join_date_cells(cells), gap))
+    return rows
+
+
+def measure_gap(
+    upper_cells: list[Fragment], cells: list[Fragment], graphics: Graphics, page_tops: list[float]
+) -> float:
+    upper = max(upper_cells, key=lambda cell: cell.bottom)
+    lower = min(cells, key=lambda cell: cell.top)
+    if any(upper.top < page_top < lower.bottom for page_top in page_tops):
+        return PAGE_BREAK_GAP
+    return lower.top - upper.bottom + RULE_GAP_BONUS * graphics.has_rule_between(upper, lower)
+
+
+def join_date_cells(cells: list[Fragment]) -> list[Fragment]:
+    """Join the year, month and day that a form holds in separate cells."""
+    joined_cells = [cells[0]]
+    for cell in cells[1:]:
+        previous = joined_cells[-1]
+        is_partial_date = re.fullmatch(r"(?:19|20)\d\d(?:년|\.\d\d?)?", previous.text)
+        if is_partial_date and re.fullmatch(r"\d\d?[월일]?", cell.text):
+            previous.text, cell.text = previous.text.rstrip("년"), cell.text.rstrip("월일")
+            previous.append_fragment(cell, ".")
+        else:
+            joined_cells.append(cell)
+    return joined_cells

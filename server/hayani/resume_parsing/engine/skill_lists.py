@@ -1,0 +1,38 @@
+"""Splits a written list of skills into items without proficiency levels."""
+
+import re
+
+from hayani.resume_parsing.engine.identifiers import EMAIL, PHONE
+from hayani.resume_parsing.engine.text import join_alternatives, trim_value
+
+MAX_SKILL_WORD_COUNT = 6
+LEVEL_WORD = join_alternatives(
+    r"""최?상 중상? 중?하 [상중초고]급 능숙함? 숙련 우수 보통 기초 능통 (?:사용\s|활용\s)?가능
+    expert advanced intermediate beginner basic proficient fluent native familiar
+    \d{1,3}\s?% \d(?:\.\d)?\s?/\s?\d+ \d+\+?\s?(?:년|years?|yrs?)
+    [★☆●○■□◆◇▰▱⬤◯][★☆●○■□◆◇▰▱⬤◯\s]*"""
+)
+LEVEL = re.compile(rf"{LEVEL_WORD}(?!\w)", re.IGNORECASE)
+TRAILING_LEVEL = re.compile(
+    rf"\s*\(\s*{LEVEL_WORD}\s*\)$|(?:^|[\s:-]+)(?:{LEVEL_WORD}|등|etc\.?)$|[★☆●○■□\s]+$",
+    re.IGNORECASE,
+)
+ITEM_SEPARATOR = re.compile(r"(?:[,;|•▪✓✔]|\s[·/]\s|\s{2}|(?:^|\s)#|\n)(?![^()]*\))")
+CERTIFICATE = re.compile(r"면허|자격증|\d\s?급|제\s?\d+\s?호|청구사|https?:|www\.|\.com\b")
+
+
+def split_skill_list(text: str) -> list[str]:
+    items = ITEM_SEPARATOR.split(text)
+    if len(items) == 1 and len(re.findall("[·/]", text)) > 1:
+        # A slash separates items unless it joins acronyms, as in CAD/CAM.
+        items = re.split(r"·|(?<![A-Z])/|/(?![A-Z])", text)
+    items = [re.sub(r"^and\s|\.$", "", trim_value(item)) for item in items]
+    return [skill for item in items if (skill := trim_value(TRAILING_LEVEL.sub("", item)))]
+
+
+def is_skill(text: str) -> bool:
+    return (
+        bool(re.search("[A-Za-z]|[가-힣]{2}", text))
+        and len(text.split()) <= MAX_SKILL_WORD_COUNT
+        and not any(pattern.search(text) for pattern in (CERTIFICATE, EMAIL, PHONE))
+    )
