@@ -1,0 +1,26 @@
+import { createStyles, spacing } from '../../theme';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { HStack, VStack } from './Stack';
+
+/** A labelled fact in a ListSection, such as pay or hours. */
+export function DetailRow({ icon, label, value, note }) {
+    const styles = useStyles();
+    return (
+        <HStack gap="md" style={styles.row} accessible>
+            <AppIcon name={icon} />
+            <AppText variant="secondary" style={styles.label}>
+                {label}
+            </AppText>
+            <VStack isFlexible>
+                <AppText weight="medium">{value}</AppText>
+                {note ? <AppText variant="caption">{note}</AppText> : null}
+            </VStack>
+        </HStack>
+    );
+}
+
+const useStyles = createStyles(() => ({
+    row: { minHeight: 50, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    label: { minWidth: 68 },
+}));

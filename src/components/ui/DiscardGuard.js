@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/**
+ * Asks before the screen is left while hasChanges is true, including by gesture or back button.
+ * A form that leaves after saving passes `formState.isDirty && !formState.isSubmitting`.
+ */
+export function DiscardGuard({ hasChanges }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const [blockedAction, setBlockedAction] = useState(null);
+    usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+    return (
+        <ConfirmSheet
+            isOpen={blockedAction !== null}
+            title={t('discard.title')}
+            description={t('discard.description')}
+            confirmLabel={t('discard.confirm')}
+            cancelLabel={t('discard.cancel')}
+            isDestructive
+            onConfirm={() => navigation.dispatch(blockedAction)}
+            onClose={() => setBlockedAction(null)}
+        />
+    );
+}

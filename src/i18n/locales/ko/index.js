@@ -1,0 +1,15 @@
+export { default as admin } from './admin.json';
+export { default as auth } from './auth.json';
+export { default as career } from './career.json';
+export { default as common } from './common.json';
+export { default as ebooks } from './ebooks.json';
+export { default as fees } from './fees.json';
+export { default as me } from './me.json';
+export { default as notifications } from './notifications.json';
+export { default as onboarding } from './onboarding.json';
+export { default as policies } from './policies.json';
+export { default as quiz } from './quiz.json';
+export { default as recruiter } from './recruiter.json';
+export { default as resume } from './resume.json';
+export { default as settings } from './settings.json';
+export { default as together } from './together.json';
