@@ -1,0 +1,4 @@
+export const network = {
+    httpAdapter: 'xhr',
+    createWebSocket: url => new WebSocket(url),
+};

@@ -1,0 +1,52 @@
+// Builds the store and services of one account. Nothing is shared with the next account, so a
+// late response or a queued write cannot cross from one user to another.
+import { createAppStore } from '../store/createAppStore';
+import { startQueryPersistence } from '../store/queryPersistence';
+import { baseApi } from './api.service';
+import { createHttpService } from './http.service';
+import { createMediaService } from './media.service';
+import { createRealtimeService } from './realtime.service';
+import { startRefetching } from './refetch.service';
+import { createScopedStorage } from './storage.service';
+
+/** userId is null while nobody is signed in. */
+export function createAccountServices({ adapters, session, userId }) {
+    const abortController = new AbortController();
+    const context = { adapters, session, userId, signal: abortController.signal };
+    const deviceStorage = createScopedStorage(adapters.storage, 'device');
+    const accountStorage = createScopedStorage(adapters.storage, `account/${userId}`);
+    const http = createHttpService(context);
+    const media = createMediaService({ ...context, http });
+    const realtime = createRealtimeService(context);
+    const { store, persistor } = createAppStore({ http, deviceStorage, accountStorage });
+    const stopQueryPersistence = startQueryPersistence(store, accountStorage);
+    const stopRefetching = startRefetching({ adapters, realtime, store });
+    realtime.connect();
+
+    async function eraseLocalData() {
+        await accountStorage.erase();
+        await adapters.files.deletePath(`documents/${userId}`);
+        await adapters.files.deletePath(`cache/${userId}`);
+    }
+
+    function dispose() {
+        stopRefetching();
+        stopQueryPersistence();
+        abortController.abort();
+        store.dispatch(baseApi.util.resetApiState());
+        persistor.flush();
+    }
+
+    return {
+        userId,
+        session,
+        http,
+        media,
+        realtime,
+        store,
+        persistor,
+        accountStorage,
+        eraseLocalData,
+        dispose,
+    };
+}

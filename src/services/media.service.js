@@ -1,0 +1,68 @@
+// Uploads files, and downloads media into a per-account cache because Image drops auth headers.
+import { ApiError, OFFLINE_CODE } from './apiError';
+
+const UPLOAD_TIMEOUT_MS = 120000;
+
+export function createMediaService({ adapters, session, userId, http }) {
+    const { config, files } = adapters;
+    const pendingLookups = new Map();
+
+    /**
+     * Posts file ({uri, name, type}) and fields as multipart form data to url.
+     * options are axios options, such as signal and onUploadProgress.
+     */
+    async function postFile(url, file, fields = {}, options = {}) {
+        const form = new FormData();
+        Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+        form.append('file', await files.createFormPart(file));
+        return http.sendRequest({
+            method: 'POST',
+            url,
+            data: form,
+            headers: { 'Content-Type': 'multipart/form-data' },
+            timeout: UPLOAD_TIMEOUT_MS,
+            ...options,
+        });
+    }
+
+    async function downloadFile(url, path, headers) {
+        const status = await files.downloadFile({ url, path, headers }).catch(() => {
+            throw new ApiError({ code: OFFLINE_CODE });
+        });
+        if (status !== 200) {
+            throw new ApiError({ status, code: status === 401 ? 'unauthenticated' : 'unknown' });
+        }
+    }
+
+    async function findOrDownloadFile(url, path) {
+        const cachedUri = await files.findFileUri(path);
+        if (cachedUri) {
+            return cachedUri;
+        }
+        await session.runAuthorized(userId, headers => downloadFile(url, path, headers));
+        return files.findFileUri(path);
+    }
+
+    return {
+        postFile,
+        /** Resolves to the media key. */
+        async uploadMedia(file, purpose, options) {
+            return (await postFile('/media', file, { purpose }, options)).key;
+        },
+        /** Resolves to a local URI of the image. size is 'original' or 'thumbnail'. */
+        getImageUri(key, size) {
+            const path = `cache/${userId}/media/${key}-${size}.jpg`;
+            if (!pendingLookups.has(path)) {
+                const lookup = findOrDownloadFile(
+                    `${config.apiUrl}/media/${key}?size=${size}`,
+                    path,
+                );
+                pendingLookups.set(
+                    path,
+                    lookup.finally(() => pendingLookups.delete(path)),
+                );
+            }
+            return pendingLookups.get(path);
+        },
+    };
+}

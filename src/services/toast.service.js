@@ -1,0 +1,26 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { getErrorMessage } from '../utils/errorMessages';
+
+const TOAST_DURATION_MS = 3500;
+
+let latestToast = { expiresAt: 0 };
+
+/** Shows the latest toast for its remaining time. A closing sheet hands its toast on this way. */
+export function resumeToast() {
+    const { type, message, expiresAt } = latestToast;
+    if (expiresAt > Date.now()) {
+        Toast.show({ type, text1: message, visibilityTime: expiresAt - Date.now() });
+    }
+}
+
+/** type is 'success', 'info' or 'error'. */
+export function showToast(message, type = 'success') {
+    latestToast = { type, message, expiresAt: Date.now() + TOAST_DURATION_MS };
+    resumeToast();
+    AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error) {
+    showToast(getErrorMessage(error), 'error');
+}
