@@ -1,0 +1,77 @@
+import axios from 'axios';
+import MockAdapter from 'axios-mock-adapter';
+import { Pressable, View } from 'react-native';
+
+export function createMemoryStorage() {
+    const values = new Map();
+    return {
+        getItem: async key => values.get(key) ?? null,
+        setItem: async (key, value) => values.set(key, value),
+        removeItem: async key => values.delete(key),
+        getAllKeys: async () => [...values.keys()],
+    };
+}
+
+/** Answers the app's HTTP requests. An unregistered request gets 404. */
+export const mockApi = new MockAdapter(axios.create());
+
+afterEach(() => mockApi.reset());
+
+/** Returns adapters that need no device. `sockets` lists the WebSockets that the app has opened. */
+export function createTestAdapters({ credentials = null, ...overrides } = {}) {
+    const sockets = [];
+    let secret = JSON.stringify(credentials);
+    return {
+        sockets,
+        config: { apiUrl: 'http://api.test', deviceName: 'Test phone' },
+        connectivity: { subscribeToReconnect: () => () => {} },
+        DateTimePicker: props => <View testID="system-picker" {...props} />,
+        documentPicker: { pickDocument: jest.fn() },
+        files: {
+            copyFile: jest.fn(async () => {}),
+            createFormPart: jest.fn(async file => file.uri),
+            deletePath: jest.fn(async () => {}),
+            downloadFile: jest.fn(async () => 200),
+            findFileUri: jest.fn(async path => `file:///${path}`),
+            getFileSize: jest.fn(async () => 1000),
+        },
+        haptics: { playSuccess: jest.fn(), playTap: jest.fn() },
+        links: { openUrl: jest.fn(), dialNumber: jest.fn(), openAppSettings: jest.fn() },
+        locale: { getLanguageCode: () => 'en' },
+        location: {
+            hasPermission: jest.fn(async () => false),
+            requestPermission: jest.fn(async () => false),
+            getPosition: jest.fn(async () => null),
+        },
+        map: {
+            isAvailable: true,
+            MapView: props => <View testID="map" {...props} />,
+            MapMarker: ({ label, ...props }) => (
+                <Pressable role="button" aria-label={label} {...props} />
+            ),
+        },
+        network: {
+            httpAdapter: mockApi.adapter(),
+            createWebSocket(url) {
+                sockets.push({ url, close: jest.fn() });
+                return sockets.at(-1);
+            },
+        },
+        photoPicker: { pickPhotos: jest.fn() },
+        pushGateway: {
+            register: jest.fn(async () => null),
+            onMessage: jest.fn(() => () => {}),
+            setEnabled: jest.fn(),
+        },
+        secureStorage: {
+            readSecret: async () => secret,
+            writeSecret: async value => (secret = value),
+            deleteSecret: async () => (secret = null),
+        },
+        share: { shareText: jest.fn(), shareFile: jest.fn() },
+        signIn: {},
+        splashScreen: { hide: jest.fn() },
+        storage: createMemoryStorage(),
+        ...overrides,
+    };
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../ui';
+import { useBookmark } from './useBookmark';
+
+export function BookmarkButton({ postingId, size, style }) {
+    const { t } = useTranslation('career');
+    const [isSaved, toggleSaved] = useBookmark(postingId);
+    return (
+        <IconButton
+            icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+            color={isSaved ? 'brand' : 'foregroundSecondary'}
+            label={t(isSaved ? 'saved.remove' : 'saved.add')}
+            size={size}
+            style={style}
+            // The update is optimistic, so the button does not wait for the request.
+            onPress={() => {
+                toggleSaved();
+            }}
+        />
+    );
+}

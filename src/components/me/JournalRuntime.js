@@ -1,0 +1,3 @@
+export function JournalRuntime() {
+    return null;
+}

@@ -1,0 +1,11 @@
+import { ApplicationDetailScreen } from '../../screens/career/applications/ApplicationDetailScreen';
+import { JobDetailScreen } from '../../screens/career/jobDetail/JobDetailScreen';
+import { HiddenClinicsScreen } from '../../screens/career/jobs/HiddenClinicsScreen';
+import { SavedPostingsScreen } from '../../screens/career/jobs/SavedPostingsScreen';
+
+export const careerRoutes = [
+    { name: 'JobDetail', getComponent: () => JobDetailScreen },
+    { name: 'SavedPostings', getComponent: () => SavedPostingsScreen },
+    { name: 'HiddenClinics', getComponent: () => HiddenClinicsScreen },
+    { name: 'ApplicationDetail', getComponent: () => ApplicationDetailScreen },
+];

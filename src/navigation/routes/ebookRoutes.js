@@ -1,0 +1,3 @@
+export const ebookRoutes = [];
+
+export const ebookAdminRoutes = [];

@@ -1,0 +1,3 @@
+export const growRoutes = [];
+
+export const growAdminRoutes = [];

@@ -1,0 +1,3 @@
+export const recruiterRoutes = [];
+
+export const recruiterAdminRoutes = [];

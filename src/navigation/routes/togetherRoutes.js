@@ -1,0 +1,3 @@
+export const togetherRoutes = [];
+
+export const togetherAdminRoutes = [];

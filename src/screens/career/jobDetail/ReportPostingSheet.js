@@ -1,0 +1,3 @@
+export function ReportPostingSheet() {
+    return null;
+}

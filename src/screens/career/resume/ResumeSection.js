@@ -1,0 +1,3 @@
+export function ResumeSection() {
+    return null;
+}

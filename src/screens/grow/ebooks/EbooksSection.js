@@ -1,0 +1,3 @@
+export function EbooksSection() {
+    return null;
+}
