@@ -1,0 +1,45 @@
+html,
+body,
+#root {
+    height: 100%;
+    margin: 0;
+    overflow: hidden;
+}
+#root {
+    display: flex;
+}
+
+/* Matches a phone: Korean wraps between words, and there are no scrollbars or input outlines. */
+body {
+    color-scheme: light dark;
+    word-break: keep-all;
+}
+* {
+    scrollbar-width: none;
+    -webkit-tap-highlight-color: transparent;
+}
+input,
+textarea {
+    outline: none;
+}
+
+@font-face {
+    font-family: MaterialDesignIcons;
+    src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+@font-face {
+    font-family: Pretendard-Regular;
+    src: url('../../src/assets/fonts/Pretendard-Regular.otf');
+}
+@font-face {
+    font-family: Pretendard-Medium;
+    src: url('../../src/assets/fonts/Pretendard-Medium.otf');
+}
+@font-face {
+    font-family: Pretendard-SemiBold;
+    src: url('../../src/assets/fonts/Pretendard-SemiBold.otf');
+}
+@font-face {
+    font-family: Pretendard-Bold;
+    src: url('../../src/assets/fonts/Pretendard-Bold.otf');
+}

@@ -1,0 +1,1 @@
+export { inactivePushGateway as pushGateway } from '../../src/adapters/pushGateway';

@@ -1,0 +1,71 @@
+const { defineScreen, EMPTY_PAGE } = require('./defineScreen');
+
+async function fetchFirstItem(account, path) {
+    return (await account.callApi('GET', path)).items[0];
+}
+
+defineScreen('career-jobs', {
+    requestPath: /^\/postings$/,
+    emptyResponse: EMPTY_PAGE,
+    states: {
+        'no-results': ({ app }) => app.fillField(app.t('career:jobs.search'), 'astronaut'),
+        'region-sheet': ({ app }) => app.pressControl(app.t('career:filters.region')),
+        'job-type-sheet': ({ app }) => app.pressControl(app.t('career:filters.jobType')),
+        'benefits-sheet': ({ app }) => app.pressControl(app.t('career:filters.benefits')),
+    },
+});
+
+defineScreen('career-job-detail', {
+    async open({ app, account }) {
+        const posting = await fetchFirstItem(account, '/postings?jobType=temp');
+        await app.openScreen('JobDetail', { postingId: posting.id });
+    },
+    requestPath: /^\/postings\/.+/,
+    states: {
+        scrolled: ({ app }) =>
+            app.getControl(app.t('career:detail.report')).scrollIntoViewIfNeeded(),
+        'consent-sheet': ({ app }) => app.pressControl(/Details/),
+        'resume-incomplete': { account: accounts => accounts.createUser() },
+        applied: {
+            account: accounts => accounts.createSeekerWithResume(),
+            act: ({ app }) => app.pressControl('Apply'),
+        },
+    },
+});
+
+defineScreen('career-applications', {
+    open: ({ app }) => app.openSection('Career', 'applications'),
+    requestPath: /^\/applications$/,
+    emptyResponse: EMPTY_PAGE,
+    states: {
+        'withdraw-sheet': ({ app }) => app.pressControl('Withdraw'),
+        'decline-sheet': ({ app }) => app.pressControl('Decline'),
+    },
+});
+
+defineScreen('career-application-detail', {
+    async open({ app, account }) {
+        const application = await fetchFirstItem(account, '/applications');
+        await app.openScreen('ApplicationDetail', { applicationId: application.id });
+    },
+    requestPath: /^\/applications\/.+/,
+});
+
+defineScreen('career-saved', {
+    open: ({ app }) => app.openScreen('SavedPostings'),
+    requestPath: /^\/saved-postings$/,
+    emptyResponse: EMPTY_PAGE,
+});
+
+defineScreen('career-hidden-clinics', {
+    async account(accounts) {
+        const seeker = await accounts.createUser();
+        for (const { clinicId } of (await seeker.callApi('GET', '/postings?limit=3')).items) {
+            await seeker.callApi('PUT', `/hidden-clinics/${clinicId}`);
+        }
+        return seeker;
+    },
+    open: ({ app }) => app.openScreen('HiddenClinics'),
+    requestPath: /^\/hidden-clinics$/,
+    emptyResponse: EMPTY_PAGE,
+});
