@@ -10,4 +10,5 @@ export const documentPicker = {
         const [file] = await chooseFiles({ accept: EXTENSIONS_BY_KIND[kind] });
         return file ? describeFile(file) : null;
     },
+    deleteCopy: async ({ uri }) => URL.revokeObjectURL(uri),
 };
