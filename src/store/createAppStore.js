@@ -3,8 +3,10 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { baseApi } from '../services/api.service';
 import { showErrorToast } from '../services/toast.service';
 import { logError } from '../utils/logger';
+import { journalSlice } from './journalSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { reduceApiState } from './queryPersistence';
+import { speechSlice } from './speechSlice';
 import { storedValuesSlice } from './storedValuesSlice';
 
 function reportWriteFailure(error) {
@@ -28,6 +30,8 @@ export function createAppStore({ http, deviceStorage, accountStorage }) {
     const store = configureStore({
         reducer: {
             [baseApi.reducerPath]: reduceApiState,
+            journal: journalSlice.reducer,
+            speech: speechSlice.reducer,
             preferences: persistSlice(preferencesSlice, deviceStorage),
             storedValues: persistSlice(storedValuesSlice, accountStorage),
         },

@@ -7,7 +7,8 @@ import { AppText, HStack, IconButton, SectionTabs, VStack } from '../ui';
 
 /**
  * The root screen of a tab. sections is a list of {value, label, content}; the route parameter
- * `section` selects the one whose content is mounted.
+ * `section` selects the one whose content is mounted. A section with routeName instead of content
+ * opens that screen.
  */
 export function TabScreenLayout({ sections, defaultSection = sections[0].value }) {
     const { t } = useTranslation();
@@ -17,6 +18,16 @@ export function TabScreenLayout({ sections, defaultSection = sections[0].value }
     const { top } = useSafeAreaInsets();
     const selectedValue = route.params?.section ?? defaultSection;
     const selectedSection = sections.find(({ value }) => value === selectedValue) ?? sections[0];
+
+    function selectSection(section) {
+        const { routeName } = sections.find(({ value }) => value === section);
+        if (routeName) {
+            navigation.navigate(routeName);
+        } else {
+            navigation.setParams({ section });
+        }
+    }
+
     return (
         <VStack isFlexible>
             <HStack style={[styles.header, { paddingTop: top + spacing.xs }]}>
@@ -33,7 +44,7 @@ export function TabScreenLayout({ sections, defaultSection = sections[0].value }
             <SectionTabs
                 options={sections}
                 value={selectedSection.value}
-                onChange={section => navigation.setParams({ section })}
+                onChange={selectSection}
             />
             <VStack key={selectedSection.value} isFlexible>
                 {selectedSection.content}
