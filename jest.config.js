@@ -14,6 +14,9 @@ const ES_MODULE_PACKAGES = [
     'supercluster',
 ];
 
+// A zone with daylight saving time, far from KST, exposes any use of the device's calendar.
+process.env.TZ ??= 'America/Los_Angeles';
+
 module.exports = {
     testTimeout: 120000,
     projects: ['ios', 'android'].map(platform => ({

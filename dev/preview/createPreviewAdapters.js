@@ -5,6 +5,7 @@ import { DateTimePicker } from './standIns/DateTimePicker';
 import { documentPicker } from './standIns/documentPicker';
 import { files } from './standIns/files';
 import { location } from './standIns/location';
+import { map } from './standIns/map';
 import { connectivity, network } from './standIns/network';
 import { photoPicker } from './standIns/photoPicker';
 import { secureStorage } from './standIns/secureStorage';
@@ -25,6 +26,7 @@ export function createPreviewAdapters() {
         links,
         locale: { getLanguageCode: () => new Intl.Locale(navigator.language).language },
         location,
+        map,
         network,
         photoPicker,
         pushGateway,

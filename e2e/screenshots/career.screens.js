@@ -69,3 +69,19 @@ defineScreen('career-hidden-clinics', {
     requestPath: /^\/hidden-clinics$/,
     emptyResponse: EMPTY_PAGE,
 });
+
+defineScreen('career-map', {
+    open: ({ app }) => app.openSection('Career', 'map'),
+    requestPath: /^\/postings\/nearby$/,
+    emptyResponse: { items: [], isTruncated: false },
+    states: {
+        selected: ({ app }) =>
+            app
+                .getControl(/, from ₩/)
+                .first()
+                .dispatchEvent('click'),
+        wide: ({ app }) => app.pressControl('10 km', 'radio'),
+        list: ({ app }) => app.pressControl('List'),
+        'no-key': { controls: { mapsKey: 'missing' } },
+    },
+});

@@ -17,6 +17,9 @@ function trackRequests(page) {
     }
     return async function waitUntilSettled({ allowsPending = false } = {}) {
         do {
+            await page.evaluate(
+                () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 5000 })),
+            );
             await page.waitForTimeout(SETTLE_INTERVAL_MS);
         } while (
             (pendingRequests.size > 0 && !allowsPending) ||

@@ -3,9 +3,10 @@ const { execSync } = require('node:child_process');
 const path = require('node:path');
 const { getPorts } = require('../../scripts/ports');
 
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium() {
-    const command =
-        'command -v chromium || command -v chromium-browser || command -v google-chrome';
+    const command = CHROMIUM_NAMES.map(name => `command -v ${name}`).join(' || ');
     return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
 }
 
@@ -20,7 +21,10 @@ const baseConfig = {
         viewport: { width: 390, height: 844 },
         timezoneId: 'Asia/Seoul',
         contextOptions: { reducedMotion: 'reduce' },
-        launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+        launchOptions: {
+            executablePath: findChromium(),
+            args: ['--disable-gpu', '--font-render-hinting=none'],
+        },
     },
 };
 

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../services/toast.service';
+import { roundPosition } from '../utils/geography';
 import { useAdapters } from './useAdapters';
-
-// About 100 m. A more precise position never leaves the device.
-const roundCoordinate = degrees => Number(degrees.toFixed(3));
 
 /** Returns a function that resolves to the device's {lat, lng}, or shows why not and resolves to null. */
 export function useRequestPosition() {
@@ -19,6 +17,6 @@ export function useRequestPosition() {
             showToast(t('location.unavailable'), 'info');
             return null;
         }
-        return { lat: roundCoordinate(position.lat), lng: roundCoordinate(position.lng) };
+        return roundPosition(position);
     };
 }

@@ -10,6 +10,11 @@ export function calculateDistanceKm(from, to) {
     return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(latTerm + lngScale * lngTerm));
 }
 
+/** Rounds to about 100 m. A more precise position never leaves the device. */
+export function roundPosition({ lat, lng }) {
+    return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}
+
 /** Returns the map viewport that contains the circle of radiusKm around a position. */
 export function buildViewport({ lat, lng }, radiusKm) {
     const latSpan = (2 * radiusKm) / convertToRadians(EARTH_RADIUS_KM);

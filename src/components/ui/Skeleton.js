@@ -12,6 +12,7 @@ import { ListSection } from './ListSection';
 import { HStack, VStack } from './Stack';
 
 const PULSE_DURATION_MS = 800;
+const PULSE_OPACITY = 0.55;
 const LINE_WIDTHS = ['42%', '86%', '66%', '52%'];
 
 /** One grey shape. Compose several inside a SkeletonGroup. */
@@ -28,9 +29,13 @@ export function Skeleton({ width = '100%', height = 13, radius = radii.input }) 
 export function SkeletonGroup({ children }) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const opacity = useSharedValue(0.55);
+    const opacity = useSharedValue(1);
     useEffect(() => {
-        opacity.value = withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true);
+        opacity.value = withRepeat(
+            withTiming(PULSE_OPACITY, { duration: PULSE_DURATION_MS }),
+            -1,
+            true,
+        );
     }, [opacity]);
     const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
     return (

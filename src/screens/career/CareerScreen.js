@@ -5,6 +5,7 @@ import { IS_FIRST_VISIT_KEY } from '../../config/storedValueKeys';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { ApplicationsSection } from './applications/ApplicationsSection';
 import { JobsSection } from './jobs/JobsSection';
+import { MapSection } from './map/MapSection';
 import { ResumeSection } from './resume/ResumeSection';
 
 export function CareerScreen() {
@@ -15,6 +16,7 @@ export function CareerScreen() {
 
     const sections = [
         { value: 'jobs', label: t('sections.jobs'), content: <JobsSection /> },
+        { value: 'map', label: t('sections.map'), content: <MapSection /> },
         {
             value: 'applications',
             label: t('sections.applications'),

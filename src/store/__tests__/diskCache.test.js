@@ -1,0 +1,24 @@
+import { createMemoryStorage } from '../../__tests__/support/testAdapters';
+import { createDiskCache } from '../diskCache';
+
+test('evicts the oldest values beyond the total size, across restarts', async () => {
+    const storage = createMemoryStorage();
+    const value = 'x'.repeat(390000);
+    const keys = Array.from({ length: 9 }, (_, index) => `key-${index}`);
+
+    for (const key of keys) {
+        await createDiskCache(storage).writeValue(key, value);
+    }
+
+    const values = await Promise.all(keys.map(createDiskCache(storage).readValue));
+    expect(values.map(Boolean)).toEqual([false, false, ...Array(7).fill(true)]);
+});
+
+test('drops the previous value when the new one is too large to store', async () => {
+    const cache = createDiskCache(createMemoryStorage());
+    await cache.writeValue('key', 'previous');
+
+    await cache.writeValue('key', 'x'.repeat(500000));
+
+    expect(await cache.readValue('key')).toBeNull();
+});
