@@ -1,0 +1,131 @@
+"""Reads a CSV file or an XLSX workbook as numbered rows of text."""
+
+import csv
+import io
+import unicodedata
+import zlib
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import closing, contextmanager
+from dataclasses import dataclass
+from math import inf
+from typing import BinaryIO, NamedTuple
+from xml.etree.ElementTree import ParseError
+from zipfile import BadZipFile, ZipFile
+
+from charset_normalizer import from_bytes
+from openpyxl import load_workbook
+
+from hayani.core.body_limit import MAX_UPLOAD_BYTES
+from hayani.fees.errors import TableTooLargeError, UnreadableTableError, UnsupportedWorkbookError
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+# The container of .xls files and of password-protected workbooks.
+OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+XLSB_MEMBER_NAME = "xl/workbook.bin"
+HIRA_SHEET_NAME = "의치과_급여_전체"
+ENCODINGS = ["utf_8", "utf_16", "cp949"]
+DELIMITERS = ",;\t|"
+# What zipfile and openpyxl raise for a truncated or malformed workbook.
+WORKBOOK_ERRORS = (BadZipFile, LookupError, OSError, ParseError, TypeError, ValueError, zlib.error)
+
+
+@dataclass(frozen=True)
+class TableLimits:
+    file_bytes: float = inf
+    uncompressed_bytes: float = inf
+    row_count: float = inf
+
+
+NO_LIMITS = TableLimits()
+# 50,000 rows in HIRA's layout are about 50 MB of XML.
+UPLOAD_LIMITS = TableLimits(MAX_UPLOAD_BYTES, uncompressed_bytes=80 * 1024**2, row_count=50_000)
+
+
+class TableRow(NamedTuple):
+    number: int
+    cells: list[str]
+
+
+Table = Iterator[TableRow]
+
+
+def format_cell(value: object) -> str:
+    return "" if value is None else " ".join(unicodedata.normalize("NFC", str(value)).split())
+
+
+def number_rows(raw_rows: Iterable[Sequence[object]]) -> Table:
+    """Yield the non-empty rows with their numbers in the file."""
+    for number, raw_row in enumerate(raw_rows, start=1):
+        cells = [format_cell(value) for value in raw_row]
+        if any(cells):
+            yield TableRow(number, cells)
+
+
+def decode_text(content: bytes) -> str:
+    # Codes and amounts score as noise under the default threshold, which is tuned for prose.
+    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
+    if match is None:
+        raise UnreadableTableError("The file is neither XLSX nor UTF-8, UTF-16 or CP949 text")
+    return str(match)
+
+
+def read_csv_table(lines: Sequence[str], delimiter: str) -> Table:
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    try:
+        yield from number_rows(reader)
+    except csv.Error as error:
+        raise UnreadableTableError(f"line {reader.line_num}: {error}") from error
+
+
+@contextmanager
+def convert_workbook_errors() -> Iterator[None]:
+    try:
+        yield
+    except WORKBOOK_ERRORS as error:
+        raise UnreadableTableError(f"The file is not a readable XLSX workbook: {error}") from error
+
+
+def read_sheet_table(raw_rows: Iterable[Sequence[object]]) -> Table:
+    with convert_workbook_errors():
+        yield from number_rows(raw_rows)
+
+
+def check_archive(file: BinaryIO, limits: TableLimits) -> None:
+    with ZipFile(file) as archive:
+        if XLSB_MEMBER_NAME in archive.namelist():
+            raise UnsupportedWorkbookError("Cannot read .xlsb; in Excel, save the file as .xlsx")
+        uncompressed_bytes = sum(member.file_size for member in archive.infolist())
+    if uncompressed_bytes > limits.uncompressed_bytes:
+        raise TableTooLargeError(
+            f"uncompressed_bytes={uncompressed_bytes} exceeds {limits.uncompressed_bytes}"
+        )
+
+
+@contextmanager
+def open_candidate_tables(file: BinaryIO, limits: TableLimits) -> Iterator[dict[str, Table]]:
+    """Yield the lazy tables that may hold the fees: one per sheet, or one per CSV delimiter."""
+    file_bytes = file.seek(0, io.SEEK_END)
+    if file_bytes > limits.file_bytes:
+        raise TableTooLargeError(f"file_bytes={file_bytes} exceeds {limits.file_bytes}")
+    file.seek(0)
+    signature = file.read(len(ZIP_SIGNATURE))
+    file.seek(0)
+    if signature == OLE_SIGNATURE:
+        raise UnsupportedWorkbookError(
+            "Cannot read .xls or a protected workbook; save the file as .xlsx without a password"
+        )
+    if signature != ZIP_SIGNATURE:
+        lines = io.StringIO(decode_text(file.read()), newline="").readlines()
+        yield {delimiter: read_csv_table(lines, delimiter) for delimiter in DELIMITERS}
+        return
+
+    with convert_workbook_errors():
+        check_archive(file, limits)
+        workbook = load_workbook(file, read_only=True, data_only=True)
+    with closing(workbook):
+        is_hira = HIRA_SHEET_NAME in workbook.sheetnames
+        sheets = [workbook[HIRA_SHEET_NAME]] if is_hira else workbook.worksheets
+        for sheet in sheets:
+            # Some exporters declare a smaller range than they write, which would drop rows.
+            sheet.reset_dimensions()
+        yield {sheet.title: read_sheet_table(sheet.values) for sheet in sheets}
