@@ -18,6 +18,7 @@ startProcesses([
     buildServerCommand('worker', 'worker'),
     buildServerCommand('beat', 'beat'),
     buildServerCommand('providers', 'providers'),
+    buildServerCommand('mail', 'mail'),
     { name: 'metro', command: 'exec react-native start --no-interactive' },
     { name: 'preview', command: 'exec vite' },
 ]);

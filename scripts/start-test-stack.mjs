@@ -8,7 +8,7 @@ process.env.BASE_PORT = getPorts(Number(portOffset)).api;
 
 runPythonModule('dev', '--isolate', name, 'prepare', '--locale', locale);
 startProcesses([
-    ...['api', 'worker', 'providers'].map(command =>
+    ...['api', 'worker', 'providers', 'mail'].map(command =>
         buildServerCommand(command, `--isolate ${name} ${command}`),
     ),
     // Several stacks serve the same build on different ports, which Vite's lock would refuse.

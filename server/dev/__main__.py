@@ -9,6 +9,7 @@ import uvicorn
 from dev import environment
 from dev.event_emitter import serve_events
 from dev.isolation import isolate_environment
+from dev.mail_sink import serve_mail
 from dev.preparation import prepare_services
 from hayani import worker
 from hayani.core.settings import Language
@@ -63,6 +64,13 @@ def run_worker() -> None:
 def run_beat() -> None:
     worker.register_tasks()
     worker.run_beat(environment.DATA_DIRECTORY / "beat-schedule", log_level="WARNING")
+
+
+@commands.command("mail")
+def run_mail_sink(context: typer.Context) -> None:
+    """Stand-in for the SMTP server: prints each message and saves it under .data/."""
+    directory_name = f"mail_{context.obj}" if context.obj else "mail"
+    asyncio.run(serve_mail(environment.MAIL_SINK_PORT, environment.DATA_DIRECTORY / directory_name))
 
 
 @commands.command("events")

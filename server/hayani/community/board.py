@@ -1,0 +1,89 @@
+"""Reads posts: the board's feeds, search and one post's detail."""
+
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, exists, func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
+
+from hayani.community import search
+from hayani.community.access import AUTHOR_COLUMN, build_block_condition, build_visibility_condition
+from hayani.community.models import Post, PostLike, PostStatus
+from hayani.community.schemas import BoardFeed, BoardQuery, PostDetail
+from hayani.core.clock import get_current_time
+from hayani.core.errors import NotFoundError
+from hayani.core.pagination import Page, fetch_page
+from hayani.core.search import split_search_terms
+from hayani.users.models import User
+
+EXCERPT_LENGTH = 140
+POPULAR_PERIOD = timedelta(days=14)
+
+
+def select_posts(viewer: User, *extra_columns: Any) -> Select[Any]:
+    """Select the PostSummary fields of the posts that viewer may see."""
+    summary: Bundle[Any] = Bundle(
+        "post",
+        Post.id,
+        Post.category,
+        Post.title,
+        Post.status,
+        Post.like_count,
+        Post.comment_count,
+        Post.created_at,
+        AUTHOR_COLUMN,
+        func.left(Post.body, EXCERPT_LENGTH).label("excerpt"),
+        (Post.status != PostStatus.VISIBLE).label("hidden"),
+        Post.author_id.is_not_distinct_from(viewer.id).label("is_own"),
+        exists()
+        .where(PostLike.post_id == Post.id, PostLike.user_id == viewer.id)
+        .label("is_liked"),
+        *extra_columns,
+    )
+    return (
+        select(summary)
+        .outerjoin_from(Post, User, User.id == Post.author_id)
+        .where(
+            build_visibility_condition(viewer), ~build_block_condition(viewer.id, Post.author_id)
+        )
+    )
+
+
+def build_feed_condition(feed: BoardFeed, viewer: User) -> ColumnElement[bool]:
+    match feed:
+        case BoardFeed.LATEST:
+            return true()
+        case BoardFeed.POPULAR:
+            return Post.created_at > get_current_time() - POPULAR_PERIOD
+        case BoardFeed.OCCUPATION:
+            return User.occupation == viewer.occupation
+        case BoardFeed.MINE:
+            return Post.author_id == viewer.id
+
+
+async def list_posts(session: AsyncSession, query: BoardQuery, viewer: User) -> Page[Any]:
+    statement = select_posts(viewer).where(build_feed_condition(query.feed, viewer))
+    if query.category:
+        statement = statement.where(Post.category == query.category)
+
+    sort_keys: list[Any] = [Post.created_at, Post.id]
+    if terms := split_search_terms(query.search):
+        if await search.are_matches_frequent(session, terms):
+            statement = statement.where(search.build_substring_condition(Post.search_text, terms))
+        else:
+            matches = search.select_indexed_matches(terms)
+            statement = statement.join(matches, matches.c.id == Post.id)
+            sort_keys = [matches.c.created_at, matches.c.id]
+    if query.feed == BoardFeed.POPULAR:
+        sort_keys.insert(0, Post.like_count + Post.comment_count)
+    return await fetch_page(session, statement, query, sort_keys=sort_keys)
+
+
+async def get_post_detail(session: AsyncSession, post_id: UUID, viewer: User) -> PostDetail:
+    statement = select_posts(viewer, Post.body, Post.edited_at).where(Post.id == post_id)
+    post = await session.scalar(statement)
+    if post is None:
+        raise NotFoundError(f"post_id={post_id} not found for the caller")
+    return PostDetail.model_validate(post)

@@ -1,0 +1,37 @@
+"""The two query plans of a post search.
+
+A scan from the newest post fills a page quickly if matches are frequent, and the bigram index is
+quick if they are rare. PostgreSQL overestimates the matches of a rare word and would scan the whole
+table for it, so a sample of the newest posts selects the plan.
+"""
+
+from typing import Any
+
+from sqlalchemy import CTE, ColumnElement, and_, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hayani.community.models import Post
+from hayani.core.search import extract_bigrams
+
+SAMPLE_SIZE = 1000
+MIN_FREQUENT_MATCH_COUNT = 10
+
+
+def build_substring_condition(search_text: Any, terms: list[str]) -> ColumnElement[bool]:
+    """Match the rows whose search_text column contains every term, without using an index."""
+    return and_(*(func.strpos(search_text, term) > 0 for term in terms))
+
+
+async def are_matches_frequent(session: AsyncSession, terms: list[str]) -> bool:
+    sample = select(Post.search_text).order_by(Post.created_at.desc()).limit(SAMPLE_SIZE).subquery()
+    result = await session.execute(
+        select(func.count()).where(build_substring_condition(sample.c.search_text, terms))
+    )
+    return result.scalar_one() >= MIN_FREQUENT_MATCH_COUNT
+
+
+def select_indexed_matches(terms: list[str]) -> CTE:
+    conditions = [
+        Post.build_term_condition(term, extract_bigrams(term) or [term]) for term in terms
+    ]
+    return select(Post.id, Post.created_at).where(*conditions).cte().prefix_with("MATERIALIZED")
