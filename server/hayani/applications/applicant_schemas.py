@@ -7,6 +7,7 @@ from hayani.applications.statuses import ApplicationStatus
 from hayani.core.pagination import PageQuery
 from hayani.core.schemas import RequestModel
 from hayani.resumes.schemas import ResumeContent
+from hayani.users.models import Occupation
 
 
 class ApplicantFilter(RequestModel):
@@ -26,8 +27,12 @@ class StatusRequest(RequestModel):
 
 class Applicant(ApplicationProgress):
     posting_title: str
-    # None once the résumé snapshot is erased.
+    # The personal fields are None or empty once the résumé snapshot is erased.
     name: str | None
+    occupation: Occupation | None
+    is_new_graduate: bool
+    experience_months: int
+    skills: list[str]
     matched_tags: list[str]
     allowed_statuses: list[ApplicationStatus]
 

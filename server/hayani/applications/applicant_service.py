@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.applications import transitions
@@ -22,7 +22,9 @@ from hayani.core.errors import InvalidFieldError
 from hayani.core.pagination import Page, fetch_page
 from hayani.notifications.models import NotificationKind
 from hayani.postings.models import Posting
+from hayani.resumes.experience import count_experience_months
 from hayani.skills.service import build_tag_mask, filter_tags_by_mask
+from hayani.users.models import Occupation, User
 
 
 def build_access_condition(clinic_id: UUID, posting_id: UUID | None = None) -> ColumnElement[bool]:
@@ -30,16 +32,29 @@ def build_access_condition(clinic_id: UUID, posting_id: UUID | None = None) -> C
     return and_(is_own_posting, Posting.id == posting_id) if posting_id else is_own_posting
 
 
-def build_applicant(application: Application) -> Applicant:
+def build_applicant(application: Application, occupation: Occupation | None) -> Applicant:
     resume = application.resume_snapshot or {}
-    skill_mask = build_tag_mask(resume.get("skills", []))
+    skills = resume.get("skills", [])
     return Applicant(
         **dict(ApplicationProgress.model_validate(application)),
         posting_title=application.posting.title,
         name=resume.get("name"),
-        matched_tags=filter_tags_by_mask(application.posting.tags, skill_mask),
+        occupation=occupation if resume else None,
+        is_new_graduate=resume.get("newGraduate", False),
+        experience_months=count_experience_months(resume.get("experiences", [])),
+        skills=skills,
+        matched_tags=filter_tags_by_mask(application.posting.tags, build_tag_mask(skills)),
         allowed_statuses=RECRUITER_TRANSITIONS[application.status],
     )
+
+
+async def load_applicants(
+    session: AsyncSession, applications: list[Application]
+) -> list[Applicant]:
+    user_ids = [application.user_id for application in applications]
+    rows = await session.execute(select(User.id, User.occupation).where(User.id.in_(user_ids)))
+    occupations = {row.id: row.occupation for row in rows}
+    return [build_applicant(each, occupations.get(each.user_id)) for each in applications]
 
 
 async def list_applicants(
@@ -50,7 +65,7 @@ async def list_applicants(
         statement = statement.where(Application.status == query.status)
     sort_keys = [Application.created_at, Application.id]
     page = await fetch_page(session, statement, query, sort_keys=sort_keys)
-    return Page(items=list(map(build_applicant, page.items)), next_cursor=page.next_cursor)
+    return Page(items=await load_applicants(session, page.items), next_cursor=page.next_cursor)
 
 
 async def advance_application(
@@ -67,9 +82,8 @@ async def open_applicant(
     application = await transitions.lock_application(session, application_id, access_condition)
     if application.status == ApplicationStatus.SUBMITTED and application.resume_snapshot:
         await advance_application(session, application, ApplicationStatus.VIEWED)
-    return ApplicantDetail(
-        **dict(build_applicant(application)), resume_snapshot=application.resume_snapshot
-    )
+    [applicant] = await load_applicants(session, [application])
+    return ApplicantDetail(**dict(applicant), resume_snapshot=application.resume_snapshot)
 
 
 async def change_status(
@@ -85,4 +99,5 @@ async def change_status(
         application.interview_at = request.interview_at
         application.interview_note = request.interview_note
     await advance_application(session, application, request.status)
-    return build_applicant(application)
+    [applicant] = await load_applicants(session, [application])
+    return applicant

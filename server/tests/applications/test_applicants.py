@@ -4,23 +4,22 @@ import pytest
 
 from tests.support.career import (
     create_application,
-    create_clinic,
     create_posting,
     create_seeker_with_resume,
 )
-from tests.support.users import build_auth_headers, create_recruiter
+from tests.support.recruiting import authenticate_as_clinic, get_field_error_codes
+from tests.support.users import build_auth_headers
 
 
 @pytest.fixture
 async def posting(client):
     """A posting whose recruiter sends every request of client."""
-    recruiter = await create_recruiter()
-    client.headers.update(build_auth_headers(recruiter))
-    return await create_posting(await create_clinic(recruiter), tags=["scaling", "sealant"])
+    return await create_posting(await authenticate_as_clinic(client), tags=["scaling", "sealant"])
 
 
-async def change_status(client, application, status):
-    return await client.put(f"/applicants/{application.id}/status", json={"status": status})
+async def change_status(client, application, status, **fields):
+    body = {"status": status} | fields
+    return await client.put(f"/applicants/{application.id}/status", json=body)
 
 
 async def test_list_shows_matched_skills(client, posting):
@@ -29,6 +28,42 @@ async def test_list_shows_matched_skills(client, posting):
     [applicant] = (await client.get("/applicants")).json()["items"]
 
     assert applicant["matchedTags"] == ["scaling"]
+
+
+async def test_list_shows_occupation_and_experience(client, posting):
+    experience = {"id": "row-1", "clinicName": "Pureun", "start": "2020-01", "end": "2021-06"}
+    await create_application(await create_seeker_with_resume(experiences=[experience]), posting)
+
+    [applicant] = (await client.get("/applicants")).json()["items"]
+
+    assert (applicant["occupation"], applicant["experienceMonths"]) == ("hygienist", 18)
+
+
+async def test_list_filters_by_status(client, posting):
+    await create_application(posting=posting)
+    await create_application(posting=posting, status="interview")
+
+    response = await client.get("/applicants?status=interview")
+
+    assert [applicant["status"] for applicant in response.json()["items"]] == ["interview"]
+
+
+async def test_withdrawn_applicant_has_no_personal_fields(client, posting):
+    await create_application(posting=posting, status="withdrawn", resume_snapshot=None)
+
+    [applicant] = (await client.get("/applicants")).json()["items"]
+
+    assert (applicant["name"], applicant["occupation"], applicant["skills"]) == (None, None, [])
+
+
+async def test_interview_time_in_the_past_is_refused(client, posting):
+    application = await create_application(posting=posting)
+
+    response = await change_status(
+        client, application, "interview", interviewAt="2020-01-01T10:00:00+09:00"
+    )
+
+    assert get_field_error_codes(response) == {"interviewAt": "time_in_past"}
 
 
 async def test_opening_a_resume_sets_viewed(client, posting):
