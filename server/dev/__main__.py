@@ -40,6 +40,7 @@ def prepare_database(context: typer.Context, locale: Language = "ko") -> None:
 def run_api(reload: bool = False) -> None:
     uvicorn.run(
         "hayani.main:app",
+        host=environment.LISTEN_HOST,
         port=environment.API_PORT,
         log_level="warning",
         timeout_keep_alive=600,
@@ -50,8 +51,12 @@ def run_api(reload: bool = False) -> None:
 
 @commands.command("providers")
 def run_mock_providers() -> None:
-    port = environment.MOCK_PROVIDERS_PORT
-    uvicorn.run("dev.mock_providers.main:app", port=port, log_level="warning")
+    uvicorn.run(
+        "dev.mock_providers.main:app",
+        host=environment.LISTEN_HOST,
+        port=environment.MOCK_PROVIDERS_PORT,
+        log_level="warning",
+    )
 
 
 @commands.command("worker")

@@ -13,6 +13,8 @@ DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 
 load_dotenv(ENV_FILE_PATH)
 
+# Loopback by default, because anyone who reaches the mock providers can use the test logins.
+LISTEN_HOST = os.environ.get("LISTEN_HOST") or "127.0.0.1"
 API_PORT = int(os.environ.get("BASE_PORT", "8000"))
 MOCK_PROVIDERS_PORT = API_PORT + 1
 MAIL_SINK_PORT = API_PORT + 2

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import { Pressable, View } from 'react-native';
+import { ENUMS } from '../../services/generated/schemas';
 
 export function createMemoryStorage() {
     const values = new Map();
@@ -72,7 +73,12 @@ export function createTestAdapters({ credentials = null, ...overrides } = {}) {
             deleteSecret: async () => (secret = null),
         },
         share: { shareText: jest.fn(), shareFile: jest.fn() },
-        signIn: {},
+        signIn: Object.fromEntries(
+            ENUMS.Provider.map(provider => [
+                provider,
+                { signIn: jest.fn(), signOut: jest.fn(), revokeAccess: jest.fn() },
+            ]),
+        ),
         splashScreen: { hide: jest.fn() },
         storage: createMemoryStorage(),
         ...overrides,

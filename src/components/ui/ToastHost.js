@@ -28,10 +28,15 @@ const TOAST_RENDERERS = { success: renderToast, info: renderToast, error: render
 
 /** Shows the messages of toast.service.js. A modal covers the root host, so it mounts its own. */
 export function ToastHost() {
-    const { bottom } = useSafeAreaInsets();
+    const { top, bottom } = useSafeAreaInsets();
     useEffect(() => resumeToast, []);
     return (
-        <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />
+        <Toast
+            config={TOAST_RENDERERS}
+            position="bottom"
+            topOffset={top + spacing.md}
+            bottomOffset={bottom + BOTTOM_OFFSET}
+        />
     );
 }
 
