@@ -8,8 +8,18 @@ import { PickerField } from './PickerField';
 
 const DEFAULT_TIME = '09:00';
 
-/** Edits a YYYY-MM-DD value (mode="date") or an HH:mm value (mode="time") with the system picker. */
-export function DateTimeField({ mode = 'date', value, minimumDate, onChange, ...fieldProps }) {
+/**
+ * Edits a YYYY-MM-DD value (mode="date") or an HH:mm value (mode="time") with the system picker.
+ * frame is the component that draws the field. It takes the props of PickerField.
+ */
+export function DateTimeField({
+    mode = 'date',
+    value,
+    minimumDate,
+    onChange,
+    frame: Frame = PickerField,
+    ...fieldProps
+}) {
     const { t, i18n } = useTranslation();
     const { DateTimePicker } = useAdapters();
     const [isOpen, setIsOpen] = useState(false);
@@ -27,7 +37,7 @@ export function DateTimeField({ mode = 'date', value, minimumDate, onChange, ...
     }
 
     return (
-        <PickerField
+        <Frame
             text={value && formatValue(value)}
             placeholder={t('actions.select')}
             icon={isDate ? 'calendar-blank-outline' : 'clock-outline'}
@@ -44,6 +54,6 @@ export function DateTimeField({ mode = 'date', value, minimumDate, onChange, ...
                     onClose={() => setIsOpen(false)}
                 />
             )}
-        </PickerField>
+        </Frame>
     );
 }
