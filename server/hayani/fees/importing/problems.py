@@ -16,7 +16,7 @@ DESCRIPTIONS = {
     FeeProblemCode.AMBIGUOUS_AMOUNT: "the point can mark decimals or thousands; write digits only",
     FeeProblemCode.INVALID_DATE: "expected a date from 2000 to 2099 as YYYY-MM-DD",
     FeeProblemCode.AMBIGUOUS_DATE: "the order of year, month and day is ambiguous; use YYYY-MM-DD",
-    FeeProblemCode.CONFLICTING_ROW: "an earlier row has another amount for this code, tier and date",
+    FeeProblemCode.CONFLICTING_ROW: "an earlier row has the same key and another amount",
 }
 
 
