@@ -34,3 +34,10 @@ def count_experience_months(experiences: Iterable[JsonObject]) -> int:
     A job's end month counts; the current month does not. A past job without an end counts as 0.
     """
     return len({index for experience in experiences for index in list_month_indexes(experience)})
+
+
+def parse_period(period: str) -> JsonObject:
+    """Convert a Period string to the date fields of an experience."""
+    start, end = period.split("/")
+    is_current = end == "now"
+    return {"start": start, "end": None if is_current else end, "isCurrent": is_current}

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hayani.core.orm import JsonObject
 from hayani.resumes.models import Resume
 from hayani.resumes.schemas import ResumeContent, ResumeRequest
+from hayani.resumes.validation import validate_resume
 from hayani.skills.service import build_tag_mask
 from hayani.users.models import User
 
@@ -20,6 +21,7 @@ async def get_or_create_resume(session: AsyncSession, user_id: UUID) -> Resume:
 
 
 async def save_resume(session: AsyncSession, user: User, request: ResumeRequest) -> Resume:
+    validate_resume(request)
     resume = await get_or_create_resume(session, user.id)
     resume.name = request.name
     resume.phone = request.phone
