@@ -9,6 +9,7 @@ export const CONTROL_OPTIONS = {
     network: ['online', 'offline'],
     locationPermission: ['granted', 'denied'],
     photoPermission: ['granted', 'denied'],
+    resumeParser: ['worker', 'stand-in'],
     mapsKey: ['present', 'missing'],
 };
 

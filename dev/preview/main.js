@@ -3,11 +3,12 @@ import { AppRegistry } from 'react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { registerApp } from '../../src/registerApp';
 import { controls } from '../controls';
+import { addParseStandIn } from '../standIns/parseJobs';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { shareControlsBetweenFrames } from './sharedControls';
 
 shareControlsBetweenFrames();
-const adapters = createPreviewAdapters();
+const adapters = addParseStandIn(createPreviewAdapters());
 
 // For the browser console and Playwright.
 window.preview = { adapters, controls, navigationRef };

@@ -34,13 +34,13 @@ export function createMediaService({ adapters, session, userId, http }) {
         }
     }
 
-    async function findOrDownloadFile(url, path) {
-        const cachedUri = await files.findFileUri(path);
-        if (cachedUri) {
-            return cachedUri;
-        }
+    async function downloadAsUser(url, path) {
         await session.runAuthorized(userId, headers => downloadFile(url, path, headers));
         return files.findFileUri(path);
+    }
+
+    async function findOrDownloadFile(url, path) {
+        return (await files.findFileUri(path)) ?? downloadAsUser(url, path);
     }
 
     return {
@@ -49,6 +49,9 @@ export function createMediaService({ adapters, session, userId, http }) {
         async uploadMedia(file, purpose, options) {
             return (await postFile('/media', file, { purpose }, options)).key;
         },
+        /** Downloads apiPath anew, as a file named fileName, and resolves to its local URI. */
+        downloadToCache: (apiPath, fileName) =>
+            downloadAsUser(config.apiUrl + apiPath, `cache/${userId}/downloads/${fileName}`),
         /** Resolves to a local URI of the image. size is 'original' or 'thumbnail'. */
         getImageUri(key, size) {
             const path = `cache/${userId}/media/${key}-${size}.jpg`;

@@ -1,5 +1,5 @@
 import { i18n } from '../i18n';
-import { formatDate } from './formatting';
+import { formatDate, joinDetails } from './formatting';
 
 /** Returns a length such as "4 years 10 months". */
 export function formatExperienceLength(monthCount) {
@@ -24,4 +24,10 @@ export function formatPeriod({ start, end, isCurrent }) {
     }
     const key = endText ? 'resume:period.range' : 'resume:period.from';
     return i18n.t(key, { start: formatYearMonth(start), end: endText });
+}
+
+/** Returns a section title such as "Experience · 4 years". monthCount can be undefined. */
+export function formatExperienceTitle(monthCount) {
+    const length = monthCount > 0 && formatExperienceLength(monthCount);
+    return joinDetails(i18n.t('resume:sections.experiences'), length);
 }

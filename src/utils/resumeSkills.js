@@ -1,4 +1,5 @@
 // Relates a résumé's skills, which are ids or free text, to the vocabulary of useSkills.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { compactText } from './text';
 
 export const DUTY_SKILL_KINDS = ['clinical', 'desk', 'software'];
@@ -7,14 +8,19 @@ export const RESUME_SKILL_KINDS = [...DUTY_SKILL_KINDS, 'certificate'];
 const listNames = skill => [skill.nameKo, skill.nameEn, skill.shortNameKo, skill.shortNameEn];
 const listNamesAndAliases = skill => [...listNames(skill), ...skill.aliases];
 
+const indexSkillIds = weakMapMemoize(
+    (vocabulary, listTerms) =>
+        new Map(
+            Object.values(vocabulary)
+                .filter(skill => RESUME_SKILL_KINDS.includes(skill.kind))
+                .flatMap(skill =>
+                    [skill.id, ...listTerms(skill)].map(term => [compactText(term), skill.id]),
+                ),
+        ),
+);
+
 function findSkillId(text, vocabulary, listTerms) {
-    if (vocabulary[text]?.id === text) {
-        return text;
-    }
-    const key = compactText(text);
-    return Object.values(vocabulary)
-        .filter(skill => RESUME_SKILL_KINDS.includes(skill.kind))
-        .find(skill => listTerms(skill).map(compactText).includes(key))?.id;
+    return indexSkillIds(vocabulary, listTerms).get(compactText(text));
 }
 
 /** Returns the posting tag that skill stands for, or undefined. */

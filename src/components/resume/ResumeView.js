@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSkills } from '../../hooks/useSkills';
 import { joinDetails } from '../../utils/formatting';
-import { formatExperienceLength, formatPeriod } from '../../utils/resumeFormatting';
+import { formatExperienceTitle, formatPeriod } from '../../utils/resumeFormatting';
 import { findTagId } from '../../utils/resumeSkills';
 import { AppText, Card, DetailRow, ListRow, ListSection, SectionHeader, VStack } from '../ui';
 import { SkillBadges } from './SkillBadges';
@@ -25,10 +25,6 @@ export function ResumeView({ resume, matchedTags = [], experienceMonthCount }) {
     const { t } = useTranslation('resume');
     const { skills: vocabulary } = useSkills();
     const fields = Object.keys(ICONS_BY_FIELD).filter(field => resume[field]);
-    const experienceTitle = joinDetails(
-        t('sections.experiences'),
-        experienceMonthCount > 0 && formatExperienceLength(experienceMonthCount),
-    );
     return (
         <VStack gap="lg">
             {fields.length > 0 && (
@@ -46,7 +42,7 @@ export function ResumeView({ resume, matchedTags = [], experienceMonthCount }) {
                 </ListSection>
             )}
             {(resume.newGraduate || resume.experiences.length > 0) && (
-                <ListSection title={experienceTitle}>
+                <ListSection title={formatExperienceTitle(experienceMonthCount)}>
                     {resume.newGraduate && (
                         <ListRow icon="sprout-outline" title={t('fields.newGraduate')} />
                     )}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { InterviewNotice } from '../../../components/career/InterviewNotice';
 import { StatusTimeline } from '../../../components/career/StatusTimeline';
 import {
@@ -18,6 +19,7 @@ import {
     useSendUpdatedResumeMutation,
 } from '../../../services/generated/endpoints';
 import { showToast } from '../../../services/toast.service';
+import { selectDraftStatus } from '../../../store/resumeDraft';
 import { ApplicationSummary } from './ApplicationSummary';
 import { ReplyActions } from './ReplyActions';
 import { TermsComparison } from './TermsComparison';
@@ -26,6 +28,7 @@ import { WithdrawButton } from './WithdrawButton';
 function ApplicationNotices({ application }) {
     const { t } = useTranslation('career');
     const [sendUpdatedResume] = useSendUpdatedResumeMutation();
+    const hasUnsavedDraft = useSelector(selectDraftStatus) !== null;
 
     async function updateResume() {
         await sendUpdatedResume({ applicationId: application.id }).unwrap();
@@ -44,7 +47,7 @@ function ApplicationNotices({ application }) {
             {application.posting.status === 'closed' && (
                 <InlineBanner message={t('applications.postingClosedNotice')} />
             )}
-            {application.canUpdateResume && (
+            {application.canUpdateResume && !hasUnsavedDraft && (
                 <InlineBanner
                     tone="brand"
                     icon="file-refresh-outline"

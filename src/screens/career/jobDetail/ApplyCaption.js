@@ -30,12 +30,22 @@ function CaptionLink({ text, linkText, color, onPress }) {
     );
 }
 
-export function ApplyCaption({ posting: { clinicName, missingRequirements } }) {
+export function ApplyCaption({ posting: { clinicName, missingRequirements }, draftStatus }) {
     const { t } = useTranslation('career');
     const navigation = useNavigation();
     const [isConsentOpen, setIsConsentOpen] = useState(false);
     const closeConsent = () => setIsConsentOpen(false);
 
+    if (draftStatus) {
+        return (
+            <CaptionLink
+                color="caution"
+                text={t(`resume:blocked.${draftStatus}`)}
+                linkText={t('resume:blocked.action')}
+                onPress={() => navigation.navigate('ResumeEditor')}
+            />
+        );
+    }
     if (missingRequirements.length > 0) {
         const requirements = missingRequirements
             .map(name => t(`apply.requirements.${name}`))

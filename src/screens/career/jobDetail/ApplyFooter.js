@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { BookmarkButton } from '../../../components/career/BookmarkButton';
 import { ActionButton, ConfirmSheet, HStack, TextButton } from '../../../components/ui';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useCreateApplicationMutation } from '../../../services/generated/endpoints';
 import { showToast } from '../../../services/toast.service';
+import { selectDraftStatus } from '../../../store/resumeDraft';
 import { createStyles, radii } from '../../../theme';
 import { ApplyCaption } from './ApplyCaption';
 
@@ -26,6 +28,8 @@ export function ApplyFooter({ posting }) {
     const [isConfirming, setIsConfirming] = useState(false);
     const applicationId = posting.applicationId ?? createdApplication?.id;
     const buttonState = getButtonState(posting, applicationId);
+    const draftStatus = useSelector(selectDraftStatus);
+    const isResumeReady = !draftStatus && posting.missingRequirements.length === 0;
     const { clinicName } = posting;
 
     async function submitApplication() {
@@ -42,7 +46,9 @@ export function ApplyFooter({ posting }) {
 
     return (
         <>
-            {buttonState === 'available' && <ApplyCaption posting={posting} />}
+            {buttonState === 'available' && (
+                <ApplyCaption posting={posting} draftStatus={draftStatus} />
+            )}
             {buttonState === 'applied' && (
                 <HStack justify="center">
                     <TextButton
@@ -57,9 +63,7 @@ export function ApplyFooter({ posting }) {
                 <ActionButton
                     label={t(`apply.button.${buttonState}`)}
                     icon={applicationId && 'check'}
-                    isDisabled={
-                        buttonState !== 'available' || posting.missingRequirements.length > 0
-                    }
+                    isDisabled={buttonState !== 'available' || !isResumeReady}
                     onPress={
                         posting.isCurrentEmployer ? () => setIsConfirming(true) : submitApplication
                     }
