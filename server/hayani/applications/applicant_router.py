@@ -36,7 +36,8 @@ async def count_applicants(
     return await transitions.count_by_status(session, access_condition)
 
 
-@router.get("/{application_id}")
+# The app refetches "clinic" after a revocation, which removes an open résumé from the screen.
+@router.get("/{application_id}", tags=["clinic"])
 async def get_applicant(
     application_id: UUID, clinic: VerifiedClinic, session: DatabaseSession
 ) -> ApplicantDetail:

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { ErrorPlaceholder, ScreenLayout, SkeletonRows } from '../../components/ui';
+
+/** Renders children(data) with the first response of query, so no form starts from cached data. */
+export function FormLoader({ title, query, children }) {
+    const [mountedAt] = useState(Date.now);
+    const [data, setData] = useState(null);
+    if (data) {
+        return children(data);
+    }
+    if (query.fulfilledTimeStamp >= mountedAt) {
+        setData(query.currentData);
+    }
+    return (
+        <ScreenLayout title={title}>
+            {query.isError ? (
+                <ErrorPlaceholder error={query.error} onRetry={query.refetch} />
+            ) : (
+                <SkeletonRows />
+            )}
+        </ScreenLayout>
+    );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, DiscardGuard, InlineBanner, ScreenLayout } from '../../../components/ui';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import {
+    useGetOwnClinicQuery,
+    useUpdateClinicContactMutation,
+} from '../../../services/generated/endpoints';
+import { showToast } from '../../../services/toast.service';
+import { FormLoader } from '../FormLoader';
+import { buildContactValues, ContactFields } from './ContactFields';
+
+function ContactForm({ title, clinic }) {
+    const { t } = useTranslation('recruiter');
+    const navigation = useNavigation();
+    const [updateContact] = useUpdateClinicContactMutation();
+    const form = useForm({ defaultValues: buildContactValues(clinic) });
+    const { isDirty, isSubmitting } = form.formState;
+
+    const submitForm = useFormSubmit(form, async clinicContactRequest => {
+        await updateContact({ clinicContactRequest }).unwrap();
+        showToast(t('clinic.contactSaved'));
+        navigation.goBack();
+    });
+
+    return (
+        <ScreenLayout
+            title={title}
+            footer={<ActionButton label={t('actions.save')} onPress={submitForm} />}
+        >
+            <InlineBanner message={t('clinic.contactNotice')} />
+            <ContactFields form={form} />
+            <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+        </ScreenLayout>
+    );
+}
+
+export function ClinicContactScreen() {
+    const { t } = useTranslation('recruiter');
+    const clinicQuery = useGetOwnClinicQuery();
+    const title = t('clinic.editTitle');
+    return (
+        <FormLoader title={title} query={clinicQuery}>
+            {({ clinic }) => <ContactForm title={title} clinic={clinic} />}
+        </FormLoader>
+    );
+}

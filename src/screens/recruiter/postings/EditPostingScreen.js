@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DiscardGuard, InlineBanner } from '../../../components/ui';
+import {
+    useGetClinicPostingQuery,
+    useUpdatePostingMutation,
+} from '../../../services/generated/endpoints';
+import { showToast } from '../../../services/toast.service';
+import { ACTIVE_STAGES } from '../applicants/StageCounts';
+import { FormLoader } from '../FormLoader';
+import { PostingFormLayout } from './PostingFormLayout';
+import { buildFormValues, buildPostingRequest } from './postingFormValues';
+
+function EditPostingForm({ title, posting }) {
+    const { t } = useTranslation('recruiter');
+    const navigation = useNavigation();
+    const [updatePosting] = useUpdatePostingMutation();
+    const form = useForm({ defaultValues: buildFormValues(posting) });
+    const { isDirty, isSubmitting } = form.formState;
+    const hasActiveApplicants = ACTIVE_STAGES.some(stage => posting.applicantCounts[stage] > 0);
+
+    async function savePosting(values) {
+        const postingRequest = buildPostingRequest(values);
+        await updatePosting({ postingId: posting.id, postingRequest }).unwrap();
+        showToast(t('editor.saved'));
+        navigation.goBack();
+    }
+
+    return (
+        <PostingFormLayout
+            title={title}
+            form={form}
+            submitLabel={t('actions.save')}
+            onSubmit={savePosting}
+        >
+            {hasActiveApplicants && <InlineBanner message={t('editor.termsNotice')} />}
+            <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+        </PostingFormLayout>
+    );
+}
+
+export function EditPostingScreen({ route }) {
+    const { t } = useTranslation('recruiter');
+    const postingQuery = useGetClinicPostingQuery({ postingId: route.params.postingId });
+    const title = t('editor.editTitle');
+    return (
+        <FormLoader title={title} query={postingQuery}>
+            {posting => <EditPostingForm title={title} posting={posting} />}
+        </FormLoader>
+    );
+}

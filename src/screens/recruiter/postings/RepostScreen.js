@@ -1,0 +1,39 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DiscardGuard, InlineBanner } from '../../../components/ui';
+import { useGetClinicPostingQuery } from '../../../services/generated/endpoints';
+import { FormLoader } from '../FormLoader';
+import { PostingFormLayout } from './PostingFormLayout';
+import { buildFormValues, getDefaultDeadline } from './postingFormValues';
+import { addIdempotencyKey, usePublishPosting } from './usePublishPosting';
+
+function RepostForm({ title, posting }) {
+    const { t } = useTranslation('recruiter');
+    const values = { ...buildFormValues(posting), closesOn: getDefaultDeadline() };
+    const form = useForm({ defaultValues: addIdempotencyKey(values) });
+    const publishPosting = usePublishPosting(form);
+    const { isDirty, isSubmitting } = form.formState;
+    return (
+        <PostingFormLayout
+            title={title}
+            form={form}
+            submitLabel={t('editor.publish')}
+            onSubmit={publishPosting}
+        >
+            <InlineBanner message={t('editor.repostNotice')} />
+            <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+        </PostingFormLayout>
+    );
+}
+
+/** Publishes a copy of a closed posting as a new one. */
+export function RepostScreen({ route }) {
+    const { t } = useTranslation('recruiter');
+    const postingQuery = useGetClinicPostingQuery({ postingId: route.params.postingId });
+    const title = t('postings.repost');
+    return (
+        <FormLoader title={title} query={postingQuery}>
+            {posting => <RepostForm title={title} posting={posting} />}
+        </FormLoader>
+    );
+}
