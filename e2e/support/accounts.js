@@ -18,7 +18,7 @@ async function fetchJson(request, url, options) {
     return response.status() === 204 ? null : response.json();
 }
 
-/** An account is {user, credentials, callApi(method, path, body)}. */
+/** An account is {user, credentials, callApi(method, path, body), uploadMedia(file, purpose)}. */
 function createAccountFactory(request) {
     /** subject is a test login (seeker, recruiter, admin) or any new provider subject. */
     async function signIn(subject) {
@@ -36,6 +36,12 @@ function createAccountFactory(request) {
             credentials: { userId: user.id, token, refreshToken },
             callApi: (method, path, data) =>
                 fetchJson(request, `/api${path}`, { method, data, headers }),
+            uploadMedia: (file, purpose) =>
+                fetchJson(request, '/api/media', {
+                    method: 'POST',
+                    multipart: { file, purpose },
+                    headers,
+                }),
         };
     }
 
