@@ -1,37 +1,21 @@
-import time
-from typing import Annotated, Any
+from fastapi import APIRouter
 
-from fastapi import APIRouter, Body
-from joserfc import jwt
-from joserfc.jwk import RSAKey
+from dev.mock_providers.authorization import Authorization
+from dev.mock_providers.credentials import APPS
+from dev.mock_providers.token_issuer import TokenIssuer
 
-from dev.mock_providers.credentials import GOOGLE_WEB_CLIENT_ID
-
+issuer = TokenIssuer("https://accounts.google.com")
 router = APIRouter(prefix="/google")
-signing_key = RSAKey.generate_key(2048, auto_kid=True)
-
-
-def sign_id_token(subject: str, **claim_overrides: object) -> str:
-    issued_at = int(time.time())
-    claims = {
-        "iss": "https://accounts.google.com",
-        "aud": GOOGLE_WEB_CLIENT_ID,
-        "sub": subject,
-        "email": f"{subject}@example.com",
-        "email_verified": True,
-        "iat": issued_at,
-        "exp": issued_at + 3600,
-    }
-    header = {"alg": "RS256", "kid": signing_key.kid}
-    return jwt.encode(header, claims | claim_overrides, signing_key)
-
-
-@router.get("/oauth2/v3/certs")
-def get_key_set() -> dict[str, Any]:
-    return {"keys": [signing_key.as_dict(private=False)]}
+router.add_api_route("/oauth2/v3/certs", issuer.get_key_set)
 
 
 @router.post("/authorize")
-def authorize_subject(subject: Annotated[str, Body(embed=True)]) -> dict[str, str]:
-    """Replace the SDK's consent screen: return the credential for subject."""
-    return {"idToken": sign_id_token(subject)}
+def authorize_subject(authorization: Authorization) -> dict[str, str]:
+    id_token = issuer.sign_token(
+        aud=APPS[authorization.app_name].google_web_client_id,
+        azp=f"{authorization.app_name}-{authorization.platform}-client-id",
+        sub=authorization.subject,
+        email=authorization.email,
+        email_verified=True,
+    )
+    return {"idToken": id_token}

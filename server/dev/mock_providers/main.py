@@ -2,7 +2,8 @@
 
 from fastapi import FastAPI
 
-from dev.mock_providers import google
+from dev.mock_providers import apple, google, kakao, naver
 
 app = FastAPI(title="Mock identity providers")
-app.include_router(google.router)
+for provider_module in (kakao, naver, google, apple):
+    app.include_router(provider_module.router)

@@ -1,7 +1,8 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hayani.core.orm import Base, CreatedAt, OwnerId, UuidPrimaryKey
@@ -14,14 +15,51 @@ class Provider(StrEnum):
     APPLE = auto()
 
 
-class Identity(Base):
-    __tablename__ = "identities"
-    __table_args__ = (UniqueConstraint("user_id", "provider"),)
+class ProviderGrant:
+    """The columns that identify a provider account and allow revoking its authorization."""
 
     provider: Mapped[Provider] = mapped_column(primary_key=True)
     subject: Mapped[str] = mapped_column(primary_key=True)
+    # Naver and Apple only. client_id is the client to which the token was issued.
+    encrypted_refresh_token: Mapped[str | None]
+    client_id: Mapped[str | None]
+
+
+class Identity(ProviderGrant, Base):
+    __tablename__ = "identities"
+    __table_args__ = (UniqueConstraint("user_id", "provider"),)
+
     user_id: Mapped[OwnerId]
+    # display_name and email let the owner recognise the linked account in Settings.
+    display_name: Mapped[str | None]
+    email: Mapped[str | None]
+    is_email_verified: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[CreatedAt]
+
+
+class PendingRevocation(ProviderGrant, Base):
+    """The grant of a removed identity that its provider has not yet revoked."""
+
+    __tablename__ = "pending_revocations"
+
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[CreatedAt]
+
+
+class SignInNonce(Base):
+    __tablename__ = "sign_in_nonces"
+
+    value: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
+class ProcessedWebhook(Base):
+    """A provider notification that was applied, kept to ignore a repeated delivery."""
+
+    __tablename__ = "processed_webhooks"
+
+    provider: Mapped[Provider] = mapped_column(primary_key=True)
+    event_id: Mapped[str] = mapped_column(primary_key=True)
 
 
 class DeviceSession(Base):

@@ -2,9 +2,10 @@ from fastapi import APIRouter, Depends
 
 from hayani.auth import service, sessions
 from hayani.auth.dependencies import CurrentClaims
-from hayani.auth.models import DeviceSession
-from hayani.auth.providers import google
-from hayani.auth.schemas import GoogleSignInRequest, RefreshRequest, SessionResponse
+from hayani.auth.models import DeviceSession, Provider
+from hayani.auth.nonces import issue_nonce
+from hayani.auth.providers.registry import CREDENTIAL_VERIFIERS
+from hayani.auth.schemas import NonceResponse, RefreshRequest, SessionResponse, SignInRequest
 from hayani.core.database import DatabaseSession, open_transaction
 from hayani.core.errors import UnauthenticatedError
 from hayani.core.rate_limits import enforce_address_rate_limit
@@ -12,6 +13,11 @@ from hayani.core.rate_limits import enforce_address_rate_limit
 router = APIRouter(
     prefix="/auth", tags=["auth"], dependencies=[Depends(enforce_address_rate_limit)]
 )
+
+
+@router.post("/nonce")
+async def create_nonce(session: DatabaseSession) -> NonceResponse:
+    return NonceResponse(nonce=issue_nonce(session))
 
 
 @router.post("/refresh")
@@ -29,9 +35,10 @@ async def sign_out(claims: CurrentClaims, session: DatabaseSession) -> None:
     await sessions.revoke_sessions(session, DeviceSession.id == claims.device_session_id)
 
 
-@router.post("/google")
-async def sign_in_with_google(
-    request: GoogleSignInRequest, session: DatabaseSession
+# Declared last, because its path also matches the routes above.
+@router.post("/{provider}")
+async def sign_in(
+    provider: Provider, request: SignInRequest, session: DatabaseSession
 ) -> SessionResponse:
-    verified = await google.verify_credential(request)
+    verified = await CREDENTIAL_VERIFIERS[provider](request)
     return await service.sign_in(session, verified, device_name=request.device_name)

@@ -4,12 +4,12 @@ import hashlib
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, and_, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.auth.access_tokens import ACCESS_TOKEN_LIFETIME, AccessClaims, encode_access_token
 from hayani.auth.models import DeviceSession, Provider, RefreshToken
-from hayani.auth.schemas import SessionResponse
+from hayani.auth.schemas import SessionResponse, SignedInDevice
 from hayani.core.clock import get_current_time
 from hayani.core.errors import UnauthenticatedError
 from hayani.realtime.service import disconnect_after_commit
@@ -18,6 +18,7 @@ from hayani.users.schemas import UserResponse
 
 SESSION_IDLE_TIMEOUT = timedelta(days=60)
 REFRESH_TOKEN_BYTES = 32
+MAX_LISTED_DEVICES = 50
 
 # Built once, because every request runs it.
 SESSION_USER_STATEMENT = (
@@ -87,6 +88,34 @@ async def rotate_refresh_token(session: AsyncSession, refresh_token: str) -> Ses
     device_session.previous_token_hash = token_hash
     user = await session.get_one(User, device_session.user_id)
     return issue_tokens(session, device_session, user)
+
+
+def build_idle_condition() -> ColumnElement[bool]:
+    return DeviceSession.refreshed_at < get_current_time() - SESSION_IDLE_TIMEOUT
+
+
+def build_other_sessions_condition(claims: AccessClaims) -> ColumnElement[bool]:
+    return and_(
+        DeviceSession.user_id == claims.user_id, DeviceSession.id != claims.device_session_id
+    )
+
+
+async def list_devices(session: AsyncSession, claims: AccessClaims) -> list[SignedInDevice]:
+    """Return the caller's device, then the user's others by most recent activity."""
+    is_current = (DeviceSession.id == claims.device_session_id).label("is_current")
+    rows = await session.execute(
+        select(
+            DeviceSession.id,
+            DeviceSession.device_name,
+            DeviceSession.provider,
+            DeviceSession.refreshed_at.label("last_active_at"),
+            is_current,
+        )
+        .where(DeviceSession.user_id == claims.user_id, ~build_idle_condition())
+        .order_by(is_current.desc(), DeviceSession.refreshed_at.desc())
+        .limit(MAX_LISTED_DEVICES)
+    )
+    return [SignedInDevice.model_validate(row) for row in rows]
 
 
 async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

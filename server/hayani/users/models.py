@@ -41,6 +41,7 @@ class User(Base):
     # Set only while the user consents to the use of their location.
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    location_saved_at: Mapped[datetime | None]
     # The résumé's skills, copied here so that ranking needs no second query.
     skill_mask: Mapped[int] = mapped_column(BigInteger, default=0)
 

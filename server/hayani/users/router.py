@@ -1,9 +1,19 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from hayani.auth.dependencies import CurrentUser, SignedInUser
-from hayani.users import service
+from hayani.auth.schemas import RevocationResponse
+from hayani.core.database import DatabaseSession
+from hayani.users import deletion, service
 from hayani.users.models import User
-from hayani.users.schemas import Coordinates, OnboardingRequest, ProfileRequest, UserResponse
+from hayani.users.schemas import (
+    AccountDeletionRequest,
+    Coordinates,
+    OnboardingRequest,
+    ProfileRequest,
+    UserResponse,
+)
 
 router = APIRouter(prefix="/users/me", tags=["user"])
 
@@ -35,3 +45,12 @@ async def save_location(location: Coordinates, user: CurrentUser) -> User:
 async def delete_location(user: CurrentUser) -> User:
     service.set_location(user, None)
     return user
+
+
+@router.delete("")
+async def delete_account(
+    request: Annotated[AccountDeletionRequest, Query()],
+    user: SignedInUser,
+    session: DatabaseSession,
+) -> RevocationResponse:
+    return await deletion.delete_account(session, user, delete_content=request.delete_content)

@@ -34,6 +34,11 @@ class ProfileRequest(RequestModel):
     language: Language | None = None
 
 
+class AccountDeletionRequest(RequestModel):
+    # If false, the user's posts and comments remain without an author.
+    delete_content: bool = False
+
+
 class UserResponse(ApiModel):
     id: UUID
     provider: Provider
@@ -45,6 +50,7 @@ class UserResponse(ApiModel):
     region: str
     lat: float | None
     lng: float | None
+    location_saved_at: datetime | None
     is_onboarded: bool
     is_suspended: bool
     created_at: datetime

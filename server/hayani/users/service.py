@@ -34,6 +34,7 @@ def update_profile(user: User, request: ProfileRequest) -> None:
 def set_location(user: User, location: Coordinates | None) -> None:
     user.lat = round(location.lat, LOCATION_DECIMALS) if location else None
     user.lng = round(location.lng, LOCATION_DECIMALS) if location else None
+    user.location_saved_at = get_current_time() if location else None
 
 
 def get_origin(user: User) -> tuple[float, float]:

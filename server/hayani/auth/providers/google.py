@@ -1,22 +1,22 @@
-from hayani.auth.errors import ProviderUnavailableError
 from hayani.auth.models import Provider
-from hayani.auth.providers.id_tokens import verify_id_token
-from hayani.auth.providers.identity import VerifiedIdentity
-from hayani.auth.schemas import GoogleSignInRequest
+from hayani.auth.providers.configuration import require_setting
+from hayani.auth.providers.id_tokens import TokenVerifier
+from hayani.auth.providers.results import VerifiedIdentity
+from hayani.auth.schemas import ProviderCredential
 from hayani.core.settings import get_settings
 
 ISSUERS = ["https://accounts.google.com", "accounts.google.com"]
 
 
-async def verify_credential(request: GoogleSignInRequest) -> VerifiedIdentity:
-    settings = get_settings()
-    if not settings.google_web_client_id:
-        raise ProviderUnavailableError("GOOGLE_WEB_CLIENT_ID is not set")
-    claims = await verify_id_token(
-        request.id_token,
-        jwks_url=settings.google_jwks_url,
-        issuers=ISSUERS,
-        audiences=[settings.google_web_client_id],
+async def verify_credential(credential: ProviderCredential) -> VerifiedIdentity:
+    """The nonce claim is ignored: the iOS SDK generates its own, and the Android SDK sets none."""
+    settings = require_setting(get_settings().google, "GOOGLE__WEB_CLIENT_ID")
+    verifier = TokenVerifier(settings.jwks_url, ISSUERS, [settings.web_client_id])
+    claims = await verifier.verify_id_token(credential.require_field("id_token"))
+    return VerifiedIdentity(
+        provider=Provider.GOOGLE,
+        subject=claims["sub"],
+        display_name=claims.get("name"),
+        email=claims.get("email"),
+        is_email_verified=claims.get("email_verified") is True,
     )
-    verified_email = claims.get("email") if claims.get("email_verified") is True else None
-    return VerifiedIdentity(Provider.GOOGLE, claims["sub"], verified_email)
