@@ -1,7 +1,17 @@
 // Debug entry point for phones: the native adapters, plus stand-ins where no vendor is configured.
 import 'react-native-get-random-values';
+import { DevSettings } from 'react-native';
 import { createNativeAdapters } from '../src/adapters/createNativeAdapters';
 import { registerApp } from '../src/registerApp';
-import { createSignInStandIns } from './standIns/signIn';
+import { showToast } from '../src/services/toast.service';
+import { CONTROL_OPTIONS, controls } from './controls';
+import { createDebugAdapters } from './createDebugAdapters';
 
-registerApp({ ...createNativeAdapters(), signIn: createSignInStandIns('http://localhost:8001') });
+CONTROL_OPTIONS.testLogin.forEach(testLogin => {
+    DevSettings.addMenuItem(`Test login: ${testLogin}`, () => {
+        controls.setValues({ testLogin });
+        showToast(`The next sign-in uses testLogin=${testLogin}`, 'info');
+    });
+});
+
+registerApp(createDebugAdapters(createNativeAdapters()));

@@ -1,14 +1,33 @@
 // Replaces the providers' SDKs. The credentials come from the mock providers in server/dev/.
 import axios from 'axios';
+import { ENUMS } from '../../src/services/generated/schemas';
 import { controls } from '../controls';
 
-export function createSignInStandIns(providersUrl) {
+function createSignInStandIn(authorizeUrl) {
     return {
-        google: {
-            async signIn() {
-                const subject = controls.getValues().testLogin;
-                return (await axios.post(`${providersUrl}/google/authorize`, { subject })).data;
-            },
+        async signIn({ nonce }) {
+            const { signInResult, testLogin } = controls.getValues();
+            switch (signInResult) {
+                case 'cancel':
+                    return null;
+                case 'failure':
+                    throw new Error('The signInResult control is set to failure');
+                case 'pending':
+                    return new Promise(() => {});
+                default: {
+                    const { data } = await axios.post(authorizeUrl, { subject: testLogin, nonce });
+                    return { ...data, nonce };
+                }
+            }
         },
     };
+}
+
+export function createSignInStandIns(providersUrl, providers = ENUMS.Provider) {
+    return Object.fromEntries(
+        providers.map(provider => [
+            provider,
+            createSignInStandIn(`${providersUrl}/${provider}/authorize`),
+        ]),
+    );
 }

@@ -22,10 +22,14 @@ export function createSessionService(adapters) {
     }
 
     /** @param {import('./generated/types').SessionResponse} response */
-    async function start({ user, token, refreshToken }) {
-        const nextCredentials = { userId: user.id, token, refreshToken };
-        await secureStorage.writeSecret(JSON.stringify(nextCredentials));
-        credentials = nextCredentials;
+    async function storeCredentials({ user, token, refreshToken }) {
+        const storedCredentials = { userId: user.id, token, refreshToken };
+        await secureStorage.writeSecret(JSON.stringify(storedCredentials));
+        return storedCredentials;
+    }
+
+    async function start(response) {
+        credentials = await storeCredentials(response);
         changes.emit();
     }
 
@@ -49,8 +53,13 @@ export function createSessionService(adapters) {
         try {
             const request = { method: 'POST', url: '/auth/refresh', data: { refreshToken } };
             const response = await sendRequest(request);
+            if (!isSameSession()) {
+                return;
+            }
+            const rotatedCredentials = await storeCredentials(response);
+            // The user can also sign out during the write.
             if (isSameSession()) {
-                await start(response);
+                credentials = rotatedCredentials;
             }
         } catch (error) {
             // Only a refusal ends the session; a network error never does.

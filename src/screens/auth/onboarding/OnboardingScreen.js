@@ -1,18 +1,16 @@
 // Collects role, occupation, region and consent. The answers survive an interruption.
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
+import { CharacterHeading } from '../../../components/auth/CharacterHeading';
 import {
     ActionButton,
-    AppText,
-    CharacterView,
-    HStack,
+    ConfirmSheet,
     ProgressMeter,
     ScreenLayout,
-    VStack,
 } from '../../../components/ui';
 import { IS_FIRST_VISIT_KEY } from '../../../config/storedValueKeys';
-import { useSignOut } from '../../../hooks/useSignOut';
+import { useDeleteAccount } from '../../../hooks/useDeleteAccount';
 import { useStoredValue } from '../../../hooks/useStoredValue';
 import { useCompleteOnboardingMutation } from '../../../services/generated/endpoints';
 import { ConsentStep } from './ConsentStep';
@@ -43,7 +41,8 @@ const INITIAL_ANSWERS = {
 
 export function OnboardingScreen() {
     const { t, i18n } = useTranslation('onboarding');
-    const signOut = useSignOut();
+    const deleteAccount = useDeleteAccount();
+    const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
     const [answers = INITIAL_ANSWERS, setAnswers] = useStoredValue('onboardingAnswers');
     const [, setIsFirstVisit] = useStoredValue(IS_FIRST_VISIT_KEY);
     const [completeOnboarding] = useCompleteOnboardingMutation();
@@ -73,7 +72,8 @@ export function OnboardingScreen() {
             role,
             occupation,
             region,
-            location,
+            // A user who went back and chose recruiter no longer sees the location switch.
+            location: role === 'seeker' ? location : null,
             acceptsTerms,
             language: i18n.language,
         };
@@ -86,7 +86,7 @@ export function OnboardingScreen() {
     return (
         <ScreenLayout
             dismissType={isFirstStep ? 'close' : 'back'}
-            onDismiss={isFirstStep ? signOut : showPreviousStep}
+            onDismiss={isFirstStep ? () => setIsExitSheetOpen(true) : showPreviousStep}
             title={`${stepIndex + 1} / ${STEPS.length}`}
             footer={
                 <ActionButton
@@ -101,16 +101,19 @@ export function OnboardingScreen() {
                 progress={(stepIndex + 1) / STEPS.length}
                 height={4}
             />
-            <HStack gap="sm">
-                <VStack gap="xs" isFlexible>
-                    <AppText variant="heading" role="heading">
-                        {t(`${name}.title`)}
-                    </AppText>
-                    <AppText color="foregroundSecondary">{t(`${name}.description`)}</AppText>
-                </VStack>
-                <CharacterView size={96} expression="happy" tool={tool} />
-            </HStack>
+            <CharacterHeading title={t(`${name}.title`)} description={t(`${name}.description`)} expression="happy" tool={tool} />
             <Step answers={answers} onChange={updateAnswers} />
+            {/* The user has not consented to anything yet, so leaving must not keep the account. */}
+            <ConfirmSheet
+                isOpen={isExitSheetOpen}
+                title={t('exit.title')}
+                description={t('exit.description')}
+                confirmLabel={t('exit.confirm')}
+                cancelLabel={t('exit.cancel')}
+                isDestructive
+                onConfirm={() => deleteAccount({ deleteContent: false })}
+                onClose={() => setIsExitSheetOpen(false)}
+            />
         </ScreenLayout>
     );
 }
