@@ -12,6 +12,7 @@ import {
     useSaveLocationMutation,
 } from '../../services/generated/endpoints';
 import { formatDate } from '../../utils/formatting';
+import { getKstDate } from '../../utils/kstDate';
 
 /** Gives or withdraws consent to store the user's location. */
 export function LocationRow() {
@@ -54,7 +55,7 @@ export function LocationRow() {
                 title={t('onboarding:region.useLocation')}
                 description={
                     locationSavedAt
-                        ? t('locationConsent.saved', { date: formatDate(locationSavedAt) })
+                        ? t('locationConsent.saved', { date: formatDate(getKstDate(locationSavedAt)) })
                         : t('locationConsent.description')
                 }
                 value={isSaving ? requestedValue : lat !== null}
