@@ -24,19 +24,25 @@ async def list_identities(session: AsyncSession, user_id: UUID) -> list[Identity
 
 async def lock_identities(session: AsyncSession, user_id: UUID) -> dict[Provider, Identity]:
     """Return the identities of user_id, whose row lock serializes concurrent changes to them."""
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update())
+    if not await session.scalar(select(User.id).where(User.id == user_id).with_for_update()):
+        raise NotFoundError(f"user_id={user_id} was deleted by a concurrent request")
     return {identity.provider: identity for identity in await list_identities(session, user_id)}
+
+
+async def lock_subject(session: AsyncSession, provider: Provider, subject: str) -> Identity | None:
+    """Return the identity of subject. The lock is advisory, because a new subject has no row."""
+    lock_key = func.hashtextextended(f"{provider}:{subject}", 0)
+    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    return await session.get(Identity, (provider, subject))
 
 
 async def accept_verification(session: AsyncSession, verified: VerifiedIdentity) -> Identity | None:
     """Consume the nonce of verified, cancel its pending revocation and return its stored row."""
     if verified.nonce is not None:
         await consume_nonce(session, verified.nonce)
-    # The lock serializes concurrent first sign-ins of one subject, for which no row exists yet.
-    lock_key = func.hashtextextended(f"{verified.provider}:{verified.subject}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    identity = await lock_subject(session, verified.provider, verified.subject)
     await cancel_revocation(session, verified.provider, verified.subject)
-    return await session.get(Identity, (verified.provider, verified.subject))
+    return identity
 
 
 def update_identity(identity: Identity, verified: VerifiedIdentity) -> None:

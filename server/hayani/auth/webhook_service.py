@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.auth.models import DeviceSession, Identity, ProcessedWebhook
 from hayani.auth.providers.results import EventKind, ProviderEvent
-from hayani.auth.service import lock_identities
+from hayani.auth.service import lock_identities, lock_subject
 from hayani.auth.sessions import revoke_sessions
 from hayani.users.deletion import delete_account
 from hayani.users.models import User
@@ -42,7 +42,7 @@ async def remove_identity(session: AsyncSession, user: User, identity: Identity)
 async def apply_provider_event(session: AsyncSession, event: ProviderEvent) -> None:
     if event.event_id and not await record_first_delivery(session, event):
         return
-    identity = await session.get(Identity, (event.provider, event.subject))
+    identity = await lock_subject(session, event.provider, event.subject)
     if identity is None:
         return
     user = await session.get_one(User, identity.user_id)

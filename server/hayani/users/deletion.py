@@ -22,7 +22,8 @@ async def delete_account(
     """Erase user and their files. Posts and comments remain anonymous unless delete_content."""
     # The lock also blocks a concurrent upload, whose file would otherwise remain without an owner.
     identities = await lock_identities(session, user.id)
-    await queue_deletion_receipt(session, user)
+    if user.is_onboarded:
+        await queue_deletion_receipt(session, user)
     await close_recruiter_clinic(session, user.id)
     await remove_user_activity(session, user.id, delete_content=delete_content)
     await revoke_sessions(session, DeviceSession.user_id == user.id)
