@@ -55,7 +55,9 @@ export function LocationRow() {
                 title={t('onboarding:region.useLocation')}
                 description={
                     locationSavedAt
-                        ? t('locationConsent.saved', { date: formatDate(getKstDate(locationSavedAt)) })
+                        ? t('locationConsent.saved', {
+                              date: formatDate(getKstDate(locationSavedAt)),
+                          })
                         : t('locationConsent.description')
                 }
                 value={isSaving ? requestedValue : lat !== null}

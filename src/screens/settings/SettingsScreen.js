@@ -34,7 +34,9 @@ export function SettingsScreen({ navigation }) {
                 />
             </ListSection>
             {user.role === 'admin' && (
-                <ListSection>{renderLink('AdminHome', 'shield-crown-outline', 'admin')}</ListSection>
+                <ListSection>
+                    {renderLink('AdminHome', 'shield-crown-outline', 'admin')}
+                </ListSection>
             )}
             <ListSection title={t('sections.preferences')}>
                 {renderLink('NotificationSettings', 'bell-outline', 'notifications')}
@@ -42,7 +44,8 @@ export function SettingsScreen({ navigation }) {
             </ListSection>
             <ListSection title={t('sections.privacy')}>
                 {isJobSeeker && <LocationRow />}
-                {isJobSeeker && renderLink('HiddenClinics', 'eye-off-outline', 'career:hidden.title')}
+                {isJobSeeker &&
+                    renderLink('HiddenClinics', 'eye-off-outline', 'career:hidden.title')}
                 {renderLink('BlockedUsers', 'account-cancel-outline', 'blockedUsers')}
             </ListSection>
             <ListSection title={t('sections.account')}>

@@ -3,12 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { CharacterHeading } from '../../../components/auth/CharacterHeading';
-import {
-    ActionButton,
-    ConfirmSheet,
-    ProgressMeter,
-    ScreenLayout,
-} from '../../../components/ui';
+import { ActionButton, ConfirmSheet, ProgressMeter, ScreenLayout } from '../../../components/ui';
 import { IS_FIRST_VISIT_KEY } from '../../../config/storedValueKeys';
 import { useDeleteAccount } from '../../../hooks/useDeleteAccount';
 import { useStoredValue } from '../../../hooks/useStoredValue';
@@ -101,7 +96,12 @@ export function OnboardingScreen() {
                 progress={(stepIndex + 1) / STEPS.length}
                 height={4}
             />
-            <CharacterHeading title={t(`${name}.title`)} description={t(`${name}.description`)} expression="happy" tool={tool} />
+            <CharacterHeading
+                title={t(`${name}.title`)}
+                description={t(`${name}.description`)}
+                expression="happy"
+                tool={tool}
+            />
             <Step answers={answers} onChange={updateAnswers} />
             {/* The user has not consented to anything yet, so leaving must not keep the account. */}
             <ConfirmSheet
