@@ -18,6 +18,7 @@ export * from './FilterChip';
 export * from './FloatingButton';
 export * from './FormField';
 export * from './FormInput';
+export * from './FormLoader';
 export * from './GroupedCell';
 export * from './HorizontalScroller';
 export * from './IconButton';

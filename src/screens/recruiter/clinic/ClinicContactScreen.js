@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, DiscardGuard, InlineBanner, ScreenLayout } from '../../../components/ui';
+import {
+    ActionButton,
+    DiscardGuard,
+    FormLoader,
+    InlineBanner,
+    ScreenLayout,
+} from '../../../components/ui';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
     useGetOwnClinicQuery,
     useUpdateClinicContactMutation,
 } from '../../../services/generated/endpoints';
 import { showToast } from '../../../services/toast.service';
-import { FormLoader } from '../FormLoader';
 import { buildContactValues, ContactFields } from './ContactFields';
 
 function ContactForm({ title, clinic }) {

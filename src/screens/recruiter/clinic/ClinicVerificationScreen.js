@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatBusinessNumber } from '../../../components/recruiter/clinicFormatting';
-import { ActionButton, DiscardGuard, FormField, ScreenLayout } from '../../../components/ui';
+import {
+    ActionButton,
+    DiscardGuard,
+    FormField,
+    FormLoader,
+    ScreenLayout,
+} from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
@@ -11,7 +17,6 @@ import {
 } from '../../../services/generated/endpoints';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
 import { showToast } from '../../../services/toast.service';
-import { FormLoader } from '../FormLoader';
 import { FormSection } from '../FormSection';
 import { CertificateField } from './CertificateField';
 import { buildContactValues, ContactFields } from './ContactFields';

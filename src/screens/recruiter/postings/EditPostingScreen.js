@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard, InlineBanner } from '../../../components/ui';
+import { DiscardGuard, FormLoader, InlineBanner } from '../../../components/ui';
 import {
     useGetClinicPostingQuery,
     useUpdatePostingMutation,
 } from '../../../services/generated/endpoints';
 import { showToast } from '../../../services/toast.service';
 import { ACTIVE_STAGES } from '../applicants/StageCounts';
-import { FormLoader } from '../FormLoader';
 import { PostingFormLayout } from './PostingFormLayout';
 import { buildFormValues, buildPostingRequest } from './postingFormValues';
 

@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard, InlineBanner } from '../../../components/ui';
+import { DiscardGuard, FormLoader, InlineBanner } from '../../../components/ui';
 import { useGetClinicPostingQuery } from '../../../services/generated/endpoints';
-import { FormLoader } from '../FormLoader';
 import { PostingFormLayout } from './PostingFormLayout';
 import { buildFormValues, getDefaultDeadline } from './postingFormValues';
 import { addIdempotencyKey, usePublishPosting } from './usePublishPosting';

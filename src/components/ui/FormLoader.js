@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { ErrorPlaceholder, ScreenLayout, SkeletonRows } from '../../components/ui';
+import { ErrorPlaceholder } from './ErrorPlaceholder';
+import { ScreenLayout } from './ScreenLayout';
+import { SkeletonRows } from './Skeleton';
 
 /** Renders children(data) with the first response of query, so no form starts from cached data. */
 export function FormLoader({ title, query, children }) {
