@@ -3,9 +3,11 @@ import { CONTROL_OPTIONS, controls } from '../controls';
 import { shareControlsBetweenFrames } from './sharedControls';
 import { secureStorage } from './standIns/secureStorage';
 
+const getAppWindow = () => document.querySelector('iframe').contentWindow;
+
 async function restartSignedOut() {
     await secureStorage.deleteSecret();
-    document.querySelector('iframe').contentWindow.location.reload();
+    getAppWindow().location.reload();
 }
 
 function createControl(name, options) {
@@ -23,7 +25,22 @@ function createControl(name, options) {
     return label;
 }
 
-shareControlsBetweenFrames();
-for (const [name, options] of Object.entries(CONTROL_OPTIONS)) {
-    document.getElementById('controls').append(createControl(name, options));
+function createPushButton(text, message) {
+    const button = document.createElement('button');
+    button.type = 'button';
+    button.textContent = text;
+    button.addEventListener('click', () =>
+        getAppWindow().preview.adapters.pushGateway.emitMessage(message),
+    );
+    return button;
 }
+
+shareControlsBetweenFrames();
+const form = document.getElementById('controls');
+for (const [name, options] of Object.entries(CONTROL_OPTIONS)) {
+    form.append(createControl(name, options));
+}
+form.append(
+    createPushButton('Receive a push message', { isTapped: false }),
+    createPushButton('Tap a push message', { isTapped: true }),
+);

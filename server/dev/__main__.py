@@ -75,7 +75,9 @@ def run_beat() -> None:
 def run_mail_sink(context: typer.Context) -> None:
     """Stand-in for the SMTP server: prints each message and saves it under .data/."""
     directory_name = f"mail_{context.obj}" if context.obj else "mail"
-    asyncio.run(serve_mail(environment.MAIL_SINK_PORT, environment.DATA_DIRECTORY / directory_name))
+    output_directory = environment.DATA_DIRECTORY / directory_name
+    output_directory.mkdir(exist_ok=True)
+    asyncio.run(serve_mail(environment.MAIL_SINK_PORT, output_directory))
 
 
 @commands.command("events")

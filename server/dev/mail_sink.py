@@ -54,7 +54,6 @@ async def serve_mail(port: int, output_directory: Path) -> None:
     """Print each message and save it in output_directory as an .eml file."""
 
     def store_message(message: EmailMessage) -> None:
-        output_directory.mkdir(exist_ok=True)
         path = output_directory / f"{time_ns()}.eml"
         path.write_bytes(message.as_bytes())
         print(f"To {message['To']}: {message['Subject']} ({path})\n{get_message_text(message)}")

@@ -58,7 +58,7 @@ async def send_code(session: AsyncSession, user: User, address: str) -> None:
 
 async def record_attempt(session: AsyncSession, user: User) -> EmailConfirmation:
     """Count one attempt at the user's code, which must be unexpired and have attempts left."""
-    confirmation = await session.scalar(
+    confirmation: EmailConfirmation | None = await session.scalar(
         update(EmailConfirmation)
         .where(
             EmailConfirmation.user_id == user.id,
