@@ -1,0 +1,71 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { buildPost } from '../../../__tests__/support/communityData';
+import { mockApi, renderScreen } from '../../../__tests__/support/renderApp';
+import { EditPostScreen } from '../editor/EditPostScreen';
+import { NewPostScreen } from '../editor/NewPostScreen';
+
+const post = buildPost({ isOwn: true });
+
+async function enterText(label, text) {
+    const input = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(input, text));
+}
+
+const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
+
+async function restartComposer({ storage }) {
+    screen.unmount();
+    await renderScreen(NewPostScreen, { adapters: { storage } });
+}
+
+test('an empty post marks its three fields and sends nothing', async () => {
+    await renderScreen(NewPostScreen);
+
+    await pressButton('Publish');
+
+    expect(await screen.findAllByText('This is required.')).toHaveLength(3);
+    expect(mockApi.history.post).toHaveLength(0);
+});
+
+test('posting offline says so and keeps the draft', async () => {
+    mockApi.onPost('/posts').networkError();
+    const { adapters } = await renderScreen(NewPostScreen, { params: { category: 'lounge' } });
+    await enterText('Title', post.title);
+    await enterText('Text', post.body);
+
+    await pressButton('Publish');
+    await screen.findByText("You're offline.");
+    await restartComposer(adapters);
+
+    expect(screen.getByDisplayValue(post.body)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Lounge' })).toBeChecked();
+});
+
+test('a discarded draft does not return', async () => {
+    const { adapters } = await renderScreen(NewPostScreen);
+    await enterText('Title', post.title);
+
+    await pressButton('Discard draft');
+    await pressButton('Discard');
+    await restartComposer(adapters);
+
+    expect(screen.queryByDisplayValue(post.title)).toBeNull();
+});
+
+test('a refetch updates the unchanged fields of an edit and keeps the changed one', async () => {
+    mockApi.onGet(`/posts/${post.id}`).reply(200, post);
+    mockApi.onPut(`/posts/${post.id}`).reply(200, post);
+    const { adapters } = await renderScreen(EditPostScreen, { params: { postId: post.id } });
+    await enterText('Text', 'Typed here');
+    mockApi.onGet(`/posts/${post.id}`).reply(200, { ...post, title: 'Edited elsewhere' });
+
+    act(() => adapters.sockets.at(-1).onopen());
+    await screen.findByDisplayValue('Edited elsewhere');
+    await pressButton('Save');
+
+    expect(JSON.parse(mockApi.history.put[0].data)).toEqual({
+        category: post.category,
+        title: 'Edited elsewhere',
+        body: 'Typed here',
+    });
+});
