@@ -23,6 +23,7 @@ export const lightColors = {
     criticalTint: '#FFEEF0',
     neutral: '#4A5B5A',
     neutralTint: '#EEF2F3',
+    favorite: '#C98200',
 };
 
 export const darkColors = {
@@ -49,6 +50,7 @@ export const darkColors = {
     criticalTint: '#42191F',
     neutral: '#B4C2C0',
     neutralTint: '#25302F',
+    favorite: '#FFD166',
 };
 
 // A tone names a pair of colours: `brand` is drawn on `brandTint`.

@@ -18,7 +18,27 @@ test('drops the previous value when the new one is too large to store', async ()
     const cache = createDiskCache(createMemoryStorage());
     await cache.writeValue('key', 'previous');
 
-    await cache.writeValue('key', 'x'.repeat(500000));
+    await cache.writeValue('key', 'x'.repeat(2500000));
 
     expect(await cache.readValue('key')).toBeNull();
+});
+
+test('stores a long value in well-formed items that Android can read', async () => {
+    const storage = createMemoryStorage();
+    const value = `${'치'.repeat(399998)}🦷${'아'.repeat(600000)}`;
+
+    await createDiskCache(storage).writeValue('key', value);
+
+    const items = await Promise.all((await storage.getAllKeys()).map(storage.getItem));
+    expect(items.every(item => item.length <= 400000 && item.isWellFormed())).toBe(true);
+    expect(await createDiskCache(storage).readValue('key')).toBe(value);
+});
+
+test('deletes every chunk of a long value', async () => {
+    const storage = createMemoryStorage();
+    await createDiskCache(storage).writeValue('key', 'x'.repeat(1000000));
+
+    await createDiskCache(storage).deleteValue('key');
+
+    expect(await storage.getAllKeys()).toEqual(['cache/index']);
 });
