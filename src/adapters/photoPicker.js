@@ -1,13 +1,25 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 const IMAGE_OPTIONS = {
     mediaType: 'photo',
     // Converts HEIC to JPEG.
     assetRepresentationMode: 'compatible',
-    maxWidth: 1920,
-    maxHeight: 1920,
+    // The library resizes a PNG but keeps it lossless. At this size most screenshots fit in 2 MB.
+    maxWidth: 1600,
+    maxHeight: 1600,
     quality: 0.8,
 };
+
+// The library opens a black viewfinder on iOS when access is denied. The system photo pickers and
+// Android's camera intent need no permission.
+async function isCameraDenied() {
+    if (Platform.OS !== 'ios') {
+        return false;
+    }
+    return [RESULTS.BLOCKED, RESULTS.DENIED].includes(await request(PERMISSIONS.IOS.CAMERA));
+}
 
 export const photoPicker = {
     /**
@@ -15,6 +27,9 @@ export const photoPicker = {
      * 'cancelled', 'denied' or 'failed', and a photo is {uri, name, type}.
      */
     async pickPhotos({ source, limit }) {
+        if (source === 'camera' && (await isCameraDenied())) {
+            return { status: 'denied', photos: [] };
+        }
         const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
         const response = await launchPicker({ ...IMAGE_OPTIONS, selectionLimit: limit });
         if (response.didCancel) {
@@ -26,11 +41,10 @@ export const photoPicker = {
                 photos: [],
             };
         }
-        const photos = response.assets.map(({ uri, fileName, type }) => ({
-            uri,
-            name: fileName,
-            type,
-        }));
+        // Android's document picker, used where there is no photo picker, ignores selectionLimit.
+        const photos = response.assets
+            .slice(0, limit)
+            .map(({ uri, fileName, type }) => ({ uri, name: fileName, type }));
         return { status: 'picked', photos };
     },
 };

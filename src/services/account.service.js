@@ -4,6 +4,7 @@ import { createAppStore } from '../store/createAppStore';
 import { startQueryPersistence } from '../store/queryPersistence';
 import { baseApi } from './api.service';
 import { createHttpService } from './http.service';
+import { createJournalService } from './journal.service';
 import { createMediaService } from './media.service';
 import { createRealtimeService } from './realtime.service';
 import { startRefetching } from './refetch.service';
@@ -19,9 +20,17 @@ export function createAccountServices({ adapters, session, userId }) {
     const media = createMediaService({ ...context, http });
     const realtime = createRealtimeService(context);
     const { store, persistor } = createAppStore({ http, deviceStorage, accountStorage });
+    const journal = createJournalService({
+        ...context,
+        http,
+        media,
+        storage: accountStorage,
+        dispatch: store.dispatch,
+    });
     const stopQueryPersistence = startQueryPersistence(store, accountStorage);
     const stopRefetching = startRefetching({ adapters, realtime, store });
     realtime.connect();
+    journal.loadRecords();
 
     async function eraseLocalData() {
         await accountStorage.erase();
@@ -43,6 +52,7 @@ export function createAccountServices({ adapters, session, userId }) {
         http,
         media,
         realtime,
+        journal,
         store,
         persistor,
         accountStorage,

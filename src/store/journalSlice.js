@@ -1,5 +1,6 @@
 // The entries and goals that screens show. services/journal/ stores them and is the only writer.
 import { createSlice } from '@reduxjs/toolkit';
+import { getMonth } from '../utils/calendarMonth';
 
 /**
  * @typedef {object} JournalRecord
@@ -13,7 +14,7 @@ export const PROJECTS_PARTITION_KEY = 'projects';
 
 /** Records are partitioned by month, so that a save copies one month instead of the history. */
 export function getPartitionKey(content) {
-    return content.kind === 'project' ? PROJECTS_PARTITION_KEY : content.date.slice(0, 7);
+    return content.kind === 'project' ? PROJECTS_PARTITION_KEY : getMonth(content.date);
 }
 
 export const journalSlice = createSlice({

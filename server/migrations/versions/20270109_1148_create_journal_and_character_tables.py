@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "6286dfa74a60"
-down_revision = "083fab7ebf9d"
+down_revision = "bbf0b8f1bd6e"
 
 
 def upgrade() -> None:

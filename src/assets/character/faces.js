@@ -3,6 +3,8 @@ import { illustrationColors as palette } from '../../theme';
 
 const line = { fill: 'none', stroke: palette.outline, strokeWidth: 3.75 };
 
+const HEART_EYE = 'c-14-9-9-21 0-14 9-7 14 5 0 14z';
+
 export const FACES = {
     idle: (
         <G>
@@ -37,6 +39,38 @@ export const FACES = {
         <G>
             <Path d="M69 103q7 7 14 0M117 103q7 7 14 0" {...line} />
             <Ellipse cx={100} cy={119} rx={4} ry={5} fill={palette.outline} />
+        </G>
+    ),
+    blinking: <Path d="M70 104h12M118 104h12M92 114q8 9 16 0" {...line} />,
+    chewing: (
+        <G>
+            <Circle cx={62} cy={117} r={11} fill={palette.blush} />
+            <Circle cx={138} cy={117} r={11} fill={palette.blush} />
+            <Path d="M69 105q7-10 14 0M117 105q7-10 14 0M89 117q5.5 7 11 0 5.5 7 11 0" {...line} />
+        </G>
+    ),
+    loving: (
+        <G>
+            <Path
+                d={`M76 111${HEART_EYE}M124 111${HEART_EYE}`}
+                fill={palette.coral}
+                stroke={palette.outline}
+                strokeWidth={2.5}
+            />
+            <Path d="M90 116q10 13 20 0" {...line} />
+        </G>
+    ),
+    crying: (
+        <G>
+            <Path d="M75 107v22M125 107v22" stroke={palette.sky} strokeWidth={9} />
+            <Path d="M67 103h17M116 103h17M91 122q9-10 18 0" {...line} />
+        </G>
+    ),
+    angry: (
+        <G>
+            <Circle cx={77} cy={106} r={5.5} fill={palette.outline} />
+            <Circle cx={123} cy={106} r={5.5} fill={palette.outline} />
+            <Path d="M67 91l18 8M133 91l-18 8M92 123l8-6 8 6" {...line} />
         </G>
     ),
 };

@@ -47,4 +47,11 @@ export const TOOLS = {
             strokeWidth={3.5}
         />
     ),
+    book: (
+        <G stroke={palette.outline} strokeWidth={3.5} transform="rotate(10 178 102)">
+            <Rect x={162} y={78} width={31} height={42} rx={4} fill={palette.sky} />
+            <Path d="M169 78v42" />
+            <Path d="M176 90h10M176 98h6" stroke={palette.white} strokeWidth={3} />
+        </G>
+    ),
 };
