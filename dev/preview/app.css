@@ -43,3 +43,13 @@ textarea {
     font-family: Pretendard-Bold;
     src: url('../../src/assets/fonts/Pretendard-Bold.otf');
 }
+@font-face {
+    font-family: HayaniStickers;
+    src: url('../../src/assets/fonts/HayaniStickers.ttf');
+}
+/* Represents the phone's system font, which supplies the sticker font's Hangul. */
+@font-face {
+    font-family: HayaniStickers;
+    src: url('../../src/assets/fonts/Pretendard-Medium.otf');
+    unicode-range: U+1100-11FF, U+3130-318F, U+AC00-D7AF;
+}

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { CONNECTED_EVENT } from '../services/realtime.service';
 import { useServices } from './useServices';
 
-/** Returns {uri, error} for an uploaded image. It downloads once, and retries on reconnect. */
-export function useMediaUri(mediaKey, size = 'original') {
-    const { media, realtime } = useServices();
+/** Returns {uri, error} from imageSource.getImageUri(mediaKey, size), and retries on reconnect. */
+export function useImageUri(imageSource, mediaKey, size) {
+    const { realtime } = useServices();
     const [result, setResult] = useState({});
 
     useEffect(() => {
@@ -13,7 +13,7 @@ export function useMediaUri(mediaKey, size = 'original') {
         }
         let isCurrent = true;
         const loadImage = () =>
-            media.getImageUri(mediaKey, size).then(
+            imageSource.getImageUri(mediaKey, size).then(
                 uri => isCurrent && setResult({ mediaKey, uri }),
                 error => isCurrent && setResult({ mediaKey, error }),
             );
@@ -23,8 +23,13 @@ export function useMediaUri(mediaKey, size = 'original') {
             isCurrent = false;
             unsubscribe();
         };
-    }, [media, mediaKey, realtime, size]);
+    }, [imageSource, mediaKey, realtime, size]);
 
     // A recycled list row must not show the previous key's image.
     return result.mediaKey === mediaKey ? result : {};
+}
+
+/** Returns {uri, error} for an uploaded image, which downloads once. */
+export function useMediaUri(mediaKey, size = 'original') {
+    return useImageUri(useServices().media, mediaKey, size);
 }

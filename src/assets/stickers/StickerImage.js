@@ -1,4 +1,4 @@
-// After a change to any drawing, rebuild the editor's font with `npm run generate:sticker-font`.
+// After a change to any drawing, rebuild the editor's font as docs/journal.md describes.
 import Svg, { G } from 'react-native-svg';
 import { illustrationColors as palette } from '../../theme';
 import { CHARACTER_STICKERS } from './characterStickers';

@@ -7,11 +7,17 @@ import { ConfirmSheet } from './ConfirmSheet';
  * Asks before the screen is left while hasChanges is true, including by gesture or back button.
  * A form that leaves after saving passes `formState.isDirty && !formState.isSubmitting`.
  */
-export function DiscardGuard({ hasChanges }) {
+export function DiscardGuard({ hasChanges, onDiscard }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const [blockedAction, setBlockedAction] = useState(null);
     usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+    function discardChanges() {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+    }
+
     return (
         <ConfirmSheet
             isOpen={blockedAction !== null}
@@ -20,7 +26,7 @@ export function DiscardGuard({ hasChanges }) {
             confirmLabel={t('discard.confirm')}
             cancelLabel={t('discard.cancel')}
             isDestructive
-            onConfirm={() => navigation.dispatch(blockedAction)}
+            onConfirm={discardChanges}
             onClose={() => setBlockedAction(null)}
         />
     );

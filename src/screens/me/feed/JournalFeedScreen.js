@@ -96,3 +96,7 @@ export function JournalFeedScreen({ navigation, route }) {
         </VStack>
     );
 }
+
+const useStyles = createStyles(() => ({
+    summary: { padding: spacing.lg, paddingBottom: spacing.md },
+}));
