@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "6286dfa74a60"
-down_revision = "bbf0b8f1bd6e"
+down_revision = "1225c86420ea"
 
 
 def upgrade() -> None:
