@@ -49,5 +49,6 @@ export default defineConfig(({ mode }) => ({
         rolldownOptions: { moduleTypes, input: 'dev/preview/app.html' },
     },
     server,
-    preview: server,
+    // Compressing the bundle for each loopback request would slow the tests down.
+    preview: { ...server, headers: { 'Content-Encoding': 'identity' } },
 }));

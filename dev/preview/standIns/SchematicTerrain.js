@@ -9,7 +9,7 @@ const PALETTES = {
 /** origin is the pixel position of a fixed coordinate, so that the terrain moves with the map. */
 export function SchematicTerrain({ origin, pixelsPerDegree, isDark, children }) {
     const palette = PALETTES[isDark ? 'dark' : 'light'];
-    const scale = (TILE_LAT_DEGREES * pixelsPerDegree) / TILE_SIZE;
+    const scale = Math.max(1, (TILE_LAT_DEGREES * pixelsPerDegree) / TILE_SIZE);
     return (
         <svg width="100%" height="100%" aria-hidden>
             <pattern

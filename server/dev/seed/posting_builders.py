@@ -29,8 +29,8 @@ BENEFIT_IDS = [
     "education_support",
     "summer_leave",
 ]
-# About 2 km.
-MAX_OFFSET_DEGREES = 0.018
+# About 2.5 km.
+MAX_OFFSET_DEGREES = 0.024
 
 
 def build_clinic(
