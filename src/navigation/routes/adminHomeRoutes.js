@@ -1,1 +1,3 @@
-export const adminHomeRoutes = [];
+import { AdminHomeScreen } from '../../screens/admin/AdminHomeScreen';
+
+export const adminHomeRoutes = [{ name: 'AdminHome', getComponent: () => AdminHomeScreen }];

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { DIGITS_CONSTRAINTS } from '../../../components/ebooks/numberFields';
+import { AppText, ChipField, FormField, Separator } from '../../../components/ui';
+import { useEnumOptions } from '../../../hooks/useEnumOptions';
+import { CONSTRAINTS } from '../../../services/generated/schemas';
+import { TaughtSkillsField } from './TaughtSkillsField';
+
+function GroupTitle({ title }) {
+    return (
+        <>
+            <Separator isInset={false} />
+            <AppText variant="title" role="heading">
+                {title}
+            </AppText>
+        </>
+    );
+}
+
+export function EbookFields({ control }) {
+    const { t } = useTranslation('admin');
+    const priceOptions = [
+        { value: true, label: t('ebooks:free') },
+        { value: false, label: t('ebooks:paid') },
+    ];
+    const bindField = name => ({
+        control,
+        name,
+        label: t(`editor.fields.${name}`),
+        constraints: CONSTRAINTS.EbookRequest[name],
+    });
+    return (
+        <>
+            <FormField {...bindField('title')} />
+            <FormField {...bindField('author')} />
+            <FormField {...bindField('publisher')} />
+            <FormField
+                {...bindField('year')}
+                constraints={DIGITS_CONSTRAINTS}
+                patternMessage={t('ebooks:digitsOnly')}
+                inputMode="numeric"
+            />
+            <FormField
+                {...bindField('url')}
+                placeholder="https://"
+                patternMessage={t('fieldErrors.invalid_link')}
+                inputMode="url"
+                autoCapitalize="none"
+                autoCorrect={false}
+            />
+            <FormField {...bindField('summary')} multiline />
+            <FormField
+                {...bindField('learningPoints')}
+                hint={t('editor.hints.learningPoints')}
+                multiline
+            />
+
+            <GroupTitle title={t('editor.classification')} />
+            <FormField
+                {...bindField('topic')}
+                component={ChipField}
+                options={useEnumOptions('StudyTopic')}
+                isRequired
+            />
+            <FormField
+                {...bindField('level')}
+                component={ChipField}
+                options={useEnumOptions('EbookLevel')}
+            />
+            <FormField
+                {...bindField('language')}
+                component={ChipField}
+                options={useEnumOptions('EbookLanguage')}
+            />
+            <FormField {...bindField('isFree')} component={ChipField} options={priceOptions} />
+            <FormField
+                {...bindField('skills')}
+                component={TaughtSkillsField}
+                hint={t('editor.hints.skills')}
+            />
+            <FormField {...bindField('keywords')} hint={t('editor.hints.keywords')} />
+
+            <GroupTitle title={t('editor.recommendation')} />
+            <FormField {...bindField('recommender')} hint={t('editor.hints.recommender')} />
+            <FormField {...bindField('recommendation')} multiline />
+        </>
+    );
+}

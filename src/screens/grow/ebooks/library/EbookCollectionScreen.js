@@ -1,0 +1,49 @@
+// Every published book of one collection, in the admin's order.
+import { useTranslation } from 'react-i18next';
+import { EBOOK_ROWS_SKELETON, renderEbookRow } from '../../../../components/ebooks/EbookRow';
+import {
+    AppText,
+    getVisibleData,
+    QueryList,
+    ScreenLayout,
+    StatePlaceholder,
+    VStack,
+} from '../../../../components/ui';
+import { useGetEbookCollectionQuery } from '../../../../services/generated/endpoints';
+
+export function EbookCollectionScreen({ navigation, route }) {
+    const { t } = useTranslation('ebooks');
+    const collectionQuery = useGetEbookCollectionQuery({ collectionId: route.params.collectionId });
+    const collection = getVisibleData(collectionQuery);
+    const header = collection && (
+        <VStack gap="xs">
+            <AppText variant="secondary" weight="semiBold" color="brand">
+                {t('bookCount', { count: collection.ebooks.length })}
+            </AppText>
+            <AppText variant="heading" role="heading">
+                {collection.title}
+            </AppText>
+            {collection.description !== '' && (
+                <AppText color="foregroundSecondary">{collection.description}</AppText>
+            )}
+        </VStack>
+    );
+    return (
+        <ScreenLayout title={t('collection.title')} isScrollable={false}>
+            <QueryList
+                query={collectionQuery}
+                items={collection?.ebooks}
+                renderItem={renderEbookRow}
+                header={header}
+                skeleton={EBOOK_ROWS_SKELETON}
+                empty={
+                    <StatePlaceholder
+                        title={t('collection.empty')}
+                        actionLabel={t('library.browse')}
+                        onAction={navigation.goBack}
+                    />
+                }
+            />
+        </ScreenLayout>
+    );
+}

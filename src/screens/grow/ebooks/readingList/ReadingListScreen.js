@@ -1,0 +1,82 @@
+// "My shelf": the saved books by status, under this year's totals.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EBOOK_ROWS_SKELETON } from '../../../../components/ebooks/EbookRow';
+import {
+    ChipGroup,
+    MetricStrip,
+    QueryList,
+    ScreenLayout,
+    StatePlaceholder,
+} from '../../../../components/ui';
+import { useEnumOptions } from '../../../../hooks/useEnumOptions';
+import { useKstToday } from '../../../../hooks/useKstToday';
+import { openTabSection } from '../../../../navigation/navigationRef';
+import { getKstDate } from '../../../../utils/kstDate';
+import { ReadingListRow } from './ReadingListRow';
+import { useReadingList } from './useReadingList';
+
+const renderEntry = ({ item }) => <ReadingListRow entry={item} />;
+const getEbookId = entry => entry.ebook.id;
+
+function ReadingMetrics({ entries }) {
+    const { t } = useTranslation('ebooks');
+    const year = useKstToday().slice(0, 4);
+    const finishedThisYear = entries.filter(
+        ({ finishedAt }) => finishedAt && getKstDate(finishedAt).startsWith(year),
+    );
+    const metrics = [
+        { label: t('readingList.finishedThisYear'), value: finishedThisYear.length },
+        {
+            label: t('ReadingStatus.reading'),
+            value: entries.filter(({ status }) => status === 'reading').length,
+        },
+        {
+            label: t('notes.title'),
+            value: entries.reduce((sum, { noteCount }) => sum + noteCount, 0),
+        },
+    ];
+    return <MetricStrip metrics={metrics} />;
+}
+
+export function ReadingListScreen() {
+    const { t } = useTranslation('ebooks');
+    const [status, setStatus] = useState();
+    const statusOptions = [{ label: t('all') }, ...useEnumOptions('ReadingStatus')];
+    const readingList = useReadingList();
+    const { entries } = readingList;
+    const hasEntries = entries?.length > 0;
+
+    return (
+        <ScreenLayout title={t('readingList.title')} isScrollable={false}>
+            <QueryList
+                query={readingList}
+                items={entries?.filter(entry => !status || entry.status === status)}
+                renderItem={renderEntry}
+                keyExtractor={getEbookId}
+                skeleton={EBOOK_ROWS_SKELETON}
+                header={
+                    hasEntries && (
+                        <>
+                            <ReadingMetrics entries={entries} />
+                            <ChipGroup
+                                isScrollable
+                                options={statusOptions}
+                                value={status}
+                                onChange={setStatus}
+                            />
+                        </>
+                    )
+                }
+                empty={
+                    <StatePlaceholder
+                        title={t(`readingList.empty.${hasEntries ? status : 'all'}`)}
+                        description={t('readingList.empty.description')}
+                        actionLabel={t('library.browse')}
+                        onAction={() => openTabSection('Grow', 'ebooks')}
+                    />
+                }
+            />
+        </ScreenLayout>
+    );
+}
