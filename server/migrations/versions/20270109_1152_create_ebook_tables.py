@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "cae6bc37deee"
-down_revision = "bbf0b8f1bd6e"
+down_revision = "6286dfa74a60"
 
 
 def upgrade() -> None:
