@@ -42,7 +42,10 @@ for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles']) {
         test.use({ timezoneId });
         test.beforeEach(({ page }) => page.clock.setSystemTime(EARLY_MORNING));
 
-        test('acceptance 8: Save & next clears the editor, shows the bubble and adds to the feed', async ({ app, accounts }) => {
+        test('acceptance 8: Save & next clears the editor, shows the bubble and adds to the feed', async ({
+            app,
+            accounts,
+        }) => {
             await launchMeTab({ app, accounts });
             await startEntry(app, 'First scaling of the year');
             await app.pressControl('Tired', 'radio');
@@ -60,14 +63,19 @@ for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles']) {
             await expect(feedPage.locator('img')).toHaveCount(2);
         });
 
-        test('acceptance 9: an edit from the card shows the new text and an updated time', async ({ app, accounts }) => {
+        test('acceptance 9: an edit from the card shows the new text and an updated time', async ({
+            app,
+            accounts,
+        }) => {
             const createdAt = buildKstInstant(TODAY, '00:05');
             await launchMeTab({ app, accounts }, [buildEntry({ createdAt })]);
             await app.pressControl('Feed', 'tab');
 
             await editEntry(app, 'A busy day after all');
 
-            await expect(getFeedPage(app, 'A busy day after all')).toContainText(/00:05 · Edited 00:3\d/);
+            await expect(getFeedPage(app, 'A busy day after all')).toContainText(
+                /00:05 · Edited 00:3\d/,
+            );
         });
 
         test('acceptance 10: a project due in 3 days shows D-3', async ({ app, accounts }) => {
@@ -82,9 +90,15 @@ for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles']) {
             await app.expectText('D-3');
         });
 
-        test('acceptance 11: 3 of 4 goals done in a week show level 4', async ({ app, accounts }) => {
+        test('acceptance 11: 3 of 4 goals done in a week show level 4', async ({
+            app,
+            accounts,
+        }) => {
             const titles = ['Quiz', 'Read', 'Stretch'];
-            await launchMeTab({ app, accounts }, titles.map(title => buildDailyGoal({ title, date: TODAY })));
+            await launchMeTab(
+                { app, accounts },
+                titles.map(title => buildDailyGoal({ title, date: TODAY })),
+            );
             await app.pressControl('Goals', 'tab');
             await app.pressControl('Add a goal');
             await app.fillField("Today's goal", 'Floss');
@@ -98,7 +112,10 @@ for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles']) {
             await expect(app.page.getByLabel('Week · 75%, Lv.4')).toBeVisible();
         });
 
-        test('acceptance 12: an entry saved offline is pending and syncs after reconnecting', async ({ app, accounts }) => {
+        test('acceptance 12: an entry saved offline is pending and syncs after reconnecting', async ({
+            app,
+            accounts,
+        }) => {
             const account = await launchMeTab({ app, accounts });
             await app.setControls({ network: 'offline' });
             await startEntry(app, 'Written on the plane');
@@ -109,12 +126,18 @@ for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles']) {
             await app.setControls({ network: 'online' });
 
             await expect(app.getText('Pending')).toBeHidden();
-            expect(await fetchContents(account)).toMatchObject([{ text: 'Written on the plane', date: TODAY }]);
+            expect(await fetchContents(account)).toMatchObject([
+                { text: 'Written on the plane', date: TODAY },
+            ]);
         });
     });
 }
 
-test('an offline entry and its photos survive a restart and reach a new phone', async ({ app, secondApp, accounts }) => {
+test('an offline entry and its photos survive a restart and reach a new phone', async ({
+    app,
+    secondApp,
+    accounts,
+}) => {
     const account = await launchMeTab({ app, accounts });
     await app.setControls({ network: 'offline' });
     await startEntry(app, 'Team dinner');
@@ -157,7 +180,10 @@ test('an unsaved line survives a restart', async ({ app, accounts }) => {
     await expect(getEntryField(app)).toHaveValue('Half a thought');
 });
 
-test('stickers are inserted at the cursor, and typing continues after them', async ({ app, accounts }) => {
+test('stickers are inserted at the cursor, and typing continues after them', async ({
+    app,
+    accounts,
+}) => {
     const account = await launchMeTab({ app, accounts });
     await startEntry(app, 'ac');
     await getEntryField(app).press('ArrowLeft');
@@ -177,7 +203,11 @@ test('an undecodable photo gets a message and the text is kept', async ({ app, a
     await launchMeTab({ app, accounts });
     await startEntry(app, 'Keep me');
 
-    await app.pickFiles('Add photos', { name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('ftypheic') });
+    await app.pickFiles('Add photos', {
+        name: 'a.jpg',
+        mimeType: 'image/jpeg',
+        buffer: Buffer.from('ftypheic'),
+    });
 
     await app.expectText("Couldn't read this image. Choose a JPEG or PNG.");
     await expect(getEntryField(app)).toHaveValue('Keep me');
@@ -185,7 +215,10 @@ test('an undecodable photo gets a message and the text is kept', async ({ app, a
 
 test('the calendar jumps the feed to a day', async ({ app, accounts }) => {
     const entries = Array.from({ length: 60 }, (_, index) =>
-        buildEntry({ text: `Day ${index + 1}.`, createdAt: buildKstInstant(shiftDate('2026-03-01', index), '20:00') }),
+        buildEntry({
+            text: `Day ${index + 1}.`,
+            createdAt: buildKstInstant(shiftDate('2026-03-01', index), '20:00'),
+        }),
     );
     await launchMeTab({ app, accounts }, entries);
     await app.pressControl('Feed', 'tab');
@@ -201,7 +234,8 @@ test('the calendar jumps the feed to a day', async ({ app, accounts }) => {
 
 test.describe('the photo viewer', () => {
     const getPhoto = (app, number) => app.page.getByLabel(`Photo ${number}`, { exact: true });
-    const getZoomScale = async app => (await getPhoto(app, 1).boundingBox()).width / app.page.viewportSize().width;
+    const getZoomScale = async app =>
+        (await getPhoto(app, 1).boundingBox()).width / app.page.viewportSize().width;
 
     test.use({ hasTouch: true });
     test.beforeEach(async ({ app, accounts }) => {
@@ -222,8 +256,15 @@ test.describe('the photo viewer', () => {
         const devTools = await context.newCDPSession(app.page);
 
         for (let distance = 30; distance <= 150; distance += 10) {
-            const touchPoints = [-distance, distance].map((offset, id) => ({ id, x: 195 + offset, y: 400 }));
-            await devTools.send('Input.dispatchTouchEvent', { type: distance === 30 ? 'touchStart' : 'touchMove', touchPoints });
+            const touchPoints = [-distance, distance].map((offset, id) => ({
+                id,
+                x: 195 + offset,
+                y: 400,
+            }));
+            await devTools.send('Input.dispatchTouchEvent', {
+                type: distance === 30 ? 'touchStart' : 'touchMove',
+                touchPoints,
+            });
         }
         await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 

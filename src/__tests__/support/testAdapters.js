@@ -2,19 +2,9 @@ import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import { Pressable, View } from 'react-native';
 import { ENUMS } from '../../services/generated/schemas';
+import { createMemoryStorage } from './memoryStorage';
 
-export function createMemoryStorage() {
-    const values = new Map();
-    return {
-        getItem: async key => values.get(key) ?? null,
-        setItem: async (key, value) => values.set(key, value),
-        removeItem: async key => values.delete(key),
-        getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-        setMany: async entries => Object.entries(entries).forEach(entry => values.set(...entry)),
-        removeMany: async keys => keys.forEach(key => values.delete(key)),
-        getAllKeys: async () => [...values.keys()],
-    };
-}
+export { createMemoryStorage };
 
 /** Answers the app's HTTP requests. An unregistered request gets 404. */
 export const mockApi = new MockAdapter(axios.create());
