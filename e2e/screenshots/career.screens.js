@@ -85,3 +85,11 @@ defineScreen('career-map', {
         'no-key': { controls: { mapsKey: 'missing' } },
     },
 });
+
+defineScreen('career-sent-resume', {
+    async open({ app, account }) {
+        const application = await fetchFirstItem(account, '/applications');
+        await app.openScreen('SentResume', { applicationId: application.id });
+    },
+    requestPath: /^\/applications\/.+/,
+});

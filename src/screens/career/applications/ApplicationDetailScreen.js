@@ -63,7 +63,7 @@ function ApplicationNotices({ application }) {
 function ApplicationBody({ application }) {
     const { t } = useTranslation('career');
     const navigation = useNavigation();
-    const { postingId } = application;
+    const { id: applicationId, postingId } = application;
     return (
         <>
             <Card gap="md">
@@ -83,6 +83,13 @@ function ApplicationBody({ application }) {
                     title={t('applications.viewPosting')}
                     onPress={() => navigation.navigate('JobDetail', { postingId })}
                 />
+                {application.resumeSnapshot && (
+                    <ListRow
+                        icon="file-document-outline"
+                        title={t('applications.sentResume')}
+                        onPress={() => navigation.navigate('SentResume', { applicationId })}
+                    />
+                )}
             </ListSection>
             {application.canWithdraw && <WithdrawButton application={application} />}
         </>
