@@ -2,14 +2,14 @@
 
 from typing import Any, NamedTuple
 
-from sqlalchemy import BigInteger, ColumnElement, Text, any_, bindparam, or_
+from sqlalchemy import ColumnElement, Text, any_, bindparam, or_
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from hayani.core.search import extract_bigrams, split_search_terms
 from hayani.postings.models import Posting
 from hayani.postings.schemas import PostingQuery
 from hayani.regions.service import list_district_codes
-from hayani.skills.service import build_search_mask
+from hayani.skills.service import search_tag_ids
 
 CONDITIONS_BY_PARAMETER = {
     "district_codes": Posting.region == any_(bindparam("district_codes", type_=ARRAY(Text))),
@@ -42,13 +42,13 @@ def parse_filters(query: PostingQuery) -> tuple[FilterSignature, dict[str, Any]]
     for index, term in enumerate(terms):
         parameters[f"term_{index}"] = term
         parameters[f"term_bigrams_{index}"] = extract_bigrams(term)
-        parameters[f"term_mask_{index}"] = build_search_mask(term)
+        parameters[f"term_tag_ids_{index}"] = search_tag_ids(term)
     return signature, parameters
 
 
 def build_term_condition(index: int) -> ColumnElement[bool]:
     return or_(
-        Posting.tag_mask.bitwise_and(bindparam(f"term_mask_{index}", type_=BigInteger)) != 0,
+        Posting.tags.overlap(bindparam(f"term_tag_ids_{index}")),
         Posting.build_term_condition(
             bindparam(f"term_{index}", type_=Text), bindparam(f"term_bigrams_{index}")
         ),

@@ -53,6 +53,7 @@ class Posting(Searchable, Base):
             postgresql_where=OPEN_ROWS,
         ),
         Index(None, "search_bigrams", postgresql_using="gin", postgresql_where=OPEN_ROWS),
+        Index(None, "tags", postgresql_using="gin", postgresql_where=OPEN_ROWS),
         Index(None, "clinic_id", "posted_at"),
     )
 

@@ -59,10 +59,9 @@ def filter_tags_by_mask(tag_ids: Iterable[str], mask: int) -> list[str]:
     return [tag_id for tag_id in tag_ids if tag_bits[tag_id] & mask]
 
 
-def build_search_mask(term: str) -> int:
-    """Return the mask of tags with a name or alias that contains the lower-case term."""
-    aliases = load_tag_ids_by_alias()
-    return build_tag_mask(tag_id for alias, tag_id in aliases.items() if term in alias)
+def search_tag_ids(term: str) -> list[str]:
+    """Return the tags with a name or alias that contains the lower-case term."""
+    return sorted({tag_id for alias, tag_id in load_tag_ids_by_alias().items() if term in alias})
 
 
 def validate_tag_id(tag_id: str) -> str:
