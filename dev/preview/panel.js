@@ -1,5 +1,6 @@
 // The development controls beside the phone frame.
 import { CONTROL_OPTIONS, controls } from '../controls';
+import { SAMPLE_PUSH_MESSAGES } from '../standIns/pushGateway';
 import { shareControlsBetweenFrames } from './sharedControls';
 import { secureStorage } from './standIns/secureStorage';
 
@@ -25,10 +26,10 @@ function createControl(name, options) {
     return label;
 }
 
-function createPushButton(text, message) {
+function createPushButton(label, message) {
     const button = document.createElement('button');
     button.type = 'button';
-    button.textContent = text;
+    button.textContent = label;
     button.addEventListener('click', () =>
         getAppWindow().preview.adapters.pushGateway.emitMessage(message),
     );
@@ -40,7 +41,6 @@ const form = document.getElementById('controls');
 for (const [name, options] of Object.entries(CONTROL_OPTIONS)) {
     form.append(createControl(name, options));
 }
-form.append(
-    createPushButton('Receive a push message', { isTapped: false }),
-    createPushButton('Tap a push message', { isTapped: true }),
-);
+for (const [label, message] of Object.entries(SAMPLE_PUSH_MESSAGES)) {
+    form.append(createPushButton(label, message));
+}

@@ -1,6 +1,12 @@
 // A PushGateway that stores the toggle and emits messages on demand.
 import { createEmitter } from '../../src/utils/emitter';
 
+/** The messages that the preview's panel and the phone's developer menu offer, by label. */
+export const SAMPLE_PUSH_MESSAGES = {
+    'Receive a push message': { isTapped: false },
+    'Tap a push message': { isTapped: true },
+};
+
 const messages = createEmitter();
 let isEnabled = false;
 
