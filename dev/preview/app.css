@@ -22,6 +22,10 @@ input,
 textarea {
     outline: none;
 }
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+    field-sizing: content;
+}
 
 @font-face {
     font-family: MaterialDesignIcons;
