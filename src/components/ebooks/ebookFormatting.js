@@ -9,7 +9,7 @@ export function formatAccess({ isFree, language }) {
     );
 }
 
-/** Formats author, publisher and year, and names an organisation that is both only once. */
+/** Formats publisher and year. An organisation that is also the author is not named again. */
 export function formatImprint({ author, publisher, year }) {
-    return joinDetails(author, publisher !== author && publisher, year);
+    return joinDetails(!publisher.includes(author) && publisher, year);
 }

@@ -10,6 +10,7 @@ export * from './ChipGroup';
 export * from './ChoiceRow';
 export * from './ConfirmSheet';
 export * from './DateTimeField';
+export * from './DeleteAction';
 export * from './DetailRow';
 export * from './DiscardGuard';
 export * from './ErrorPlaceholder';

@@ -1,9 +1,15 @@
 // Creates a collection, or edits the one named by route.params.collectionId.
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteAction } from '../../../components/ebooks/DeleteAction';
-import { useEditorExit } from '../../../components/ebooks/useEditorExit';
-import { ActionButton, DiscardGuard, FormField, ScreenLayout } from '../../../components/ui';
+import {
+    ActionButton,
+    DeleteAction,
+    DiscardGuard,
+    FormField,
+    FormLoader,
+    ScreenLayout,
+} from '../../../components/ui';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
     useCreateEbookCollectionMutation,
@@ -17,20 +23,13 @@ import { CollectionEbooksField } from './CollectionEbooksField';
 const FIELD_CONSTRAINTS = CONSTRAINTS.EbookCollectionRequest;
 const EMPTY_COLLECTION = { title: '', description: '', ebooks: [] };
 
-export function CollectionEditorScreen({ route }) {
+function CollectionForm({ collection = EMPTY_COLLECTION }) {
     const { t } = useTranslation('admin');
-    const collectionId = route.params?.collectionId;
-    // CurationScreen, which opens this one, has loaded the query.
-    const collection = useGetEbookCurationQuery().data?.collections.find(
-        ({ id }) => id === collectionId,
-    );
+    const collectionId = collection.id;
     const [createCollection] = useCreateEbookCollectionMutation();
     const [updateCollection] = useUpdateEbookCollectionMutation();
     const [deleteCollection] = useDeleteEbookCollectionMutation();
-    const form = useForm({
-        values: collection ?? EMPTY_COLLECTION,
-        resetOptions: { keepDirtyValues: true },
-    });
+    const form = useForm({ defaultValues: collection });
     const { hasChanges, exitEditor } = useEditorExit(form);
     const bindField = name => ({
         control: form.control,
@@ -54,7 +53,7 @@ export function CollectionEditorScreen({ route }) {
         <ScreenLayout
             title={t(collectionId ? 'collection.edit' : 'collection.new')}
             actions={
-                collection && (
+                collectionId && (
                     <DeleteAction
                         title={t('collection.deleteTitle')}
                         description={t('collection.deleteDescription')}
@@ -73,5 +72,21 @@ export function CollectionEditorScreen({ route }) {
             />
             <DiscardGuard hasChanges={hasChanges} />
         </ScreenLayout>
+    );
+}
+
+export function CollectionEditorScreen({ route }) {
+    const { t } = useTranslation('admin');
+    const collectionId = route.params?.collectionId;
+    const curationQuery = useGetEbookCurationQuery(undefined, { skip: !collectionId });
+    if (!collectionId) {
+        return <CollectionForm />;
+    }
+    return (
+        <FormLoader title={t('collection.edit')} query={curationQuery}>
+            {({ collections }) => (
+                <CollectionForm collection={collections.find(({ id }) => id === collectionId)} />
+            )}
+        </FormLoader>
     );
 }

@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteAction } from '../../../components/ebooks/DeleteAction';
-import { useEditorExit } from '../../../components/ebooks/useEditorExit';
 import {
     ActionButton,
+    DeleteAction,
     DiscardGuard,
+    FormLoader,
     HStack,
     IconButton,
-    QueryContent,
     ScreenLayout,
     VStack,
 } from '../../../components/ui';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
     useCreateEbookMutation,
@@ -40,11 +40,7 @@ function EbookForm({ pick }) {
     const [updateEbook] = useUpdateEbookMutation();
     const [deleteDraft] = useDeleteEbookDraftMutation();
     const [isUploading, setIsUploading] = useState(false);
-    // A refetched pick updates only the fields that the admin has not edited.
-    const form = useForm({
-        values: buildFormValues(pick?.ebook),
-        resetOptions: { keepDirtyValues: true },
-    });
+    const form = useForm({ defaultValues: buildFormValues(pick?.ebook) });
     const { hasChanges, exitEditor } = useEditorExit(form);
     const { id: ebookId, status = 'draft' } = pick?.ebook ?? {};
     const actionNames = ACTION_NAMES_BY_STATUS[status];
@@ -114,12 +110,13 @@ export function EbookEditorScreen({ route }) {
     const { t } = useTranslation('admin');
     const ebookId = route.params?.ebookId;
     const pickQuery = useGetAdminEbookQuery({ ebookId }, { skip: !ebookId });
-    if (ebookId && !pickQuery.currentData) {
-        return (
-            <ScreenLayout title={t('editor.edit')}>
-                <QueryContent query={pickQuery} />
-            </ScreenLayout>
-        );
+    if (!ebookId) {
+        return <EbookForm />;
     }
-    return <EbookForm key={ebookId} pick={pickQuery.currentData} />;
+    // The form reads its values once, while the counts above it follow each refetch.
+    return (
+        <FormLoader title={t('editor.edit')} query={pickQuery}>
+            {() => <EbookForm pick={pickQuery.currentData} />}
+        </FormLoader>
+    );
 }

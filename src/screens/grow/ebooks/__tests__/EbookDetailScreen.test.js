@@ -10,7 +10,7 @@ const params = { ebookId: ebook.id };
 function renderDetail(entries = []) {
     mockApi.onGet(`/ebooks/${ebook.id}`).reply(200, { ebook, relatedEbooks: [] });
     mockApi.onGet('/reading-list').reply(200, { items: entries });
-    mockApi.onPut().reply(204);
+    mockApi.onPut().reply(204, '');
     return renderScreen(EbookDetailScreen, { params });
 }
 

@@ -21,7 +21,7 @@ function renderLibrary(reason = MISSED_TOPIC_REASON) {
 test.each([
     ['You missed 3 quiz questions on Periodontics in the last 7 days.', MISSED_TOPIC_REASON],
     [
-        "4 postings near you ask for “Sealant”, which isn't on your résumé.",
+        '4 jobs nearby want a skill your résumé lacks: Sealant.',
         { kind: 'skill_gap', skillId: 'sealant', postingCount: 4 },
     ],
     [

@@ -30,7 +30,7 @@ function SpotlightCard({ ebook, reason, width }) {
                 <AppText variant="caption" weight="semiBold" style={{ color: label }}>
                     {t(`library.${kind}`)}
                 </AppText>
-                <AppText variant="title" weight="bold" numberOfLines={2} style={styles.title}>
+                <AppText variant="title" weight="bold" numberOfLines={3} style={styles.title}>
                     {getShortTitle(ebook.title)}
                 </AppText>
                 <AppText

@@ -3,13 +3,18 @@ import { nanoid } from 'nanoid';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteAction } from '../../../../components/ebooks/DeleteAction';
 import {
     DIGITS_CONSTRAINTS,
     parseOptionalNumber,
 } from '../../../../components/ebooks/numberFields';
-import { useEditorExit } from '../../../../components/ebooks/useEditorExit';
-import { ActionButton, DiscardGuard, FormField, ScreenLayout } from '../../../../components/ui';
+import {
+    ActionButton,
+    DeleteAction,
+    DiscardGuard,
+    FormField,
+    ScreenLayout,
+} from '../../../../components/ui';
+import { useEditorExit } from '../../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../../hooks/useFormSubmit';
 import {
     useDeleteReadingNoteMutation,

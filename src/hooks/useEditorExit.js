@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { showToast } from '../../services/toast.service';
+import { showToast } from '../services/toast.service';
 
 /**
  * Returns hasChanges for the DiscardGuard of form, and exitEditor(message), which lifts the guard

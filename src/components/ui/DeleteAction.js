@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, IconButton } from '../ui';
+import { ConfirmSheet } from './ConfirmSheet';
+import { IconButton } from './IconButton';
 
 /** A header button that calls onDelete once the user has confirmed the question in title. */
 export function DeleteAction({ title, description, onDelete }) {
