@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.core.clock import get_kst_date
-from hayani.core.errors import NotFoundError
+from hayani.core.errors import InvalidFieldError, NotFoundError
 from hayani.core.pagination import Page, fetch_page
 from hayani.quizzes.errors import QuestionFrozenError, QuestionInUseError, QuestionScheduledError
 from hayani.quizzes.models import Question, QuizAnswer
@@ -29,6 +29,9 @@ def build_admin_question(
 
 
 def apply_question_request(question: Question, request: QuestionRequest) -> Question:
+    for index, option in enumerate(request.options):
+        if option in request.options[:index]:
+            raise InvalidFieldError(f"options.{index}", "duplicate_option")
     for name, value in request:
         setattr(question, name, value)
     question.set_search_text(request.text, *request.options)

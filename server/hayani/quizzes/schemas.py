@@ -1,5 +1,5 @@
 import datetime
-from typing import Annotated, TypeVar
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
@@ -11,13 +11,11 @@ from hayani.core.search import SearchText
 from hayani.quizzes.models import OPTIONS_PER_QUESTION, QUESTIONS_PER_QUIZ
 from hayani.skills.topics import StudyTopic
 
-ItemT = TypeVar("ItemT")
 
-
-def require_distinct_items(items: list[ItemT]) -> list[ItemT]:
-    if len(set(items)) < len(items):
-        raise PydanticCustomError("duplicate_items", "List items must be distinct")
-    return items
+def require_distinct_ids(ids: list[UUID]) -> list[UUID]:
+    if len(set(ids)) < len(ids):
+        raise PydanticCustomError("duplicate_id", "The ids must be distinct")
+    return ids
 
 
 OptionIndex = Annotated[int, Field(ge=0, le=OPTIONS_PER_QUESTION - 1)]
@@ -80,11 +78,9 @@ class DailyQuiz(ApiModel):
 
 class QuestionRequest(RequestModel):
     text: str = Field(min_length=1, max_length=300)
-    options: Annotated[
-        list[OptionText],
-        Field(min_length=OPTIONS_PER_QUESTION, max_length=OPTIONS_PER_QUESTION),
-        AfterValidator(require_distinct_items),
-    ]
+    options: list[OptionText] = Field(
+        min_length=OPTIONS_PER_QUESTION, max_length=OPTIONS_PER_QUESTION
+    )
     answer_index: OptionIndex
     explanation: str = Field(min_length=1, max_length=600)
     topic: StudyTopic
@@ -114,7 +110,7 @@ class QuizScheduleRequest(RequestModel):
     question_ids: Annotated[
         list[UUID],
         Field(min_length=QUESTIONS_PER_QUIZ, max_length=QUESTIONS_PER_QUIZ),
-        AfterValidator(require_distinct_items),
+        AfterValidator(require_distinct_ids),
     ]
 
 

@@ -1,0 +1,133 @@
+// Creates a policy note, or edits the one named by route.params.noteId.
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { DeleteAction } from '../../../components/ebooks/DeleteAction';
+import { useEditorExit } from '../../../components/ebooks/useEditorExit';
+import { PolicyArticle } from '../../../components/policies/PolicyArticle';
+import {
+    ActionButton,
+    BottomSheet,
+    DiscardGuard,
+    FormLoader,
+    HStack,
+    ScreenLayout,
+} from '../../../components/ui';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import {
+    useCreatePolicyNoteMutation,
+    useDeletePolicyNoteMutation,
+    useGetAdminPolicyNoteQuery,
+    useUpdatePolicyNoteMutation,
+} from '../../../services/generated/endpoints';
+import { createStyles } from '../../../theme';
+import { getKstDate } from '../../../utils/kstDate';
+import { PolicyFields } from './PolicyFields';
+
+const NEW_NOTE = {
+    title: '',
+    body: '',
+    isMonthOnly: false,
+    isAnnouncedOnly: false,
+    sourceName: '',
+    sourceUrl: '',
+};
+
+function PolicyForm({ note }) {
+    const { t } = useTranslation('policies');
+    const styles = useStyles();
+    const noteId = note.id;
+    const wasPublished = Boolean(note.publishedAt);
+    const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+    const form = useForm({ defaultValues: { effectiveFrom: getKstDate(), ...note } });
+    const { hasChanges, exitEditor } = useEditorExit(form);
+    const [createNote] = useCreatePolicyNoteMutation();
+    const [updateNote] = useUpdatePolicyNoteMutation();
+    const [deleteNote] = useDeletePolicyNoteMutation();
+    const buttonProps = { isDisabled: form.formState.isSubmitting, style: styles.button };
+
+    async function saveNote(values, { isPublished }) {
+        const policyNoteRequest = { ...values, isPublished };
+        await (noteId ? updateNote : createNote)({ noteId, policyNoteRequest }).unwrap();
+        exitEditor(t(isPublished ? 'editor.published' : 'editor.draftSaved'));
+    }
+    const saveDraft = useFormSubmit(form, values => saveNote(values, { isPublished: false }));
+    const publishNote = useFormSubmit(form, values => saveNote(values, { isPublished: true }));
+
+    async function deleteAndExit() {
+        await deleteNote({ noteId }).unwrap();
+        exitEditor(t('editor.deleted'));
+    }
+
+    function openPreview() {
+        Keyboard.dismiss();
+        setIsPreviewOpen(true);
+    }
+
+    return (
+        <ScreenLayout
+            title={t(noteId ? 'editor.edit' : 'editor.new')}
+            actions={
+                noteId ? (
+                    <DeleteAction
+                        title={t('editor.deleteTitle')}
+                        description={note.title}
+                        onDelete={deleteAndExit}
+                    />
+                ) : null
+            }
+            actionLabel={t('actions.preview')}
+            onAction={openPreview}
+            footer={
+                <HStack gap="sm" align="stretch">
+                    <ActionButton
+                        label={t(wasPublished ? 'editor.unpublish' : 'editor.saveDraft')}
+                        variant="outlined"
+                        onPress={saveDraft}
+                        {...buttonProps}
+                    />
+                    <ActionButton
+                        label={t(wasPublished ? 'actions.save' : 'editor.publish')}
+                        onPress={publishNote}
+                        {...buttonProps}
+                    />
+                </HStack>
+            }
+        >
+            <PolicyFields control={form.control} />
+            <BottomSheet
+                isOpen={isPreviewOpen}
+                title={t('actions.preview')}
+                isFullHeight
+                footer={
+                    <ActionButton
+                        label={t('discard.cancel')}
+                        variant="tinted"
+                        onPress={() => setIsPreviewOpen(false)}
+                    />
+                }
+                onClose={() => setIsPreviewOpen(false)}
+            >
+                <PolicyArticle note={form.getValues()} />
+            </BottomSheet>
+            <DiscardGuard hasChanges={hasChanges} />
+        </ScreenLayout>
+    );
+}
+
+function StoredPolicyForm({ noteId }) {
+    const { t } = useTranslation('policies');
+    return (
+        <FormLoader title={t('editor.edit')} query={useGetAdminPolicyNoteQuery({ noteId })}>
+            {note => <PolicyForm note={note} />}
+        </FormLoader>
+    );
+}
+
+export function PolicyEditorScreen({ route }) {
+    const noteId = route.params?.noteId;
+    return noteId ? <StoredPolicyForm noteId={noteId} /> : <PolicyForm note={NEW_NOTE} />;
+}
+
+const useStyles = createStyles(() => ({ button: { flex: 1 } }));

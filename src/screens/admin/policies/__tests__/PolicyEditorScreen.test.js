@@ -1,0 +1,27 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildPolicyNote } from '../../../../__tests__/support/growData';
+import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
+import { PolicyEditorScreen } from '../PolicyEditorScreen';
+
+beforeEach(async () => {
+    mockApi.onAny('/admin/policy-notes/note-1').reply(200, buildPolicyNote({ publishedAt: null }));
+    await renderScreen(PolicyEditorScreen, { params: { noteId: 'note-1' } });
+});
+
+test('previews unsaved Markdown', async () => {
+    await userEvent.paste(await screen.findByLabelText('Body'), '## Unsaved heading');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Preview' }));
+
+    expect(await screen.findByText('Unsaved heading')).toBeOnTheScreen();
+});
+
+test.each([
+    ['Save draft', false],
+    ['Publish', true],
+])('%s sends isPublished=%s', async (name, isPublished) => {
+    await userEvent.press(await screen.findByRole('button', { name }));
+
+    await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
+    expect(JSON.parse(mockApi.history.put[0].data)).toMatchObject({ isPublished });
+});

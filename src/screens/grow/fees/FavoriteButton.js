@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { IconButton } from '../../../components/ui';
+import { generatedApi } from '../../../services/generated/endpoints';
+import { showErrorToast } from '../../../services/toast.service';
+import { toggleItem } from '../../../utils/collections';
+
+const { addFavoriteFee, getFavoriteFees, removeFavoriteFee } = generatedApi.endpoints;
+
+/** Toggles a favorite at once and reverts on failure. The screen calls useGetFavoriteFeesQuery. */
+export function FavoriteButton({ procedureCode, style }) {
+    const { t } = useTranslation('fees');
+    const dispatch = useDispatch();
+    const isFavorite = getFavoriteFees.useQueryState().data?.procedureCodes.includes(procedureCode);
+
+    function toggleFavorite() {
+        const toggleCode = ({ procedureCodes }) => ({
+            procedureCodes: toggleItem(procedureCodes, procedureCode),
+        });
+        const { undo } = dispatch(
+            generatedApi.util.updateQueryData(getFavoriteFees.name, undefined, toggleCode),
+        );
+        const endpoint = isFavorite ? removeFavoriteFee : addFavoriteFee;
+        dispatch(endpoint.initiate({ procedureCode }, { track: false }))
+            .unwrap()
+            .catch(error => {
+                undo();
+                showErrorToast(error);
+            });
+    }
+
+    return (
+        <IconButton
+            icon={isFavorite ? 'star' : 'star-outline'}
+            color={isFavorite ? 'favorite' : 'inputBorder'}
+            label={t(isFavorite ? 'favorites.remove' : 'favorites.add')}
+            onPress={toggleFavorite}
+            style={style}
+        />
+    );
+}

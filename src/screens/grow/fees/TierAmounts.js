@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, HStack, VStack } from '../../../components/ui';
+import { createStyles, spacing } from '../../../theme';
+import { formatRateYear } from '../../../utils/feeRates';
+import { formatWon } from '../../../utils/formatting';
+
+/**
+ * The latest amount of each tier, side by side; tiers that do not fit wrap to another line.
+ * tierRates comes from getTierRates. hasYearLabels marks each expired amount with its year.
+ */
+export function TierAmounts({ tierRates, hasYearLabels }) {
+    const { t } = useTranslation('fees');
+    const styles = useStyles();
+    return (
+        <HStack align="stretch" isWrapping style={styles.row}>
+            {tierRates.map(({ tier, latest, isExpired }) => (
+                <VStack key={tier} align="center" style={styles.tier}>
+                    <AppText variant="caption">{t(`FeeTier.${tier}`)}</AppText>
+                    <AppText variant="title" weight="bold" isTabular>
+                        {latest ? formatWon(latest.amountKrw) : '–'}
+                    </AppText>
+                    {hasYearLabels && isExpired && (
+                        <AppText variant="caption" color="caution">
+                            {formatRateYear(latest)}
+                        </AppText>
+                    )}
+                </VStack>
+            ))}
+        </HStack>
+    );
+}
+
+const useStyles = createStyles(colors => ({
+    // The negative margin and the clipping hide the divider of the first tier in each line.
+    row: { overflow: 'hidden', rowGap: spacing.sm },
+    tier: {
+        flexGrow: 1,
+        minWidth: '33%',
+        marginLeft: -1,
+        paddingHorizontal: 2,
+        borderLeftWidth: 1,
+        borderLeftColor: colors.separator,
+    },
+}));
