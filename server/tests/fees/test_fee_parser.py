@@ -73,8 +73,13 @@ EQUIVALENT_FILES = {
     "won suffix": edit_table("43950", '"43,950원"'),
     "full-width digits": edit_table("43950", "４３９５０"),
     "dotted date": edit_table("2027-01-01", "2027.1.1"),
-    "Korean labels in another order": "적용일,종별,수가 코드,명칭,금액(원),비고\n2027. 1. 1.,치과의원,U2233,치석제거[전악],43950,인상".encode(
-        "cp949"
+    "Korean labels in another order": (
+        "적용일,종별,수가 코드,명칭,금액(원),비고\n"
+        "2027. 1. 1.,치과의원,U2233,치석제거[전악],43950,인상"
+    ).encode("cp949"),
+    "workbook with margins": build_workbook(fees=[[], *([None, *row] for row in TEMPLATE_SHEET)]),
+    "workbook with a computed amount": build_workbook(
+        fees=[TEMPLATE_SHEET[0], ["U2233", "치석제거[전악]", "clinic", 43950.00000000001, 20270101]]
     ),
     "workbook": build_workbook(notes=[["Read me"]], fees=TEMPLATE_SHEET),
 }
@@ -116,6 +121,14 @@ def test_problem_names_its_row_and_column(old, new, expected_problem):
     [problem] = parse_fee_table(BytesIO(edit_table(old, new))).problems
 
     assert (problem.row_number, problem.column, problem.code) == expected_problem
+
+
+def test_problem_in_a_workbook_names_the_sheets_row_number():
+    rows = [[], TEMPLATE_SHEET[0], [], ["U2233", None, "clinic", 43950, "2027-01-01"]]
+
+    [problem] = parse_fee_table(BytesIO(build_workbook(fees=rows))).problems
+
+    assert (problem.row_number, problem.column) == (4, "name")
 
 
 UNUSABLE_FILES = {

@@ -77,10 +77,9 @@ def parse_fee_table(
     report_progress: ProgressCallback | None = None,
 ) -> ParsedTable:
     """Return the fees and row problems of a CSV or XLSX file. An unusable file raises ApiError."""
-    with open_candidate_tables(file, limits) as tables:
-        header_row, table = select_fee_table(tables)
-        try:
-            header = Header(header_row)
-        except RowError as error:
-            return ParsedTable([], [error.problem])
-        return convert_rows(header, limit_row_count(table, limits.row_count), report_progress)
+    header_row, table = select_fee_table(open_candidate_tables(file, limits))
+    try:
+        header = Header(header_row)
+    except RowError as error:
+        return ParsedTable([], [error.problem])
+    return convert_rows(header, limit_row_count(table, limits.row_count), report_progress)

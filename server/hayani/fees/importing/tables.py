@@ -5,7 +5,7 @@ import io
 import unicodedata
 import zlib
 from collections.abc import Iterable, Iterator, Sequence
-from contextlib import closing, contextmanager
+from contextlib import contextmanager
 from dataclasses import dataclass
 from math import inf
 from typing import BinaryIO, NamedTuple
@@ -13,10 +13,10 @@ from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
 
 from charset_normalizer import from_bytes
-from openpyxl import load_workbook
 
 from hayani.core.body_limit import MAX_UPLOAD_BYTES
 from hayani.fees.errors import TableTooLargeError, UnreadableTableError, UnsupportedWorkbookError
+from hayani.fees.importing.workbooks import RawRow, WorkbookReader
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of .xls files and of password-protected workbooks.
@@ -26,7 +26,16 @@ HIRA_SHEET_NAME = "의치과_급여_전체"
 ENCODINGS = ["utf_8", "utf_16", "cp949"]
 DELIMITERS = ",;\t|"
 # What zipfile and openpyxl raise for a truncated or malformed workbook.
-WORKBOOK_ERRORS = (BadZipFile, LookupError, OSError, ParseError, TypeError, ValueError, zlib.error)
+WORKBOOK_ERRORS = (
+    BadZipFile,
+    LookupError,
+    OSError,
+    OverflowError,
+    ParseError,
+    TypeError,
+    ValueError,
+    zlib.error,
+)
 
 
 @dataclass(frozen=True)
@@ -49,14 +58,14 @@ class TableRow(NamedTuple):
 Table = Iterator[TableRow]
 
 
-def format_cell(value: object) -> str:
-    return "" if value is None else " ".join(unicodedata.normalize("NFC", str(value)).split())
+def clean_cell(value: str) -> str:
+    return " ".join(unicodedata.normalize("NFC", value).split())
 
 
-def number_rows(raw_rows: Iterable[Sequence[object]]) -> Table:
-    """Yield the non-empty rows with their numbers in the file."""
-    for number, raw_row in enumerate(raw_rows, start=1):
-        cells = [format_cell(value) for value in raw_row]
+def clean_rows(raw_rows: Iterable[RawRow]) -> Table:
+    """Yield the non-empty rows with trimmed NFC text."""
+    for number, raw_row in raw_rows:
+        cells = [clean_cell(value) for value in raw_row]
         if any(cells):
             yield TableRow(number, cells)
 
@@ -72,7 +81,7 @@ def decode_text(content: bytes) -> str:
 def read_csv_table(lines: Sequence[str], delimiter: str) -> Table:
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
     try:
-        yield from number_rows(reader)
+        yield from clean_rows(enumerate(reader, start=1))
     except csv.Error as error:
         raise UnreadableTableError(f"line {reader.line_num}: {error}") from error
 
@@ -85,9 +94,9 @@ def convert_workbook_errors() -> Iterator[None]:
         raise UnreadableTableError(f"The file is not a readable XLSX workbook: {error}") from error
 
 
-def read_sheet_table(raw_rows: Iterable[Sequence[object]]) -> Table:
+def read_sheet_table(raw_rows: Iterable[RawRow]) -> Table:
     with convert_workbook_errors():
-        yield from number_rows(raw_rows)
+        yield from clean_rows(raw_rows)
 
 
 def check_archive(file: BinaryIO, limits: TableLimits) -> None:
@@ -101,9 +110,8 @@ def check_archive(file: BinaryIO, limits: TableLimits) -> None:
         )
 
 
-@contextmanager
-def open_candidate_tables(file: BinaryIO, limits: TableLimits) -> Iterator[dict[str, Table]]:
-    """Yield the lazy tables that may hold the fees: one per sheet, or one per CSV delimiter."""
+def open_candidate_tables(file: BinaryIO, limits: TableLimits) -> dict[str, Table]:
+    """Return the lazy tables that may hold the fees: one per sheet, or one per CSV delimiter."""
     file_bytes = file.seek(0, io.SEEK_END)
     if file_bytes > limits.file_bytes:
         raise TableTooLargeError(f"file_bytes={file_bytes} exceeds {limits.file_bytes}")
@@ -116,16 +124,11 @@ def open_candidate_tables(file: BinaryIO, limits: TableLimits) -> Iterator[dict[
         )
     if signature != ZIP_SIGNATURE:
         lines = io.StringIO(decode_text(file.read()), newline="").readlines()
-        yield {delimiter: read_csv_table(lines, delimiter) for delimiter in DELIMITERS}
-        return
+        return {delimiter: read_csv_table(lines, delimiter) for delimiter in DELIMITERS}
 
     with convert_workbook_errors():
         check_archive(file, limits)
-        workbook = load_workbook(file, read_only=True, data_only=True)
-    with closing(workbook):
-        is_hira = HIRA_SHEET_NAME in workbook.sheetnames
-        sheets = [workbook[HIRA_SHEET_NAME]] if is_hira else workbook.worksheets
-        for sheet in sheets:
-            # Some exporters declare a smaller range than they write, which would drop rows.
-            sheet.reset_dimensions()
-        yield {sheet.title: read_sheet_table(sheet.values) for sheet in sheets}
+        workbook = WorkbookReader(file)
+    is_hira = HIRA_SHEET_NAME in workbook.paths_by_sheet_name
+    sheet_names = [HIRA_SHEET_NAME] if is_hira else list(workbook.paths_by_sheet_name)
+    return {name: read_sheet_table(workbook.stream_rows(name)) for name in sheet_names}
