@@ -1,21 +1,31 @@
-"""Lays out a résumé as an A4 PDF with selectable text and embedded fonts."""
+"""Lays out a résumé as an A4 PDF with selectable text and embedded fonts.
 
+Values have captions, so the parsing engine reads them back whatever words the user chose.
+"""
+
+import re
 from io import BytesIO
 from threading import Lock
 
 from reportlab.lib.pagesizes import A4
+from reportlab.lib.styles import ParagraphStyle
 from reportlab.lib.units import mm
 from reportlab.platypus import Flowable, HRFlowable, SimpleDocTemplate, Table
 
 from hayani.core.settings import Language
 from hayani.resumes import pdf_typography as typography
+from hayani.resumes.errors import ResumeTooLongError
+from hayani.resumes.pdf_labels import LABELS, Labels
 from hayani.resumes.pdf_typography import build_paragraph
-from hayani.resumes.schemas import DatedRow, Experience, ResumeContent
+from hayani.resumes.schemas import DatedRow, Education, Experience, ResumeContent
 from hayani.skills.service import load_skills
+
+MAX_DUTY_LINE_COUNT = 1000
+TYPED_BULLET = re.compile(r"^\s*[-*•·]\s+")
 
 PAGE_MARGIN = 20 * mm
 CAPTION_COLUMN_WIDTH = 24 * mm
-DATE_COLUMN_WIDTH = 42 * mm
+DATE_COLUMN_WIDTH = 36 * mm
 TABLE_STYLE = [
     ("FONTNAME", (0, 0), (-1, -1), typography.REGULAR_FONT),
     ("VALIGN", (0, 0), (-1, -1), "TOP"),
@@ -25,44 +35,15 @@ TABLE_STYLE = [
     ("BOTTOMPADDING", (0, 0), (-1, -1), 1),
 ]
 
-Labels = dict[str, str]
-LABELS: dict[Language, Labels] = {
-    "ko": {
-        "title": "이력서",
-        "phone": "연락처",
-        "email": "이메일",
-        "licence": "면허번호",
-        "experience": "경력",
-        "education": "학력",
-        "skills": "보유 기술",
-        "new_graduate": "신입",
-        "status": "경력 구분",
-        "current": "재직 중",
-        "job_start": "{} 입사",
-        "study_start": "{} 입학",
-    },
-    "en": {
-        "title": "Résumé",
-        "phone": "Phone",
-        "email": "Email",
-        "licence": "Licence no.",
-        "experience": "Experience",
-        "education": "Education",
-        "skills": "Skills",
-        "new_graduate": "New graduate",
-        "status": "Status",
-        "current": "Present",
-        "job_start": "From {}",
-        "study_start": "From {}",
-    },
-}
-
 # ReportLab subsets a font through a read position that all documents share.
 render_lock = Lock()
 
 
 def render_resume_pdf(resume: ResumeContent, language: Language) -> bytes:
-    """Raises UnsupportedCharactersError if the font cannot show some text of resume."""
+    """Raises ResumeTooLongError, or UnsupportedCharactersError for text without a glyph."""
+    line_count = sum(len(list_duty_lines(row)) for row in resume.experiences)
+    if line_count > MAX_DUTY_LINE_COUNT:
+        raise ResumeTooLongError(f"duties have {line_count} lines; limit={MAX_DUTY_LINE_COUNT}")
     output = BytesIO()
     document = SimpleDocTemplate(
         output,
@@ -85,75 +66,73 @@ def render_resume_pdf(resume: ResumeContent, language: Language) -> bytes:
 
 def build_flowables(resume: ResumeContent, language: Language) -> list[Flowable]:
     labels = LABELS[language]
-    experiences = [
-        build_entry(row.clinic_name, format_dates(row, labels), row.role, row.duties)
-        for row in resume.experiences
-    ]
-    education = [
-        build_entry(row.school, format_dates(row, labels), row.major) for row in resume.education
-    ]
+    experiences = [each for row in resume.experiences for each in build_experience(row, labels)]
+    education = [each for row in resume.education for each in build_education(row, labels)]
     skill_list = ", ".join(get_skill_name(skill, language) for skill in resume.skills)
-    skills = [[build_paragraph(skill_list, typography.BODY)]] if skill_list else []
+    skills = [build_paragraph(skill_list, typography.BODY)] if skill_list else []
     return [
         build_paragraph(labels["title"], typography.DOCUMENT_TITLE),
         build_paragraph(resume.name, typography.NAME),
-        build_profile_table(resume, labels),
+        *build_profile(resume, labels),
         *build_section(labels["experience"], experiences),
         *build_section(labels["education"], education),
         *build_section(labels["skills"], skills),
     ]
 
 
-def build_profile_table(resume: ResumeContent, labels: Labels) -> Table:
+def build_profile(resume: ResumeContent, labels: Labels) -> list[Flowable]:
     values_by_label = {
         "phone": resume.phone,
         "email": resume.email,
         "licence": resume.licence_no,
         "status": labels["new_graduate"] if resume.new_graduate else None,
     }
-    rows = [
-        [
-            build_paragraph(labels[key], typography.SECONDARY),
-            build_paragraph(value, typography.BODY),
-        ]
-        for key, value in values_by_label.items()
-        if value
-    ]
-    return Table(rows, colWidths=[CAPTION_COLUMN_WIDTH, "*"], style=TABLE_STYLE)
+    return [build_row(labels[key], value) for key, value in values_by_label.items() if value]
 
 
-def build_section(heading: str, entries: list[list[Flowable]]) -> list[Flowable]:
+def build_section(heading: str, entries: list[Flowable]) -> list[Flowable]:
     if not entries:
         return []
     rule = HRFlowable(
         width="100%", thickness=0.6, color=typography.RULE_COLOR, spaceBefore=5, spaceAfter=10
     )
     rule.keepWithNext = True
-    content = [flowable for entry in entries for flowable in entry]
-    return [build_paragraph(heading, typography.HEADING), rule, *content]
+    return [build_paragraph(heading, typography.HEADING), rule, *entries]
 
 
-def build_entry(title: str, dates: str, subtitle: str, duties: str = "") -> list[Flowable]:
-    header = Table(
-        [
-            [
-                build_paragraph(title, typography.ENTRY_TITLE),
-                build_paragraph(dates, typography.DATES),
-            ]
-        ],
-        colWidths=["*", DATE_COLUMN_WIDTH],
-        style=TABLE_STYLE,
-        spaceBefore=10,
-    )
-    flowables = [header]
-    if subtitle:
-        flowables.append(build_paragraph(subtitle, typography.SECONDARY))
-    duty_lines = [line for line in duties.splitlines() if line.strip()]
-    flowables += [build_paragraph(line, typography.BULLET, bullet="•") for line in duty_lines]
-    # A page break never separates the header from the entry's first lines.
-    for flowable in flowables[:3][:-1]:
-        flowable.keepWithNext = True
-    return flowables
+def build_experience(row: Experience, labels: Labels) -> list[Flowable]:
+    details = [build_row(labels["role"], row.role)] if row.role else []
+    for index, line in enumerate(list_duty_lines(row)):
+        details.append(build_row(labels["duties"] if index == 0 else "", line, typography.BULLET))
+    return build_entry(labels["employer"], row.clinic_name, format_dates(row, labels), details)
+
+
+def build_education(row: Education, labels: Labels) -> list[Flowable]:
+    details = [build_row(labels["major"], row.major)] if row.major else []
+    return build_entry(labels["school"], row.school, format_dates(row, labels), details)
+
+
+def build_row(caption: str, value: str, style: ParagraphStyle = typography.BODY) -> Table:
+    """Each row is a table of its own, because splitting one long table takes quadratic time."""
+    cells = [build_paragraph(caption, typography.SECONDARY), build_paragraph(value, style)]
+    return Table([cells], colWidths=[CAPTION_COLUMN_WIDTH, "*"], style=TABLE_STYLE, splitInRow=True)
+
+
+def build_entry(caption: str, title: str, dates: str, details: list[Table]) -> list[Flowable]:
+    cells = [
+        build_paragraph(caption, typography.SECONDARY),
+        build_paragraph(title, typography.ENTRY_TITLE),
+        build_paragraph(dates, typography.DATES),
+    ]
+    column_widths = [CAPTION_COLUMN_WIDTH, "*", DATE_COLUMN_WIDTH]
+    header = Table([cells], colWidths=column_widths, style=TABLE_STYLE, spaceBefore=12)
+    header.keepWithNext = bool(details)
+    return [header, *details]
+
+
+def list_duty_lines(row: Experience) -> list[str]:
+    """Return the lines of the duties without typed bullets, which the layout supplies."""
+    return [TYPED_BULLET.sub("", line) for line in row.duties.splitlines() if line.strip()]
 
 
 def format_dates(row: DatedRow, labels: Labels) -> str:

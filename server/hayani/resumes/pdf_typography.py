@@ -10,8 +10,8 @@ from reportlab.pdfbase import pdfmetrics
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
 
-from hayani.core.errors import InvalidInputError
 from hayani.core.settings import CONTENT_DIRECTORY
+from hayani.resumes.errors import UnsupportedCharactersError
 
 REGULAR_FONT = "Pretendard-Regular"
 BOLD_FONT = "Pretendard-Bold"
@@ -24,15 +24,11 @@ RULE_COLOR = HexColor("#D3DBDC")
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=10, leading=16, textColor=TEXT_COLOR)
 SECONDARY = ParagraphStyle("secondary", BODY, textColor=SECONDARY_COLOR)
 DATES = ParagraphStyle("dates", SECONDARY, alignment=TA_RIGHT)
-ENTRY_TITLE = ParagraphStyle("entry_title", BODY, fontName=BOLD_FONT, fontSize=11)
+ENTRY_TITLE = ParagraphStyle("entry_title", BODY, fontName=BOLD_FONT)
 DOCUMENT_TITLE = ParagraphStyle("document_title", ENTRY_TITLE, textColor=BRAND_COLOR)
 NAME = ParagraphStyle("name", ENTRY_TITLE, fontSize=26, leading=34, spaceAfter=10)
 HEADING = ParagraphStyle("heading", DOCUMENT_TITLE, fontSize=13, spaceBefore=24, keepWithNext=True)
-BULLET = ParagraphStyle("bullet", BODY, bulletFontName=REGULAR_FONT, leftIndent=11)
-
-
-class UnsupportedCharactersError(InvalidInputError):
-    code = "unsupported_characters"
+BULLET = ParagraphStyle("bullet", BODY, bulletText="•", bulletFontName=REGULAR_FONT, leftIndent=11)
 
 
 @cache
@@ -41,11 +37,11 @@ def register_fonts() -> None:
         pdfmetrics.registerFont(TTFont(name, CONTENT_DIRECTORY / "fonts" / f"{name}.ttf"))
 
 
-def build_paragraph(text: str, style: ParagraphStyle, bullet: str | None = None) -> Paragraph:
+def build_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
     """Set text literally. A character without a glyph is refused, because it prints as a box."""
     glyphs = pdfmetrics.getFont(style.fontName).face.charToGlyph
     missing_code_points = {ord(each) for each in text if not each.isspace()} - glyphs.keys()
     if missing_code_points:
         names = ", ".join(f"U+{code_point:04X}" for code_point in sorted(missing_code_points))
         raise UnsupportedCharactersError(f"font={style.fontName} has no glyph for {names}")
-    return Paragraph(escape(text), style, bulletText=bullet)
+    return Paragraph(escape(text), style)

@@ -1,0 +1,66 @@
+"""A loopback TCP proxy, with which a test cuts a connection without stopping the service."""
+
+import asyncio
+from contextlib import asynccontextmanager, suppress
+from urllib.parse import urlsplit
+
+CHUNK_BYTES = 65536
+RECONNECT_TIMEOUT_SECONDS = 60
+
+
+class TcpProxy:
+    def __init__(self, target_host, target_port):
+        self.target_address = (target_host, target_port)
+        self.url = None
+        self.is_cut = False
+        self.refusal_event = asyncio.Event()
+        self.writers = set()
+
+    def cut_connections(self):
+        """Abort all open connections, and every new one until restore_connections is called."""
+        self.is_cut = True
+        for writer in self.writers:
+            writer.transport.abort()
+
+    def restore_connections(self):
+        self.is_cut = False
+        self.refusal_event.clear()
+
+    async def wait_for_refused_connection(self):
+        """Return once a client has tried to connect during the current cut."""
+        await asyncio.wait_for(self.refusal_event.wait(), RECONNECT_TIMEOUT_SECONDS)
+
+    async def handle_client(self, client_reader, client_writer):
+        target_reader, target_writer = await asyncio.open_connection(*self.target_address)
+        writers = {client_writer, target_writer}
+        self.writers |= writers
+        if self.is_cut:
+            self.refusal_event.set()
+            self.cut_connections()
+        await asyncio.gather(
+            forward_bytes(client_reader, target_writer), forward_bytes(target_reader, client_writer)
+        )
+        self.writers -= writers
+
+
+async def forward_bytes(reader, writer):
+    with suppress(ConnectionError):
+        while chunk := await reader.read(CHUNK_BYTES):
+            writer.write(chunk)
+            await writer.drain()
+    writer.close()
+
+
+@asynccontextmanager
+async def run_tcp_proxy(target_url, *, default_port):
+    """Yield a TcpProxy to the host of target_url. Its `url` is target_url through the proxy."""
+    target = urlsplit(target_url)
+    proxy = TcpProxy(target.hostname, target.port or default_port)
+    async with await asyncio.start_server(proxy.handle_client, "127.0.0.1", 0) as server:
+        credentials, separator, _ = target.netloc.rpartition("@")
+        port = server.sockets[0].getsockname()[1]
+        proxy.url = target._replace(netloc=f"{credentials}{separator}127.0.0.1:{port}").geturl()
+        try:
+            yield proxy
+        finally:
+            proxy.cut_connections()
