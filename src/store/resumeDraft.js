@@ -56,8 +56,9 @@ export const updateDraft = change => (dispatch, getState) => {
     dispatch(storeChanges(isSameValue(values, base) ? undefined : { base, values }));
 };
 
-const clearFinishedReview = () => (dispatch, getState) => {
-    if (selectDraft(getState()).autoFilled.length === 0) {
+/** Deletes the review notes if no change is unsaved and no item is marked. */
+export const clearFinishedReview = () => (dispatch, getState) => {
+    if (!selectChanges(getState()) && selectDraft(getState())?.autoFilled.length === 0) {
         dispatch(storeReview(undefined));
     }
 };

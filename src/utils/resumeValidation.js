@@ -47,7 +47,8 @@ export function convertServerErrors(fields, draft) {
 }
 
 export function getDraftErrorMessage(fieldPath, error) {
-    return fieldPath === 'phone' ? i18n.t('resume:phoneFormat') : getFieldErrorMessage(error);
+    const hasFormatExample = fieldPath === 'phone' || fieldPath === 'email';
+    return hasFormatExample ? i18n.t(`resume:formats.${fieldPath}`) : getFieldErrorMessage(error);
 }
 
 export function getFieldLabel(fieldPath) {

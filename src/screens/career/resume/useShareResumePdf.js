@@ -7,6 +7,7 @@ const UNSAFE_FILE_NAME_CHARACTERS = /[^A-Za-z0-9가-힣]+/g;
 // A download yields a status but no error body. Each of these statuses has one cause on this route.
 const ERROR_CODES_BY_STATUS = {
     409: 'resume_incomplete',
+    413: 'resume_too_long',
     422: 'unsupported_characters',
     429: 'rate_limited',
 };

@@ -1,8 +1,10 @@
 // The whole draft at a glance. Filled items are reviewed here; each item opens its own form.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import { getVisibleData, QueryContent, ScreenLayout } from '../../../../components/ui';
 import { useGetResumeQuery } from '../../../../services/generated/endpoints';
+import { clearFinishedReview, selectReview } from '../../../../store/resumeDraft';
 import { isEmptyDraft } from '../../../../utils/resumeDraft';
 import { FillSection } from '../fill/FillSection';
 import { FillStatusBanner } from '../fill/FillStatusBanner';
@@ -21,8 +23,12 @@ import { UnusedValuesNotice } from './UnusedValuesNotice';
 
 function EditorBody() {
     const { draft } = useResumeDraft();
-    // The position is fixed on mounting, so that the first edit does not shift the rows.
-    const [isFillFirst] = useState(() => isEmptyDraft(draft));
+    const dispatch = useDispatch();
+    const hasFilledItems = Object.keys(useSelector(selectReview).itemsByPath).length > 0;
+    // Emptiness is read once, so that the first edit does not shift the rows.
+    const [wasEmpty] = useState(() => isEmptyDraft(draft));
+    const isFillFirst = wasEmpty && !hasFilledItems;
+    useEffect(() => () => dispatch(clearFinishedReview()), [dispatch]);
     return (
         <>
             <FillStatusBanner />

@@ -26,7 +26,11 @@ function UploadView({ progress }) {
     const { t } = useTranslation('resume');
     const navigation = useNavigation();
     return (
-        <ScreenLayout title={t('fill.title')} footer={<CancelButton onPress={navigation.goBack} />}>
+        <ScreenLayout
+            title={t('fill.title')}
+            hasCardBackground
+            footer={<CancelButton onPress={navigation.goBack} />}
+        >
             <FillProgress
                 title={t('fill.uploading')}
                 description={`${Math.round(progress * 100)}%`}
@@ -58,7 +62,7 @@ function ParsingView({ fill }) {
         </>
     );
     return (
-        <ScreenLayout title={t('fill.title')} footer={footer}>
+        <ScreenLayout title={t('fill.title')} hasCardBackground footer={footer}>
             <FillProgress
                 title={t(isSlow ? 'fill.slow' : `fill.parsing.${fill.source}`)}
                 description={t(isSlow ? 'fill.slowDescription' : 'fill.parsingDescription')}
@@ -87,7 +91,7 @@ function FailureView({ fill: { source, errorCode } }) {
         </>
     );
     return (
-        <ScreenLayout title={t('fill.title')} footer={footer}>
+        <ScreenLayout title={t('fill.title')} hasCardBackground footer={footer}>
             <StatePlaceholder
                 expression="worried"
                 title={getErrorMessage({ code: errorCode })}
