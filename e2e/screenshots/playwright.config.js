@@ -1,4 +1,4 @@
-// `npm run screenshots`. VARIANTS=en-light,ko-dark limits the variants.
+// `npm run screenshots`. VARIANTS=en-light,ko-dark limits the variants; PIXEL_RATIO=2 doubles the size.
 const { defineConfig } = require('@playwright/test');
 const { baseConfig, defineStack } = require('../support/configuration');
 
@@ -23,7 +23,7 @@ const projects = (process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS)).map
 module.exports = defineConfig(baseConfig, {
     testMatch: '*.screens.js',
     outputDir: '../../build/screenshot-results',
-    use: { isMobile: true, deviceScaleFactor: 2 },
+    use: { isMobile: true, deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1) },
     projects,
     webServer: [...new Set(projects.map(({ use }) => STACKS_BY_LOCALE[use.locale].webServer))],
 });

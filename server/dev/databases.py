@@ -32,7 +32,8 @@ def create_database_if_absent(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    execute_on_server(database_url, sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+    # WITH (FORCE) would fail for a non-superuser while autovacuum works on the database.
+    execute_on_server(database_url, sql.SQL("DROP DATABASE IF EXISTS {}"))
 
 
 def build_alembic_config(database_url: str) -> Config:
