@@ -90,10 +90,6 @@ const REFUSED_FILES = {
         getFilePath('not-a-resume.pdf'),
         'I found no résumé details, so nothing was filled.',
     ],
-    'an HWP file renamed to .pdf': [
-        createFile('이력서.pdf', { header: 'HWP Document File' }),
-        /In Hangul \(HWP\), choose File › Save as PDF/,
-    ],
 };
 for (const [description, [file, message]] of Object.entries(REFUSED_FILES)) {
     test(`${description} is explained`, async ({ app, accounts }) => {
@@ -104,6 +100,14 @@ for (const [description, [file, message]] of Object.entries(REFUSED_FILES)) {
         await app.expectText(message);
     });
 }
+
+test('an HWP file renamed to .pdf gets advice on saving as PDF', async ({ app, accounts }) => {
+    await openResumeSection(app, await accounts.createUser());
+
+    await uploadResume(app, createFile('resume.pdf', { header: 'HWP Document File' }));
+
+    await app.expectText(/In Hangul \(HWP\), choose File › Save as PDF/);
+});
 
 test('another file can be chosen after a failure', async ({ app, accounts }) => {
     await openResumeSection(app, await accounts.createUser());
