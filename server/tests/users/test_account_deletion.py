@@ -31,7 +31,12 @@ from tests.support.users import build_auth_headers, create_admin, create_recruit
 ANONYMISED_COLUMNS = {
     "clinics.recruiter_id",
     "comments.author_id",
+    "content_reports.reporter_id",
     "media_files.owner_id",
+    "moderation_records.admin_id",
+    "moderation_records.author_id",
+    "posting_reports.reporter_id",
+    "postings.recruiter_id",
     "posts.author_id",
 }
 USER_COLUMN_SUFFIXES = ("user_id", "owner_id", "author_id", "reporter_id", "recruiter_id")
@@ -125,7 +130,12 @@ async def test_covers_and_uploads_of_other_users_remain(client):
 @pytest.mark.parametrize(("delete_content", "expected_author_ids"), [(False, [None]), (True, [])])
 async def test_posts_stay_anonymous_unless_deleted(client, delete_content, expected_author_ids):
     user = await create_user()
-    post = {"category": "lounge", "title": "First day", "body": "It went well."}
+    post = {
+        "clientId": str(user.id),
+        "category": "lounge",
+        "title": "First day",
+        "body": "It went well.",
+    }
     (await client.post("/posts", json=post, headers=build_auth_headers(user))).raise_for_status()
 
     await delete_account(client, user, deleteContent=delete_content)

@@ -11,7 +11,7 @@ import { logError } from '../../utils/logger';
 
 // An SDK call can stay pending forever. After this much foreground time another attempt may
 // start. Until one does, the pending call's result is still accepted, since the user may be typing.
-export const SDK_TIMEOUT_MS = 8000;
+const SDK_TIMEOUT_MS = 8000;
 
 const CODES_WITH_OWN_MESSAGE = [
     OFFLINE_CODE,

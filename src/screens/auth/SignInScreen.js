@@ -51,9 +51,12 @@ function useStartSession() {
     return async function startSession(provider, credential) {
         const signInRequest = { ...credential, deviceName: config.deviceName };
         const response = await signIn({ provider, signInRequest }).unwrap();
-        dispatch(updatePreferences({ lastSignInProvider: provider }));
-        // Starting the session replaces the store, which reads the preferences from disk.
-        await persistor.flush();
+        // A new account can be a tap on the wrong provider, so onboarding records that one.
+        if (response.user.isOnboarded) {
+            dispatch(updatePreferences({ lastSignInProvider: provider }));
+            // Starting the session replaces the store, which reads the preferences from disk.
+            await persistor.flush();
+        }
         await session.start(response);
     };
 }

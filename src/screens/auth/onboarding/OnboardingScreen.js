@@ -2,12 +2,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { CharacterHeading } from '../../../components/auth/CharacterHeading';
 import { ActionButton, ConfirmSheet, ProgressMeter, ScreenLayout } from '../../../components/ui';
 import { IS_FIRST_VISIT_KEY } from '../../../config/storedValueKeys';
 import { useDeleteAccount } from '../../../hooks/useDeleteAccount';
 import { useStoredValue } from '../../../hooks/useStoredValue';
 import { useCompleteOnboardingMutation } from '../../../services/generated/endpoints';
+import { updatePreferences } from '../../../store/preferencesSlice';
 import { ConsentStep } from './ConsentStep';
 import { RegionStep } from './RegionStep';
 import { RoleStep } from './RoleStep';
@@ -36,6 +38,7 @@ const INITIAL_ANSWERS = {
 
 export function OnboardingScreen() {
     const { t, i18n } = useTranslation('onboarding');
+    const dispatch = useDispatch();
     const deleteAccount = useDeleteAccount();
     const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
     const [answers = INITIAL_ANSWERS, setAnswers] = useStoredValue('onboardingAnswers');
@@ -73,7 +76,8 @@ export function OnboardingScreen() {
             language: i18n.language,
         };
         setIsFirstVisit(true);
-        await completeOnboarding({ onboardingRequest }).unwrap();
+        const { provider } = await completeOnboarding({ onboardingRequest }).unwrap();
+        dispatch(updatePreferences({ lastSignInProvider: provider }));
         // From here on only the server holds the location, so withdrawing consent erases it.
         updateAnswers({ location: undefined });
     }

@@ -1,0 +1,59 @@
+const { randomUUID } = require('node:crypto');
+const { defineScreen } = require('./defineScreen');
+
+const createNewAccount = accounts => accounts.signIn(randomUUID());
+const pressKakao = ({ app }) => app.pressControl(app.t('auth:buttons.kakao'));
+
+defineScreen('auth-sign-in', {
+    account: null,
+    states: {
+        busy: { controls: { signInResult: 'pending' }, act: pressKakao },
+        cancelled: { controls: { signInResult: 'cancel' }, act: pressKakao },
+        failed: { controls: { signInResult: 'failure' }, act: pressKakao },
+        offline: { controls: { network: 'offline' }, act: pressKakao },
+        'last-used': {
+            controls: { testLogin: 'seeker' },
+            async act({ app }) {
+                await pressKakao({ app });
+                await app.pressControl(app.t('settings'));
+                await app.pressControl(app.t('settings:signOut.action'));
+                await app.expectText(app.t('settings:signOut.title'));
+                await app.pressControl(app.t('settings:signOut.action'));
+                await app.expectText(app.t('auth:lastUsed'));
+            },
+        },
+    },
+});
+
+async function openRegionStep({ app }) {
+    await app.pressControl(app.t('Occupation.hygienist'), 'radio');
+    await app.pressControl(app.t('actions.next'));
+}
+
+defineScreen('auth-onboarding-role', {
+    account: createNewAccount,
+    states: { 'exit-sheet': ({ app }) => app.pressControl(app.t('actions.close')) },
+});
+
+defineScreen('auth-onboarding-region', { account: createNewAccount, open: openRegionStep });
+
+defineScreen('auth-onboarding-consent', {
+    account: createNewAccount,
+    async open({ app }) {
+        await openRegionStep({ app });
+        await app.pressControl(new RegExp(`^${app.t('regions.title')}`));
+        await app.fillField(app.t('regions.search'), 'mapo');
+        await app.pressControl(/Mapo|마포/, 'radio');
+        await app.pressControl(app.t('actions.next'));
+    },
+});
+
+for (const pageName of ['terms', 'privacy', 'account-deletion']) {
+    defineScreen(`legal-${pageName}`, {
+        account: null,
+        async open({ app: { page } }) {
+            const language = await page.evaluate(() => navigator.language.slice(0, 2));
+            await page.goto(`/api/legal/${pageName}?language=${language}`);
+        },
+    });
+}
