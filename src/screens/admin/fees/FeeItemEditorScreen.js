@@ -1,13 +1,12 @@
 // Edits the fee row route.params.itemId, or adds one, prefilled from route.params.procedureCode.
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteAction } from '../../../components/ebooks/DeleteAction';
-import { useEditorExit } from '../../../components/ebooks/useEditorExit';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import {
     ActionButton,
     ChipField,
     DateTimeField,
-    DiscardGuard,
+    DeleteAction, DiscardGuard,
     FormField,
     FormLoader,
     ListRow,

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEditorExit } from '../../../components/ebooks/useEditorExit';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import {
     ActionButton,
     ChipField,

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { DeleteAction } from '../../../components/ebooks/DeleteAction';
-import { useEditorExit } from '../../../components/ebooks/useEditorExit';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import { PolicyArticle } from '../../../components/policies/PolicyArticle';
 import {
     ActionButton,
     BottomSheet,
-    DiscardGuard,
+    DeleteAction, DiscardGuard,
     FormLoader,
     HStack,
     ScreenLayout,

@@ -1,11 +1,10 @@
 // Creates a question, or edits the one named by route.params.questionId.
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteAction } from '../../../components/ebooks/DeleteAction';
-import { useEditorExit } from '../../../components/ebooks/useEditorExit';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import {
     ActionButton,
-    DiscardGuard,
+    DeleteAction, DiscardGuard,
     FormLoader,
     InlineBanner,
     ScreenLayout,

@@ -2,13 +2,12 @@
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteAction } from '../../../components/ebooks/DeleteAction';
-import { useEditorExit } from '../../../components/ebooks/useEditorExit';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import {
     ActionButton,
     Badge,
     ChoiceRow,
-    DiscardGuard,
+    DeleteAction, DiscardGuard,
     FormLoader,
     IconButton,
     InlineBanner,
