@@ -24,16 +24,18 @@ export function createDiskCache(storage) {
     let lengthsByKey = null;
     let pendingUpdates = Promise.resolve();
 
-    async function removeChunks(storageKey) {
+    async function removeChunks(storageKey, firstIndex = 0) {
         const chunkCount = countChunks(lengthsByKey.get(storageKey) ?? 0);
         lengthsByKey.delete(storageKey);
-        for (let index = 0; index < chunkCount; index++) {
+        for (let index = firstIndex; index < chunkCount; index++) {
             await storage.removeItem(getChunkKey(storageKey, index));
         }
     }
 
-    // The first chunk is written last, so an interrupted write leaves no partial value.
+    // An interrupted write never leaves a mixed value: one chunk replaces the previous value in
+    // place, and the first of several chunks is removed first and written last.
     async function writeChunks(storageKey, text) {
+        await removeChunks(storageKey, countChunks(text.length) === 1 ? 1 : 0);
         lengthsByKey.set(storageKey, text.length);
         for (let index = countChunks(text.length) - 1; index >= 0; index--) {
             const chunk = text.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
@@ -49,8 +51,9 @@ export function createDiskCache(storage) {
 
     async function applyUpdate(storageKey, text) {
         lengthsByKey ??= new Map(JSON.parse(await storage.getItem(INDEX_KEY)));
-        await removeChunks(storageKey);
-        if (text !== null && text.length <= MAX_VALUE_LENGTH) {
+        if (text === null || text.length > MAX_VALUE_LENGTH) {
+            await removeChunks(storageKey);
+        } else {
             await writeChunks(storageKey, text);
         }
 

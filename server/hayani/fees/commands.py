@@ -38,7 +38,7 @@ def import_fees(
             table = parse_fee_table(stream, report_progress=print_progress)
         table.raise_for_problems()
     except ApiError as error:
-        typer.echo(f"{error}\nNothing was imported.", err=True)
+        typer.echo(f"Nothing was imported. {error}", err=True)
         raise typer.Exit(1) from error
 
     if dry_run:

@@ -72,6 +72,7 @@ EQUIVALENT_FILES = {
     "letter case": CLEAN_TEXT.swapcase().encode(),
     "won suffix": edit_table("43950", '"43,950원"'),
     "full-width digits": edit_table("43950", "４３９５０"),
+    "exact exponent": edit_table("43950", "4.3950E+04"),
     "dotted date": edit_table("2027-01-01", "2027.1.1"),
     "Korean labels in another order": (
         "적용일,종별,수가 코드,명칭,금액(원),비고\n"
@@ -100,6 +101,7 @@ def test_saved_variant_equals_the_clean_table(variant):
         (HEADER, f"{HEADER},금액", (1, "금액", "duplicate_column")),
         ("U2233", "2233", (2, "code", "invalid_code")),
         ("치석", "\ufffd\ufffd", (2, "name", "invalid_name")),
+        ("치석", "\x1b[32m", (2, "name", "invalid_name")),
         ("clinic", "상급종합병원", (2, "tier", "invalid_tier")),
         ("U2233", "AA109", (2, "tier", "tier_mismatch")),
         ("43950", "", (2, "amount_krw", "missing_value")),
@@ -108,6 +110,7 @@ def test_saved_variant_equals_the_clean_table(variant):
         ("43950", "43.000", (2, "amount_krw", "ambiguous_amount")),
         ("43950", "43950.5", (2, "amount_krw", "invalid_amount")),
         ("43950", "-43950", (2, "amount_krw", "invalid_amount")),
+        ("43950", "4.40E+04", (2, "amount_krw", "invalid_amount")),
         ("43950", "0", (2, "amount_krw", "invalid_amount")),
         ("43950", "100000001", (2, "amount_krw", "invalid_amount")),
         ("2027-01-01", "01/02/2027", (2, "effective_from", "ambiguous_date")),

@@ -42,3 +42,15 @@ test('deletes every chunk of a long value', async () => {
 
     expect(await storage.getAllKeys()).toEqual(['cache/index']);
 });
+
+test('keeps the previous value when a write is interrupted', async () => {
+    const storage = createMemoryStorage();
+    await createDiskCache(storage).writeValue('key', 'previous');
+
+    await new Promise(onWriteStart => {
+        const setItem = () => new Promise(() => onWriteStart());
+        createDiskCache({ ...storage, setItem }).writeValue('key', 'next');
+    });
+
+    expect(await createDiskCache(storage).readValue('key')).toBe('previous');
+});

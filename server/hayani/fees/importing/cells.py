@@ -17,6 +17,7 @@ TIER_LABELS = {
 # CP949 stores the won sign as a backslash.
 CURRENCY_PATTERN = re.compile(r"^(?:₩|\\|KRW) ?| ?(?:원|₩|KRW|WON)$")
 AMOUNT_PATTERN = re.compile(r"(\d{1,12}|\d{1,3}(?:[, ']\d{3}){1,3})(?:\.00?)?", re.ASCII)
+EXPONENT_PATTERN = re.compile(r"(\d)\.(\d+)E\+?(\d\d?)")
 AMBIGUOUS_AMOUNT_PATTERN = re.compile(r"\d{1,3}\.\d{3}")
 
 MIDNIGHT_PATTERN = re.compile(r"[ T](?:0?0:00(?::00)?|(?:오전 )12:00(?::00)?|12:00(?::00)? AM)$")
@@ -39,7 +40,7 @@ def normalize_label(text: str) -> str:
 
 def parse_name(text: str) -> str:
     # U+FFFD marks characters that an earlier conversion has already lost.
-    if "\ufffd" in text:
+    if re.search(r"[\x00-\x1f\ufffd]", text):
         raise CellValueError(FeeProblemCode.INVALID_NAME)
     return text
 
@@ -58,6 +59,9 @@ def parse_amount(text: str) -> int:
         return 0
     if match := AMOUNT_PATTERN.fullmatch(number):
         return int(re.sub(r"\D", "", match[1]))
+    # A spreadsheet rounds 43950 to 4.40E+04, so this notation must spell out every digit.
+    if (match := EXPONENT_PATTERN.fullmatch(number)) and len(match[2]) == int(match[3]):
+        return int(match[1] + match[2])
     if AMBIGUOUS_AMOUNT_PATTERN.fullmatch(number):
         raise CellValueError(FeeProblemCode.AMBIGUOUS_AMOUNT)
     raise CellValueError(FeeProblemCode.INVALID_AMOUNT)

@@ -33,7 +33,7 @@ class ParsedTable:
     def raise_for_problems(self) -> None:
         if self.problems:
             lines = map(describe_problem, self.problems[:MAX_REPORTED_PROBLEMS])
-            raise InvalidTableError("\n".join([*lines, f"Invalid rows: {len(self.problems)}"]))
+            raise InvalidTableError("\n".join([f"Invalid rows: {len(self.problems)}", *lines]))
 
 
 def limit_row_count(table: Table, max_row_count: float) -> Iterable[TableRow]:

@@ -8,7 +8,8 @@ import { PolicyArticle } from '../../../components/policies/PolicyArticle';
 import {
     ActionButton,
     BottomSheet,
-    DeleteAction, DiscardGuard,
+    DeleteAction,
+    DiscardGuard,
     FormLoader,
     HStack,
     ScreenLayout,

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useEditorExit } from '../../../hooks/useEditorExit';
 import {
     ActionButton,
-    DeleteAction, DiscardGuard,
+    DeleteAction,
+    DiscardGuard,
     FormLoader,
     InlineBanner,
     ScreenLayout,

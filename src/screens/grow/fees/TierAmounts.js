@@ -31,8 +31,8 @@ export function TierAmounts({ tierRates, hasYearLabels }) {
 }
 
 const useStyles = createStyles(colors => ({
-    // The negative margin and the clipping hide the divider of the first tier in each line.
-    row: { overflow: 'hidden', rowGap: spacing.sm },
+    row: { overflow: 'hidden', rowGap: spacing.sm, marginHorizontal: -spacing.md },
+    // The negative margin and the row's clipping hide the divider of the first tier in each line.
     tier: {
         flexGrow: 1,
         minWidth: '33%',
