@@ -64,6 +64,17 @@ async function openLinkAndReturn(app) {
     return openedUrl;
 }
 
+/** The app writes its disk cache in the background, so a restart must wait for it. */
+async function waitUntilNoteIsCached(app, noteText) {
+    const readStoredText = () =>
+        app.page.evaluate(async () => {
+            const { storage } = window.preview.adapters;
+            return Object.values(await storage.getMany(await storage.getAllKeys())).join();
+        });
+    await expect.poll(readStoredText).toContain(noteText);
+    await expect.poll(readStoredText).toContain('"noteCount":1');
+}
+
 async function openSavedBookOffline(app, title) {
     await app.setControls({ network: 'offline' });
     await app.restart();
@@ -95,9 +106,7 @@ test('a seeker finds, opens, saves and annotates a new pick, and sees it offline
     await app.fillField('Note', 'Walk the probe in 1 mm steps.');
     await app.fillField('Page (optional)', '12');
     await app.pressControl('Save');
-    await app.expectText('p. 12');
-    await app.pressControl('Back');
-    await app.expectText('Notes 1');
+    await waitUntilNoteIsCached(app, 'Walk the probe in 1 mm steps.');
 
     await openSavedBookOffline(app, title);
 
@@ -110,14 +119,13 @@ test('a seeker finds, opens, saves and annotates a new pick, and sees it offline
 test('a note from another phone is readable offline without having been opened', async ({
     app,
     accounts,
-    page,
 }) => {
     const { ebook } = await publishEbook(accounts);
     const reader = await accounts.createUser();
     await reader.callApi('PUT', `/reading-list/${ebook.id}/notes/a`, { text: 'From my tablet' });
     await app.launch(reader);
     await app.openSection('Grow', 'ebooks');
-    await page.waitForFunction(() => JSON.stringify(localStorage).includes('From my tablet'));
+    await waitUntilNoteIsCached(app, 'From my tablet');
 
     await openSavedBookOffline(app, ebook.title);
 

@@ -15,13 +15,16 @@ const pressLabel =
     (key, role) =>
     ({ app }) =>
         app.pressControl(app.t(key), role);
+
+function scrollToTop(element) {
+    element.scrollIntoView();
+    // scrollIntoView also moves the document, which a phone does not have.
+    window.scrollTo(0, 0);
+}
 const scrollToText =
     key =>
     ({ app }) =>
-        app
-            .getText(app.t(key))
-            .last()
-            .evaluate(element => element.scrollIntoView());
+        app.getText(app.t(key)).last().evaluate(scrollToTop);
 
 /** Changes the fields of every book on the reading list that the app receives. */
 const overrideSavedEbooks =
@@ -45,8 +48,7 @@ defineScreen('ebooks-library', {
     },
     states: {
         featured: ({ app }) => app.getControl(/^Featured/).scrollIntoViewIfNeeded(),
-        collections: ({ app }) =>
-            app.getText('Claims, from the source').evaluate(element => element.scrollIntoView()),
+        collections: ({ app }) => app.getText('Claims, from the source').evaluate(scrollToTop),
         'all-books': scrollToText('ebooks:library.allBooks'),
         topic: pressLabel('StudyTopic.prevention', 'radio'),
         search: ({ app }) => app.fillField(app.t('ebooks:library.search'), '감염'),

@@ -82,9 +82,6 @@ class AdminEbook(ApiModel):
 
 class EbookStatistics(ApiModel):
     published_count: int
-    draft_count: int
-    # Books with at least one open broken-link report.
-    reported_count: int
     open_count: int
     save_count: int
 

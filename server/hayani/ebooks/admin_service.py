@@ -56,8 +56,6 @@ async def get_statistics(session: AsyncSession) -> EbookStatistics:
     result = await session.execute(
         select(
             func.count().filter(IS_PUBLISHED).label("published_count"),
-            func.count().filter(EbookPick.status == EbookStatus.DRAFT).label("draft_count"),
-            func.count().filter(IS_REPORTED).label("reported_count"),
             func.coalesce(func.sum(EbookPick.open_count), 0).label("open_count"),
             select(func.count()).select_from(ReadingListEntry).label("save_count"),
         )

@@ -21,7 +21,7 @@ export function EbookScreenLayout({ ebook, children, ...layoutProps }) {
                     {ebook.title}
                 </AppText>
                 <AppText variant="secondary" align="center">
-                    {`${ebook.author}\n${formatImprint(ebook)}`.trim()}
+                    {formatImprint(ebook)}
                 </AppText>
                 <AverageRating ebook={ebook} variant="secondary" />
             </VStack>

@@ -9,7 +9,9 @@ export function formatAccess({ isFree, language }) {
     );
 }
 
-/** Formats publisher and year. An organisation that is also the author is not named again. */
+/** Formats author, publisher and year, and names an organisation that is both only once. */
 export function formatImprint({ author, publisher, year }) {
-    return joinDetails(!publisher.includes(author) && publisher, year);
+    return publisher.includes(author)
+        ? joinDetails(author, year)
+        : `${author}\n${joinDetails(publisher, year)}`;
 }

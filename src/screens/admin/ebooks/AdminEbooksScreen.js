@@ -22,7 +22,7 @@ import { generatedApi, useGetEbookStatisticsQuery } from '../../../services/gene
 import { formatNumber, joinDetails } from '../../../utils/formatting';
 import { EbookStatusLabel } from './EbookStatusLabel';
 
-const METRIC_FIELDS = ['publishedCount', 'draftCount', 'openCount', 'saveCount'];
+const METRIC_FIELDS = ['publishedCount', 'openCount', 'saveCount'];
 
 /** @param {{pick: import('../../../services/generated/types').AdminEbook}} props */
 function PickRow({ pick }) {

@@ -31,12 +31,14 @@ function TopicChips({ topics, value, onChange }) {
 
 function Collections({ collections }) {
     const navigation = useNavigation();
-    return collections.map(({ id, title, ebooks }) => (
+    return collections.map(preview => (
         <EbookCarousel
-            key={id}
-            title={title}
-            ebooks={ebooks}
-            onSeeAll={() => navigation.navigate('EbookCollection', { collectionId: id })}
+            key={preview.id}
+            title={preview.title}
+            ebooks={preview.ebooks}
+            onSeeAll={() =>
+                navigation.navigate('EbookCollection', { collectionId: preview.id, preview })
+            }
         />
     ));
 }

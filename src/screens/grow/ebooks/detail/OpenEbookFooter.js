@@ -27,8 +27,14 @@ export function OpenEbookFooter({ ebook, status = 'want_to_read', onReturn }) {
 
     async function openEbook() {
         recordOpen({ ebookId: ebook.id });
-        await links.openUrl(ebook.url);
+        // Set first, because the app can be suspended before openUrl resolves.
         isBrowserOpenRef.current = true;
+        try {
+            await links.openUrl(ebook.url);
+        } catch (error) {
+            isBrowserOpenRef.current = false;
+            throw error;
+        }
     }
 
     return (

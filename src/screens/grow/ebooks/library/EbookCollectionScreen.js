@@ -9,12 +9,16 @@ import {
     StatePlaceholder,
     VStack,
 } from '../../../../components/ui';
+import { isOfflineError } from '../../../../services/apiError';
 import { useGetEbookCollectionQuery } from '../../../../services/generated/endpoints';
 
 export function EbookCollectionScreen({ navigation, route }) {
     const { t } = useTranslation('ebooks');
-    const collectionQuery = useGetEbookCollectionQuery({ collectionId: route.params.collectionId });
-    const collection = getVisibleData(collectionQuery);
+    const { collectionId, preview } = route.params;
+    const collectionQuery = useGetEbookCollectionQuery({ collectionId });
+    // On a first visit offline, the books that the library previewed are all that is known.
+    const offlinePreview = isOfflineError(collectionQuery.error) ? preview : undefined;
+    const collection = getVisibleData(collectionQuery) ?? offlinePreview;
     const header = collection && (
         <VStack gap="xs">
             <AppText variant="secondary" weight="semiBold" color="brand">

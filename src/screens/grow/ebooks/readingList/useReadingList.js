@@ -23,8 +23,10 @@ async function prefetchChangedEntries(services, entries, signal) {
     for (const entry of entries) {
         const version = `${entry.ebook.id}/${entry.updatedAt}`;
         if (!versions.has(version) && !signal.aborted) {
-            await prefetchEntry(services, entry);
-            versions.add(version);
+            await prefetchEntry(services, entry).then(
+                () => versions.add(version),
+                error => logError(`Prefetching ebookId=${entry.ebook.id} failed`, error),
+            );
         }
     }
 }
@@ -45,9 +47,7 @@ export function useReadingList() {
             return undefined;
         }
         const abortController = new AbortController();
-        prefetchChangedEntries(services, entries, abortController.signal).catch(error =>
-            logError('Prefetching the reading list failed', error),
-        );
+        prefetchChangedEntries(services, entries, abortController.signal);
         return () => abortController.abort();
     }, [entries, isCurrent, services]);
 
