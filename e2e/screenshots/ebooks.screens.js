@@ -16,11 +16,16 @@ const pressLabel =
     ({ app }) =>
         app.pressControl(app.t(key), role);
 
+/** Scrolls only the nearest scroll view; scrollIntoView would also move the app's root. */
 function scrollToTop(element) {
-    element.scrollIntoView();
-    // scrollIntoView also moves the document, which a phone does not have.
-    window.scrollTo(0, 0);
+    let scrollView = element;
+    while (getComputedStyle(scrollView).overflowY !== 'auto') {
+        scrollView = scrollView.parentElement;
+    }
+    const offset = element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top;
+    scrollView.scrollTop += offset - 24;
 }
+
 const scrollToText =
     key =>
     ({ app }) =>
