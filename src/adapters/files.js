@@ -12,7 +12,7 @@ function resolvePath(path) {
 }
 
 function convertUriToPath(uri) {
-    return decodeURI(uri.replace(/^file:\/\//, ''));
+    return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }
 
 async function createParentDirectory(absolutePath) {

@@ -60,7 +60,8 @@ async def store_photos(session: AsyncSession, photo_count: int, owner_id: UUID) 
 
 
 def build_entry(template: JsonObject, photo_keys: list[UUID], locale: Language) -> EntryContent:
-    created_at = get_current_time() - timedelta(days=template["daysAgo"])
+    days_ago = template["daysAgo"]
+    created_at = get_current_time() - timedelta(days=days_ago, minutes=days_ago * 17 % 60)
     prefix, suffix = template[locale].split(STICKER_PLACEHOLDER)
     return EntryContent(
         kind="entry",

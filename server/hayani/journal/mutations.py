@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from pydantic import ValidationError
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -39,6 +40,14 @@ async def write_content(
     await session.merge(record)
 
 
+def parse_base(mutation: JournalMutation) -> RecordContent | None:
+    """Return None for an invalid base, which was never stored and must not block a correction."""
+    try:
+        return parse_content(mutation.base)
+    except ValidationError:
+        return None
+
+
 async def find_target_id(session: AsyncSession, mutation: JournalMutation, *, user_id: UUID) -> str:
     """Return the id of the record to change. An edit follows its predecessor to a conflict copy."""
     if mutation.previous_mutation_id is None:
@@ -70,7 +79,7 @@ async def apply_mutation(
         content = await read_content(session, receipt.record_id, user_id=user_id)
         return JournalRecordResponse(id=receipt.record_id, content=content)
 
-    base, incoming = parse_content(mutation.base), parse_content(mutation.content)
+    base, incoming = parse_base(mutation), parse_content(mutation.content)
     record_id = await find_target_id(session, mutation, user_id=user_id)
     current = await read_content(session, record_id, user_id=user_id)
     try:

@@ -117,3 +117,11 @@ async def test_merge_above_the_checkpoint_limit_keeps_both_projects(sync_concurr
     response = await sync_concurrent_edits(build_project(), first, second)
 
     assert list_contents(response) == [first, second]
+
+
+async def test_correction_of_a_rejected_edit_is_kept(sync_journal):
+    response = await sync_journal(
+        build_mutation(None, ORIGINAL), build_mutation(build_entry(text=""), FIRST_EDIT)
+    )
+
+    assert list_texts(response) == ["first", "original"]

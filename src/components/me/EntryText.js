@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StickerImage } from '../../assets/stickers/StickerImage';
 import { entryTextStyles } from '../../theme/journalTokens';
 import { splitEntryText } from '../../utils/stickerText';
@@ -17,7 +17,7 @@ function InlineSticker({ id, fontSize }) {
             aria-label={t([`stickers.${id}`, 'stickers.unknown'])}
             style={{ width: size, height: Math.round(fontSize * 1.1) }}
         >
-            <View style={{ width: size, height: size }}>
+            <View style={styles.drawing}>
                 <StickerImage id={id} size={size} />
             </View>
         </View>
@@ -38,3 +38,7 @@ export function EntryText({ content, size, ...textProps }) {
         </AppText>
     );
 }
+
+const styles = StyleSheet.create({
+    drawing: { position: 'absolute' },
+});

@@ -33,6 +33,7 @@ function PageList({ pages, index, pageHeight, peekHeight, onIndexChange }) {
     return (
         <FlatList
             ref={listRef}
+            testID="feed-list"
             data={pages}
             renderItem={({ item }) => <FeedPage page={item} height={pageHeight} />}
             getItemLayout={(_, itemIndex) => ({

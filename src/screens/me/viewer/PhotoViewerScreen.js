@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +33,7 @@ export function PhotoViewerScreen({ navigation, route }) {
     const insets = useSafeAreaInsets();
     const [index, setIndex] = useState(route.params.index);
     const [aspectRatio, setAspectRatio] = useState(1);
+    useEffect(() => Keyboard.dismiss(), []);
     const closeViewer = () => navigation.goBack();
     const { gesture, showPhoto, motion } = useViewerGestures({
         screen: { width, height },
