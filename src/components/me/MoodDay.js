@@ -22,7 +22,7 @@ export function MoodDay({ date, caption, mood, isToday, onPress }) {
                 justify="center"
                 style={[styles.circle, !mood && styles.empty, !mood && isToday && styles.today]}
             >
-                {mood ? <MoodEmoji mood={mood} size={26} /> : null}
+                {mood ? <MoodEmoji mood={mood} size={24} /> : null}
             </VStack>
             <AppText
                 variant="caption"

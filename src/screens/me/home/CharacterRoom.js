@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { ROOM_COLORS, RoomPlant, RoomShelf, RoomWindow } from '../../../assets/character/room';
 import { SpeechBubble } from '../../../components/me/SpeechBubble';
@@ -13,13 +13,16 @@ import { AnimatedCharacter } from './AnimatedCharacter';
 import { getCharacterPose, getDayPeriod } from './characterState';
 import { ReactionParticles } from './ReactionParticles';
 
-const CHARACTER_SIZE = 220;
+const MAX_CHARACTER_SIZE = 220;
+// Keeps the character clear of the furniture on a narrow phone.
+const CHARACTER_WIDTH_RATIO = 0.57;
 
 /** character is undefined until it has loaded. */
 export function CharacterRoom({ character, now, onPet }) {
     const { t } = useTranslation('me');
     const styles = useStyles();
     const roomColors = ROOM_COLORS[useTheme().isDark ? 'dark' : 'light'];
+    const { width } = useWindowDimensions();
     const dispatch = useDispatch();
     const isFocused = useIsFocused();
     const outfit = useOutfit();
@@ -62,7 +65,7 @@ export function CharacterRoom({ character, now, onPet }) {
                 style={({ pressed }) => [styles.character, pressed && styles.pressed]}
             >
                 <AnimatedCharacter
-                    size={CHARACTER_SIZE}
+                    size={Math.min(MAX_CHARACTER_SIZE, width * CHARACTER_WIDTH_RATIO)}
                     expression={expression}
                     outfit={outfit}
                     reaction={reaction}
