@@ -71,11 +71,16 @@ export const selectProjects = createSelector(
 /** One page per entry, and one per day that has only goals, newest first. */
 export const selectFeedPages = createSelector(
     [selectJournalPartitions, selectProjects, selectArgument],
-    (partitions, projects, today) =>
-        sortUniqueDescending([
+    (partitions, projects, today) => {
+        const months = sortUniqueDescending([
             ...Object.keys(partitions).filter(key => key !== PROJECTS_PARTITION_KEY),
             ...projects.flatMap(project => listProjectDates(project, today)).map(getMonth),
-        ]).flatMap(month => buildMonthPages(partitions[month], projects, month, today)),
+        ]);
+        // concat copies each month in bulk, whereas flatMap visits every page.
+        return [].concat(
+            ...months.map(month => buildMonthPages(partitions[month], projects, month, today)),
+        );
+    },
 );
 
 /** The achievement of the week and of the month that contain the date argument. */

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { DeleteRecordButton } from '../../../components/me/DeleteRecordButton';
-import { useEditorExit } from '../../../components/me/useEditorExit';
+import { DeleteRecordButton } from '../../../components/me/RecordDeletion';
 import {
     ActionButton,
     ConfirmSheet,
@@ -14,6 +13,7 @@ import {
 } from '../../../components/ui';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useScreenExit } from '../../../hooks/useEditorExit';
 import { useKstToday } from '../../../hooks/useKstToday';
 import { showSpeech } from '../../../store/speechSlice';
 import { createStyles, spacing } from '../../../theme';
@@ -41,7 +41,7 @@ export function EntryEditorScreen({ route }) {
     const remainingPhotoCount = MAX_PHOTO_COUNT - draft.photoKeys.length;
     const picker = usePhotoPicking({ limit: remainingPhotoCount, onAdd: editor.addPhoto });
     const [hasFailedValidation, setHasFailedValidation] = useState(false);
-    const [isClosing, closeEditor] = useEditorExit();
+    const [isClosing, closeEditor] = useScreenExit();
     const violation = findEntryViolation(body);
 
     function startNextEntry() {

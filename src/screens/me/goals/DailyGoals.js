@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { DeleteRecordSheet } from '../../../components/me/DeleteRecordSheet';
+import { DeleteRecordSheet } from '../../../components/me/RecordDeletion';
 import { AppIcon, InlineBanner, ListRow, ListSection, VStack } from '../../../components/ui';
 import { useServices } from '../../../hooks/useServices';
 import { selectDay, selectUnfinishedTitles } from '../../../store/journalSelectors';

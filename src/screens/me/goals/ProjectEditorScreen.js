@@ -1,7 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeleteRecordButton } from '../../../components/me/DeleteRecordButton';
-import { useEditorExit } from '../../../components/me/useEditorExit';
+import { DeleteRecordButton } from '../../../components/me/RecordDeletion';
 import {
     ActionButton,
     ChipGroup,
@@ -12,6 +11,7 @@ import {
     Separator,
     VStack,
 } from '../../../components/ui';
+import { useScreenExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useKstToday } from '../../../hooks/useKstToday';
 import { useServices } from '../../../hooks/useServices';
@@ -28,7 +28,7 @@ export function ProjectEditorScreen({ route }) {
     const { t } = useTranslation('me');
     const { journal } = useServices();
     const today = useKstToday();
-    const [isClosing, closeEditor] = useEditorExit();
+    const [isClosing, closeEditor] = useScreenExit();
     const form = useForm({
         defaultValues: project?.content ?? { title: initialTitle, deadline: '', checkpoints: [] },
     });
