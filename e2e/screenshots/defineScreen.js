@@ -29,19 +29,24 @@ function trackRequests(page) {
 }
 
 const test = appTest.extend({
-    textScale: [1, { option: true }],
     waitUntilSettled: ({ page }, provide) => provide(trackRequests(page)),
-    async app({ app, context, page, textScale }, provide) {
+    async app({ app, context, page }, provide) {
         const devTools = await context.newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-        await page.addInitScript(scale => {
-            document.addEventListener('DOMContentLoaded', () => {
-                document.body.style.textSizeAdjust = `${scale * 100}%`;
-            });
-        }, textScale);
         await provide(app);
     },
 });
+
+async function applyDisplay(page, { colorScheme, viewport, textScale }) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    // Decorative text, such as icons and book covers, does not scale on a phone.
+    await page.addStyleTag({
+        content: `body { text-size-adjust: ${
+            textScale * 100
+        }% } [aria-hidden=true] { text-size-adjust: 100% }`,
+    });
+}
 
 function interceptRequests(page, pathPattern, handleRoute) {
     return page.route(url => pathPattern.test(url.pathname.replace(/^\/api/, '')), handleRoute);
@@ -110,10 +115,13 @@ function defineScreen(
                     await waitUntilSettled({ allowsPending });
                     await act(context);
                 }
-                await waitUntilSettled({ allowsPending });
-                await app.page.screenshot({
-                    path: `build/screenshots/${project.name}/${name}-${stateName}.png`,
-                });
+                for (const variant of project.metadata.variants) {
+                    await applyDisplay(app.page, variant);
+                    await waitUntilSettled({ allowsPending });
+                    await app.page.screenshot({
+                        path: `build/screenshots/${variant.name}/${name}-${stateName}.png`,
+                    });
+                }
             },
         );
     }

@@ -2,28 +2,46 @@
 const { defineConfig } = require('@playwright/test');
 const { baseConfig, defineStack } = require('../support/configuration');
 
-const STACKS_BY_LOCALE = {
-    'en-GB': defineStack({ name: 'screenshots_en', locale: 'en', portOffset: 20 }),
-    'ko-KR': defineStack({ name: 'screenshots_ko', locale: 'ko', portOffset: 30 }),
-};
-const VARIANTS = {
-    'en-light': { locale: 'en-GB' },
-    'ko-light': { locale: 'ko-KR' },
-    'ko-dark': { locale: 'ko-KR', colorScheme: 'dark' },
-    'ko-narrow': { locale: 'ko-KR', viewport: { width: 320, height: 693 }, textScale: 1.3 },
-};
+const DEFAULT_DISPLAY = { colorScheme: 'light', viewport: baseConfig.use.viewport, textScale: 1 };
+const NARROW_DISPLAY = { viewport: { width: 320, height: 693 }, textScale: 1.3 };
 
-const projects = (process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS)).map(name => ({
-    name,
-    // Only en-light captures every state.
-    grep: name === 'en-light' ? undefined : /@main/,
-    use: { ...VARIANTS[name], baseURL: STACKS_BY_LOCALE[VARIANTS[name].locale].baseURL },
-}));
+// A language's variants are captured from one launch of the app.
+const LANGUAGES = [
+    { name: 'en', locale: 'en-GB', portOffset: 20, displays: { light: {} } },
+    {
+        name: 'ko',
+        locale: 'ko-KR',
+        portOffset: 30,
+        displays: { light: {}, dark: { colorScheme: 'dark' }, narrow: NARROW_DISPLAY },
+        grep: /@main/,
+    },
+];
+
+function listVariants({ name, displays }) {
+    return Object.entries(displays)
+        .map(([suffix, display]) => ({ name: `${name}-${suffix}`, ...DEFAULT_DISPLAY, ...display }))
+        .filter(variant => process.env.VARIANTS?.split(',').includes(variant.name) ?? true);
+}
+
+const languages = LANGUAGES.map(language => ({
+    ...language,
+    variants: listVariants(language),
+    stack: defineStack({
+        name: `screenshots_${language.name}`,
+        locale: language.name,
+        portOffset: language.portOffset,
+    }),
+})).filter(({ variants }) => variants.length > 0);
 
 module.exports = defineConfig(baseConfig, {
     testMatch: '*.screens.js',
     outputDir: '../../build/screenshot-results',
     use: { isMobile: true, deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1) },
-    projects,
-    webServer: [...new Set(projects.map(({ use }) => STACKS_BY_LOCALE[use.locale].webServer))],
+    projects: languages.map(({ name, grep, locale, variants, stack }) => ({
+        name,
+        grep,
+        metadata: { variants },
+        use: { locale, baseURL: stack.baseURL },
+    })),
+    webServer: languages.map(({ stack }) => stack.webServer),
 });
