@@ -24,7 +24,7 @@ DATE_FORMATS = (
     rf"(?P<name>{MONTH_NAME})\.? ?'(?P<year>\d\d)",
     rf"(?:{MONTH}/{DAY}/|{DAY}[./]{MONTH}[./]|{MONTH}(?: ?/ ?|[.-])){YEAR}",
     rf"(?:(?:spring|summer|fall|autumn|winter) )?{YEAR}(?: ?년도?)?",
-    rf"{SHORT_YEAR}(?P<mark>\. ?|/){MONTH}(?:(?P=mark){DAY})?[.월]?(?P<short>)",
+    rf"{SHORT_YEAR}(?P<mark>\. ?|/){MONTH}(?:(?P=mark){DAY})?(?!\.\d)[.월]?(?P<short>)",
 )
 DATE_PATTERN = regex.compile(
     rf"(?<![\d$#A-Za-z]|제 ?)(?:{'|'.join(DATE_FORMATS)})"

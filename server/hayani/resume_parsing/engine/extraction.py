@@ -21,7 +21,8 @@ MAX_RULE_THICKNESS = 3
 MAX_BULLET_SIZE = 6
 REPLACEMENT_CHARACTER = "\ufffd"
 READABLE_CHARACTER = re.compile(r"[ -~가-힣·\u2010-\u27bf\u4e00-\u9fff]")
-BOLD_FONT_NAME = re.compile(rb"bold|black|heavy|cmbx|-medi\b", re.IGNORECASE)
+ITALIC_FONT_NAME = re.compile(rb"ital|oblique|cmti", re.IGNORECASE)
+BOLD_FONT_NAME = re.compile(rb"bold|demi|black|heavy|cmbx|-medi\b", re.IGNORECASE)
 
 
 def extract_document(content: bytes) -> Document:
@@ -41,7 +42,20 @@ def extract_document(content: bytes) -> Document:
     except pdfium.PdfiumError as error:
         raise UnreadablePdfError(f"PDFium rejected the content: {error}") from error
     validate_readability(document)
+    document.graphics.horizontal_rules = join_touching_rules(document.graphics.horizontal_rules)
     return document
+
+
+def join_touching_rules(rules: list[Box]) -> list[Box]:
+    """Join the horizontal borders that a table draws cell by cell."""
+    joined_rules: list[Box] = []
+    for rule in sorted(rules, key=lambda rule: (round(rule.top), rule.left)):
+        last = joined_rules[-1] if joined_rules else None
+        if last and round(last.top) == round(rule.top) and rule.left < last.right + 1.5:
+            last.right = max(last.right, rule.right)
+        else:
+            joined_rules.append(rule)
+    return joined_rules
 
 
 def validate_readability(document: Document) -> None:
@@ -52,7 +66,7 @@ def validate_readability(document: Document) -> None:
 
 
 def read_words(text_page: pdfium.PdfTextPage, y_origin: float) -> list[Fragment]:
-    """Group glyphs by position, ignoring the spaces and line breaks that PDFium infers."""
+    """Group glyphs by position. The line breaks that PDFium infers are unreliable and ignored."""
     handle = text_page.raw
     box, x, y = pdfium_c.FS_RECTF(), ctypes.c_double(), ctypes.c_double()
     words: list[Fragment] = []
@@ -62,6 +76,8 @@ def read_words(text_page: pdfium.PdfTextPage, y_origin: float) -> list[Fragment]
         if character.isspace():
             if word and not pdfium_c.FPDFText_IsGenerated(handle, index):
                 word.has_trailing_space = True
+            elif character == " ":
+                word = None
             continue
         pdfium_c.FPDFText_GetLooseCharBox(handle, index, box)
         pdfium_c.FPDFText_GetCharOrigin(handle, index, x, y)
@@ -108,8 +124,9 @@ def read_style(handle: object, index: int) -> Style | None:
     pdfium_c.FPDFText_GetFontInfo(handle, index, font_name, len(font_name), None)
     red, green, blue, alpha = (ctypes.c_uint() for _ in range(4))
     pdfium_c.FPDFText_GetFillColor(handle, index, red, green, blue, alpha)
+    is_italic = bool(ITALIC_FONT_NAME.search(font_name.value))
     is_bold = bool(BOLD_FONT_NAME.search(font_name.value))
-    return Style(round(size, 1), is_bold, (red.value, green.value, blue.value))
+    return Style(round(size, 1), is_bold, (red.value, green.value, blue.value), is_italic)
 
 
 def read_graphics(pdf_page: pdfium.PdfPage, y_origin: float, graphics: Graphics) -> None:

@@ -13,6 +13,7 @@ class Style(NamedTuple):
     size: float
     is_bold: bool = False
     color: tuple[int, ...] = (0, 0, 0)
+    is_italic: bool = False
 
 
 @dataclass(slots=True, eq=False)
@@ -55,10 +56,15 @@ class Fragment(Box):
     text: str
     style: Style
     has_trailing_space: bool = False
-    is_bulleted: bool = False
+    # The list marker or icon that preceded the text.
+    marker: str = ""
     # The form label or column header that describes the text, and the field that it names.
     caption: str = ""
     field_kind: FieldKind | None = None
+
+    @property
+    def is_bulleted(self) -> bool:
+        return bool(self.marker)
 
     def append_fragment(self, other: "Fragment", separator: str) -> None:
         self.text += separator + other.text
@@ -105,6 +111,11 @@ class Row:
     @property
     def text(self) -> str:
         return SOFT_BREAK.join(f"{cell.caption} {cell.text}".strip() for cell in self.cells)
+
+
+def measure_gap(left: Fragment, right: Fragment) -> float:
+    """Return the horizontal gap as a fraction of the smaller font size."""
+    return (right.left - left.right) / min(left.style.size, right.style.size)
 
 
 def group_lines(fragments: list[Fragment]) -> list[list[Fragment]]:

@@ -39,7 +39,7 @@ def format_phone(match: re.Match[str]) -> str:
     """Return a Korean number in national form, and any other number as written."""
     if match["prefix"]:
         return f"0{match['prefix']}-{match['exchange']}-{match['line']}"
-    return match[0].replace("–", "-")
+    return re.sub("[-–]+", "-", match[0])
 
 
 def find_email(text: str) -> str | None:

@@ -3,20 +3,21 @@
 from datetime import date
 
 from hayani.resume_parsing.engine.assembly import profile
+from hayani.resume_parsing.engine.assembly.applicant_name import find_name
 from hayani.resume_parsing.engine.assembly.document_kind import find_new_graduate_source, is_resume
 from hayani.resume_parsing.engine.assembly.entries import Labeller, find_entries
 from hayani.resume_parsing.engine.assembly.skills import find_skills
 from hayani.resume_parsing.engine.errors import NoResumeContentError
 from hayani.resume_parsing.engine.extraction import extract_document
 from hayani.resume_parsing.engine.findings import Findings, build_result
-from hayani.resume_parsing.engine.labelling.rules import label_with_rules
+from hayani.resume_parsing.engine.labelling.model import label_with_model
 from hayani.resume_parsing.engine.layout.sections import build_sections
 from hayani.resume_parsing.engine.notes.reader import read_note
 from hayani.resume_parsing.engine.results import ParsedResume
 
 
 def parse_pdf(
-    content: bytes, *, reference_date: date, labeller: Labeller = label_with_rules
+    content: bytes, *, reference_date: date, labeller: Labeller = label_with_model
 ) -> ParsedResume:
     """Parse a résumé PDF. Call it from one thread per process, as PDFium is not thread-safe.
 
@@ -25,7 +26,7 @@ def parse_pdf(
     sections = build_sections(extract_document(content))
     entries = find_entries(sections, labeller, reference_date)
     findings = Findings(
-        name=profile.find_name(sections),
+        name=find_name(sections),
         phone=profile.find_phone(sections),
         email=profile.find_email(sections),
         licence_no=profile.find_licence(sections),

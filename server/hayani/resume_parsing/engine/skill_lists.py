@@ -14,19 +14,25 @@ LEVEL_WORD = join_alternatives(
 )
 LEVEL = re.compile(rf"{LEVEL_WORD}(?!\w)", re.IGNORECASE)
 TRAILING_LEVEL = re.compile(
-    rf"\s*\(\s*{LEVEL_WORD}\s*\)$|(?:^|[\s:-]+)(?:{LEVEL_WORD}|등|etc\.?)$|[★☆●○■□\s]+$",
+    rf"\s*\(\s*{LEVEL_WORD}\s*\)$|(?:^|[\s:-]+){LEVEL_WORD}$|[★☆●○■□\s]+$",
+    re.IGNORECASE,
+)
+INTRODUCTION = re.compile(
+    r"^(?:and|(?:proficient|proficiency|skilled|experienced?|familiar|fluent"
+    r"|(?:working )?knowledge) (?:in|with|of))\s",
     re.IGNORECASE,
 )
 ITEM_SEPARATOR = re.compile(r"(?:[,;|•▪✓✔]|\s[·/]\s|\s{2}|(?:^|\s)#|\n)(?![^()]*\))")
-CERTIFICATE = re.compile(r"면허|자격증|\d\s?급|제\s?\d+\s?호|청구사|https?:|www\.|\.com\b")
+GRADE_OR_LINK = re.compile(r"\d\s?[급종]|\d{4,}\s?호|\d{5}|https?:|www\.|\.com\b")
 
 
 def split_skill_list(text: str) -> list[str]:
+    text = re.sub(r"\s(?:등|etc)\.?$", "", text)
     items = ITEM_SEPARATOR.split(text)
     if len(items) == 1 and len(re.findall("[·/]", text)) > 1:
         # A slash separates items unless it joins acronyms, as in CAD/CAM.
         items = re.split(r"·|(?<![A-Z])/|/(?![A-Z])", text)
-    items = [re.sub(r"^and\s|\.$", "", trim_value(item)) for item in items]
+    items = [INTRODUCTION.sub("", trim_value(item)).removesuffix(".") for item in items]
     return [skill for item in items if (skill := trim_value(TRAILING_LEVEL.sub("", item)))]
 
 
@@ -34,5 +40,5 @@ def is_skill(text: str) -> bool:
     return (
         bool(re.search("[A-Za-z]|[가-힣]{2}", text))
         and len(text.split()) <= MAX_SKILL_WORD_COUNT
-        and not any(pattern.search(text) for pattern in (CERTIFICATE, EMAIL, PHONE))
+        and not any(pattern.search(text) for pattern in (GRADE_OR_LINK, EMAIL, PHONE))
     )

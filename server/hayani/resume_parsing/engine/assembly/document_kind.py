@@ -39,13 +39,16 @@ def is_resume(sections: list[Section], findings: Findings) -> bool:
 
 
 def find_new_graduate_source(sections: list[Section], entries: list[Entry]) -> str | None:
-    """Return the latest education entry's text if the résumé lists no employment."""
+    """Return 신입 or the latest education entry's text if the résumé lists no employment."""
     has_unread_job = any(
         any(has_date_range(row.text) for row in section.rows)
         and not any(PRACTICUM.search(row.text) for row in section.rows)
         for section in sections
         if section.kind == SectionKind.EXPERIENCE
     )
-    if not entries or has_unread_job or not all(entry.is_education for entry in entries):
+    if has_unread_job or not all(entry.is_education for entry in entries):
         return None
-    return max(entries, key=lambda entry: entry.end or entry.start or "").source
+    texts = [cell.text for section in sections for row in section.rows for cell in row.cells]
+    statements = [text for text in texts if build_key(text) in ("신입", "newgraduate")]
+    courses = sorted(entries, key=lambda entry: entry.end or entry.start or "", reverse=True)
+    return next(iter(statements + [course.source for course in courses]), None)

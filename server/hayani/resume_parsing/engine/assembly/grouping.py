@@ -1,13 +1,14 @@
 """Groups the labelled text of a section into one list of spans per entry."""
 
 from dataclasses import dataclass
-from itertools import groupby
+from itertools import groupby, takewhile
 
 from hayani.resume_parsing.engine.dates import Period
 from hayani.resume_parsing.engine.geometry import Fragment, Row
 from hayani.resume_parsing.engine.labelling.tokens import Label, Token
 from hayani.resume_parsing.engine.text import trim_value
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
+from hayani.resume_parsing.engine.vocabulary.terms import END_EVENT
 
 # An entry has one value in each slot, so a repeated slot starts the next entry.
 SLOTS = {
@@ -67,10 +68,31 @@ def group_rows(rows: list[LabelledRow]) -> list[list[LabelledRow]]:
         group.append(row)
         # A second title starts an entry only if an organization or a date accompanies it.
         is_anchored = any(other.slots - {"title"} for other in rows[index : index + 3])
+        if repeated_slots == {"date"} and is_end_date(group, rows[index + 1 :], leading_slots):
+            continue
         if repeated_slots and is_anchored:
             boundary = find_boundary(group, repeated_slots, leading_slots)
             groups[-1:] = [group[:boundary], group[boundary:]]
     return groups
+
+
+def is_end_date(
+    group: list[LabelledRow], following_rows: list[LabelledRow], leading_slots: set[str]
+) -> bool:
+    """Recognise a last row whose date closes the period that an earlier row of group opened."""
+    periods = [span.period for row in group for span in row.spans if span.period]
+    remarks = [span.text for span in group[-1].spans if span.label == Label.OTHER]
+    undated_rows = takewhile(lambda row: "date" not in row.slots, following_rows)
+    leads_entry = "date" in leading_slots and any(
+        "organization" in row.slots for row in undated_rows
+    )
+    return (
+        len(periods) == 2
+        and "organization" not in group[-1].slots
+        and not any(period.is_range for period in periods)
+        and all(END_EVENT.search(remark) for remark in remarks)
+        and not leads_entry
+    )
 
 
 def find_boundary(
@@ -85,4 +107,19 @@ def find_boundary(
         bonus = LEADING_SLOT_BONUS if group[index].slots & leading_slots else 0
         return round(group[index].row.gap_above + bonus), index
 
-    return max(range(first_index, len(group)), key=score_boundary)
+    indexes = [
+        index
+        for index in range(first_index, len(group))
+        if can_start_entry(group[index], group[-1])
+    ]
+    return max(indexes, key=score_boundary)
+
+
+def can_start_entry(row: LabelledRow, header_row: LabelledRow) -> bool:
+    """Duties come before their header only in a table column of their own."""
+    header_cells = [span.cell for span in header_row.spans if span.label in SLOTS]
+    return bool(row.slots) or not any(
+        span.label == Label.DUTY and span.cell.overlaps_horizontally(cell)
+        for span in row.spans
+        for cell in header_cells
+    )

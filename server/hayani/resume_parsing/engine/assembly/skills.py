@@ -1,34 +1,66 @@
 """Reads skills from skill sections and from cells with a skill caption."""
 
 import re
+from itertools import pairwise, takewhile
 
 from hayani.resume_parsing.engine.dates import has_date_range
 from hayani.resume_parsing.engine.findings import Finding
 from hayani.resume_parsing.engine.geometry import Fragment, Row
 from hayani.resume_parsing.engine.layout.sections import Section
-from hayani.resume_parsing.engine.skill_lists import LEVEL, is_skill, split_skill_list
+from hayani.resume_parsing.engine.skill_lists import INTRODUCTION, LEVEL, is_skill, split_skill_list
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 from hayani.resume_parsing.engine.vocabulary.terms import SENTENCE_ENDING
 
 CATEGORY_PREFIX = re.compile(r"([^:,]{1,32}?)\s*(?::|\s[-–—]\s|\])\s*(.+)")
 CATEGORY = re.compile(
-    r"임상|진료|전산|행정|사무|데스크|디지털|컴퓨터|프로그램|소프트웨어|장비|기타|경영|OA|.*:",
+    r"(?:임상|진료|전산|행정|사무|디지털|컴퓨터|프로그램|소프트웨어|장비|기타|그 외|clinical"
+    r"|technical|soft|hard|software|tools|languages|frameworks)"
+    r"(?: ?(?:기술|스킬|역량|능력|skills))?|.*:",
     re.IGNORECASE,
 )
+CERTIFICATE = re.compile(
+    "면허|자격|청구사|위생사|조무사|기공사|certifi|licen[cs]|BLS", re.IGNORECASE
+)
+CLOSING_TEXT = re.compile("사실과|사실임|귀하|upon request")
 OTHER_CATEGORY = re.compile(
-    r"interests|hobbies|certific|licen[cs]|awards|취미|자격|면허", re.IGNORECASE
+    r"interests|hobbies|certific|licen[cs]|awards|취미|어학|자격|면허", re.IGNORECASE
 )
 
 
 def find_skills(sections: list[Section]) -> list[Finding]:
-    return [
-        Finding(skill, cell.text)
-        for section in sections
-        for row in section.rows
-        for cell in select_skill_cells(row, section.kind)
-        for skill in read_skills(cell.text)
-    ]
+    skills = []
+    for section in sections:
+        rows = takewhile(lambda row: not CLOSING_TEXT.search(row.text), section.rows)
+        cells = [cell for row in rows for cell in select_skill_cells(row, section.kind)]
+        for cell in remove_structure_cells(cells):
+            skills += [
+                Finding(skill, cell.text)
+                for skill in read_skills(cell.text)
+                if not (CERTIFICATE.search(section.heading) and CERTIFICATE.search(skill))
+            ]
+    return skills
+
+
+def remove_structure_cells(cells: list[Fragment]) -> list[Fragment]:
+    """Remove a category title above its list, and a description below its skill."""
+    removed_cells = set()
+    for upper, lower in pairwise(cells):
+        is_title = upper.style == cells[0].style and upper.marker == cells[0].marker
+        is_subordinate = (
+            lower.style != upper.style
+            or lower.marker != upper.marker
+            or (lower.is_bulleted and lower.top > upper.bottom and 3 < lower.left - upper.left < 30)
+        )
+        is_list = lower.is_bulleted or len(split_skill_list(lower.text)) > 1
+        if CATEGORY.fullmatch(upper.text):
+            removed_cells.add(upper)
+        elif is_title and is_subordinate and len(split_skill_list(upper.text)) == 1:
+            if is_list and not SENTENCE_ENDING.search(lower.text):
+                removed_cells.add(upper)
+            elif lower.text.count(" ") > 2:
+                removed_cells.add(lower)
+    return [cell for cell in cells if cell not in removed_cells]
 
 
 def select_skill_cells(row: Row, kind: SectionKind) -> list[Fragment]:
@@ -44,7 +76,7 @@ def select_skill_cells(row: Row, kind: SectionKind) -> list[Fragment]:
     ]
     if len(cells) < 2:
         return cells
-    if len(cells) == 3 and LEVEL.fullmatch(cells[1].text):
+    if len(row.cells) == 3 and LEVEL.fullmatch(row.cells[1].text):
         return cells[:1]
     is_category = CATEGORY.fullmatch(cells[0].text) or (
         len(cells) == 2
@@ -58,7 +90,9 @@ def select_skill_cells(row: Row, kind: SectionKind) -> list[Fragment]:
 def read_skills(text: str) -> list[str]:
     """Read "category: a, b", "skill: level or description" or a plain list."""
     if prefix := CATEGORY_PREFIX.fullmatch(text):
-        is_description = LEVEL.match(prefix[2]) or SENTENCE_ENDING.search(prefix[2])
+        is_description = (
+            LEVEL.match(prefix[2]) and not INTRODUCTION.match(prefix[2])
+        ) or SENTENCE_ENDING.search(prefix[2])
         text = prefix[1] if is_description else prefix[2]
     if SENTENCE_ENDING.search(text):
         return []

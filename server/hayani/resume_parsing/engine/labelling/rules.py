@@ -1,5 +1,7 @@
 """Labels tokens from captions and suffixes alone. The model takes these labels as a feature."""
 
+from itertools import takewhile
+
 from hayani.resume_parsing.engine.labelling.tokens import Label, Token, split_phrases
 from hayani.resume_parsing.engine.layout.sections import Section
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
@@ -37,6 +39,11 @@ def label_phrase(phrase: list[Token], section: Section) -> list[Label]:
         return [Label.DATE]
     if label := LABELS_BY_FIELD_KIND.get(cell.field_kind):
         return [label] * len(phrase)
+    is_associate_degree = (
+        section.kind == SectionKind.EDUCATION and phrase[0].text.lower() == "associate"
+    )
+    if is_associate_degree or (phrase[0].word_class == "degree" and phrase[0].text.isascii()):
+        return label_degree(phrase)
     if cell.is_bulleted or len(phrase) >= MIN_PROSE_WORD_COUNT:
         return [body_label] * len(phrase)
     head_labels = [LABELS_BY_WORD_CLASS.get(token.word_class) for token in phrase]
@@ -49,3 +56,16 @@ def label_phrase(phrase: list[Token], section: Section) -> list[Label]:
         label = label if token.text.isascii() else head_label or label
         labels.append(Label.OTHER if token.word_class in UNUSED_WORD_CLASSES else label)
     return labels[::-1]
+
+
+def label_degree(phrase: list[Token]) -> list[Label]:
+    """Label what follows the name of an English degree as its major."""
+    words = [token.text.lower() for token in phrase]
+    prefix_length = len(
+        list(takewhile(lambda token: token.word_class in ("degree", "function"), phrase))
+    )
+    if "in" in words:
+        prefix_length = words.index("in") + 1
+    elif " ".join(words[prefix_length:]) in ("science", "arts", "fine arts", "applied science"):
+        prefix_length = len(words)
+    return [Label.OTHER] * prefix_length + [Label.MAJOR] * (len(words) - prefix_length)

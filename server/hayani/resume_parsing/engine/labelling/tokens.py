@@ -28,13 +28,13 @@ class Token:
     cell: Fragment
     row_index: int
     start_index: int
-    end_index: int
+    text: str
     word_class: str
     period: Period | None = None
 
     @property
-    def text(self) -> str:
-        return self.cell.text[self.start_index : self.end_index]
+    def end_index(self) -> int:
+        return self.start_index + len(self.text)
 
 
 def tokenize_rows(rows: list[Row], reference_date: date) -> list[Token]:
@@ -45,9 +45,8 @@ def tokenize_rows(rows: list[Row], reference_date: date) -> list[Token]:
             position = 0
             for period in find_periods(cell.text, reference_date):
                 tokens += tokenize_words(cell, row_index, position, period.start_index)
-                tokens.append(
-                    Token(cell, row_index, period.start_index, period.end_index, "date", period)
-                )
+                text = cell.text[period.start_index : period.end_index]
+                tokens.append(Token(cell, row_index, period.start_index, text, "date", period))
                 position = period.end_index
             tokens += tokenize_words(cell, row_index, position, len(cell.text))
     return tokens
@@ -59,7 +58,7 @@ def tokenize_words(cell: Fragment, row_index: int, start_index: int, end_index: 
             cell,
             row_index,
             match.start(),
-            match.end(),
+            match[0],
             "separator" if match[0] in SEPARATORS else classify_word(match[0]),
         )
         for match in TOKEN.finditer(cell.text, start_index, end_index)

@@ -20,7 +20,10 @@ def is_header_row(cells: list[Fragment]) -> bool:
         return False
     kinds = [classify_caption(cell.text) for cell in cells]
     has_adjacent_captions = any(left and right for left, right in pairwise(kinds))
-    has_name_value = any(left == FieldKind.NAME and not right for left, right in pairwise(kinds))
+    has_name_value = any(
+        left in (FieldKind.NAME, FieldKind.OTHER_PERSON) and not right
+        for left, right in pairwise(kinds)
+    )
     return has_adjacent_captions and not has_name_value and kinds.count(None) < len(kinds) / 2
 
 
@@ -33,7 +36,8 @@ def attach_captions(rows: list[Row]) -> list[Row]:
     for row in rows:
         pending_gap = max(pending_gap, row.gap_above)
         if is_header_row(row.cells):
-            headers = row.cells
+            is_second_tier = all(classify_caption(cell.text) in EVENT_KINDS for cell in row.cells)
+            headers = row.cells + headers if is_second_tier else row.cells
             continue
         first_kind = classify_caption(row.cells[0].text)
         if len(row.cells) == 1 and first_kind and first_kind not in EVENT_KINDS:
@@ -101,7 +105,7 @@ def split_inline(cell: Fragment) -> list[Fragment]:
         caption_start = find_caption_start(cell.text, value_start, mark)
         if caption_start is not None:
             parts[-1].text = cell.text[value_start:caption_start].rstrip(" ,|/·([")
-            parts.append(replace(cell, text=cell.text[mark.end() :], is_bulleted=False))
+            parts.append(replace(cell, text=cell.text[mark.end() :], marker=""))
             parts[-1].left += cell.width * mark.end() / len(cell.text)
             set_caption(parts[-1], cell.text[caption_start : mark.start()])
             value_start = mark.end()

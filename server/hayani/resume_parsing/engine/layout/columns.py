@@ -170,7 +170,10 @@ def is_column_split(split: Split, headings: Collection[Fragment]) -> bool:
     if left_heading_count:
         return left_heading_count < len(split.left)
     # Without a heading, the left side is either a contact sidebar or the dates of a timeline.
-    return right_heading_count > 1 and sum(has_date(item.text) for item in split.left) < 2
+    aligned_count = sum(
+        item in headings and item.left < split.right_edge + 3 for item in split.right
+    )
+    return aligned_count > 1 and sum(has_date(item.text) for item in split.left) < 2
 
 
 def split_cards(column: Column) -> list[Column]:

@@ -7,14 +7,21 @@ from dataclasses import dataclass, replace
 from hayani.resume_parsing.engine.dates import has_date
 from hayani.resume_parsing.engine.geometry import Fragment, Graphics, Style, group_lines
 from hayani.resume_parsing.engine.layout.captions import is_header_row
+from hayani.resume_parsing.engine.layout.merged_cells import join_stacked_captions, move_to_cell_top
 from hayani.resume_parsing.engine.vocabulary.captions import classify_caption
-from hayani.resume_parsing.engine.vocabulary.headings import SectionKind, classify_heading
+from hayani.resume_parsing.engine.vocabulary.headings import (
+    SectionKind,
+    classify_heading,
+    guess_section_kind,
+)
+from hayani.resume_parsing.engine.vocabulary.names import is_typical_korean_name
 from hayani.resume_parsing.engine.vocabulary.terms import classify_word
 
 ENTRY_KINDS = (SectionKind.EXPERIENCE, SectionKind.EDUCATION, SectionKind.HISTORY)
 INLINE_HEADING = re.compile(r"(.{2,30}?)(?:\s*[:\]】|]\s*|\s{2})(.+)")
+SECTION_MARKERS = frozenset([*"□■▣◆◈▶◎", "1."])
 MIN_PROMINENT_SIZE_RATIO = 1.12
-MAX_STACKED_LINE_LENGTH = 4
+MAX_HEADING_WORD_COUNT = 5
 
 
 @dataclass(slots=True)
@@ -22,6 +29,8 @@ class Heading:
     kind: SectionKind
     # False for a heading that is set less prominently than the document's main headings.
     is_major: bool
+    # False for a heading that looks like body text or a row label.
+    is_prominent: bool
 
 
 def find_headings(fragments: list[Fragment], graphics: Graphics) -> dict[Fragment, Heading]:
@@ -29,35 +38,45 @@ def find_headings(fragments: list[Fragment], graphics: Graphics) -> dict[Fragmen
     join_stacked_captions(fragments, graphics)
     body_style = find_body_style(fragments)
     lines = group_lines(fragments)
-    kinds = {fragment: kind for fragment in fragments if (kind := classify_fragment(fragment))}
-    major_style = find_major_style(kinds)
-    headings = {}
-    for line in lines:
-        for index, fragment in enumerate(line):
-            if fragment not in kinds:
-                continue
-            has_major_style = fragment.style[:2] == major_style[:2]
-            is_distinct = fragment.style != body_style
-            is_large = fragment.style.size >= MIN_PROMINENT_SIZE_RATIO * body_style.size
-            is_prominent = is_large or (has_major_style and is_distinct)
-            if not is_large and is_table_caption(fragment, line, kinds):
-                continue
-            if (
-                is_prominent
-                or (index == 0 and not is_list_item(fragment, kinds))
-                or (fragment.style.is_bold and index == len(line) - 1 and fragment.text.isupper())
-            ):
-                is_major = has_major_style or fragment.style.size > major_style.size
-                is_inline = not classify_heading(fragment.text)
-                headings[fragment] = Heading(
-                    kinds[fragment], is_major and (is_large or not is_inline)
-                )
+    headings = find_known_headings(lines, body_style)
     for fragment in find_unknown_headings(lines, headings, body_style):
-        headings[fragment] = Heading(SectionKind.UNKNOWN, is_major=True)
+        headings[fragment] = Heading(guess_section_kind(fragment.text), True, True)
     for fragment in headings:
         split_inline_heading(fragment, fragments)
         move_to_cell_top(fragment, fragments, graphics)
     return headings
+
+
+def find_known_headings(lines: list[list[Fragment]], body_style: Style) -> dict[Fragment, Heading]:
+    kinds = {item: kind for line in lines for item in line if (kind := classify_fragment(item))}
+    major_style = find_major_style(kinds)
+    headings = {}
+    for line in lines:
+        for fragment in filter(kinds.__contains__, line):
+            style = fragment.style
+            is_large = is_larger(style, body_style)
+            if not is_large and is_table_caption(fragment, line, kinds):
+                continue
+            stands_alone = is_large or classify_heading(fragment.text) is not None
+            is_major = stands_alone and (
+                style[:2] == major_style[:2] or style.size > major_style.size
+            )
+            is_prominent = is_large or (
+                stands_alone and style != body_style and (is_major or is_capitalized(fragment))
+            )
+            starts_line = fragment is line[0] and not is_list_item(fragment, kinds)
+            is_form_header = kinds[fragment] == SectionKind.HISTORY and is_header_row(line)
+            if is_prominent or is_form_header or (starts_line and not fragment.text[0].islower()):
+                headings[fragment] = Heading(kinds[fragment], is_major, is_prominent or is_major)
+    return headings
+
+
+def is_larger(style: Style, body_style: Style) -> bool:
+    return style.size >= MIN_PROMINENT_SIZE_RATIO * body_style.size
+
+
+def is_capitalized(fragment: Fragment) -> bool:
+    return fragment.text.isupper() and fragment.text.isascii()
 
 
 def find_body_style(fragments: list[Fragment]) -> Style:
@@ -101,7 +120,7 @@ def is_table_caption(
 def is_list_item(fragment: Fragment, kinds: dict[Fragment, SectionKind]) -> bool:
     """A marker denotes a list item unless the document also marks its main headings."""
     return fragment.is_bulleted and not any(
-        other.is_bulleted and other.style == fragment.style and kind in ENTRY_KINDS
+        other.marker == fragment.marker and other.style == fragment.style and kind in ENTRY_KINDS
         for other, kind in kinds.items()
     )
 
@@ -113,25 +132,49 @@ def find_unknown_headings(
     models = [
         fragment
         for fragment, heading in headings.items()
-        if heading.is_major
+        if heading.is_prominent
         and fragment.style != body_style
         and (
-            fragment.style.size >= MIN_PROMINENT_SIZE_RATIO * body_style.size
-            or fragment.style.color != body_style.color
-            or fragment.text.isupper()
+            is_larger(fragment.style, body_style)
+            or is_capitalized(fragment)
             or fragment.is_bulleted
         )
     ]
-    return [
+    candidates = [
         fragment
-        for line in lines
+        for line in lines[1:]
         for fragment in line
-        if fragment not in headings
-        and any(is_set_like(fragment, model) for model in models)
-        and not any(has_date(other.text) for other in line if other.left >= fragment.left)
-        and classify_word(fragment.text.split()[-1]) not in ("clinic", "company", "school", "role")
-        and not classify_caption(fragment.text)
+        if fragment not in headings and can_be_heading(fragment, line)
     ]
+    if not any(headings[model].kind in ENTRY_KINDS for model in models):
+        models += [
+            fragment
+            for fragment in candidates
+            if is_larger(fragment.style, body_style)
+            and guess_section_kind(fragment.text) in ENTRY_KINDS
+        ]
+    markers = {item.marker for item, heading in headings.items() if heading.kind in ENTRY_KINDS}
+    return [
+        item
+        for item in candidates
+        if any(is_set_like(item, model) for model in models)
+        or (
+            item.marker in markers & SECTION_MARKERS
+            and guess_section_kind(item.text) != SectionKind.UNKNOWN
+        )
+    ]
+
+
+def can_be_heading(fragment: Fragment, line: list[Fragment]) -> bool:
+    words = fragment.text.split()
+    return (
+        0 < len(words) <= MAX_HEADING_WORD_COUNT
+        and classify_word(words[-1]) not in ("clinic", "company", "school", "role", "branch")
+        and not re.search(r"\d", fragment.text)
+        and not classify_caption(fragment.text)
+        and not is_typical_korean_name(fragment.text)
+        and not any(has_date(other.text) for other in line if other.left > fragment.left)
+    )
 
 
 def is_set_like(fragment: Fragment, model: Fragment) -> bool:
@@ -150,48 +193,6 @@ def split_inline_heading(heading: Fragment, fragments: list[Fragment]) -> None:
         content_left = heading.left + heading.width * inline.start(2) / len(heading.text)
         style = heading.style._replace(is_bold=False)
         fragments.append(
-            replace(heading, text=inline[2], left=content_left, style=style, is_bulleted=False)
+            replace(heading, text=inline[2], left=content_left, style=style, marker="")
         )
         heading.text, heading.right = inline[1], content_left - 1
-
-
-def join_stacked_captions(fragments: list[Fragment], graphics: Graphics) -> None:
-    """Join a heading or caption that a narrow table cell breaks over several lines."""
-    short_fragments = [
-        fragment
-        for fragment in sorted(fragments, key=lambda fragment: fragment.top)
-        if len(fragment.text) <= MAX_STACKED_LINE_LENGTH and re.match("[가-힣]", fragment.text)
-    ]
-    while short_fragments:
-        stack = [short_fragments.pop(0)]
-        for lower in short_fragments:
-            upper = stack[-1]
-            if lower.top - upper.bottom > 1.5 * upper.style.size:
-                break
-            is_aligned = lower.style == upper.style and lower.overlaps_horizontally(upper)
-            if is_aligned and not graphics.has_rule_between(upper, lower):
-                stack.append(lower)
-        text = "".join(fragment.text for fragment in stack)
-        are_separate = all(classify_heading(fragment.text) for fragment in stack)
-        if not are_separate and (classify_heading(text) or classify_caption(text)):
-            for lower in stack[1:]:
-                stack[0].append_fragment(lower, "")
-                short_fragments.remove(lower)
-                fragments.remove(lower)
-            center_y, size = stack[0].center_y, stack[0].style.size
-            stack[0].top, stack[0].bottom = center_y - size / 2, center_y + size / 2
-
-
-def move_to_cell_top(heading: Fragment, fragments: list[Fragment], graphics: Graphics) -> None:
-    """Move a heading that is centred in a cell beside its rows to the top of that cell."""
-    x, y = heading.center_x, heading.center_y
-    positions = [rule.top for rule in graphics.horizontal_rules if rule.left < x < rule.right]
-    top = max((position for position in positions if position < y), default=None)
-    bottom = min((position for position in positions if position > y), default=None)
-    if top is None or bottom is None or abs((top + bottom) / 2 - y) > heading.style.size:
-        return
-    others = [
-        other for other in fragments if top < other.center_y < bottom and other is not heading
-    ]
-    if not any(other.overlaps_horizontally(heading) for other in others):
-        heading.top, heading.bottom = top - 0.5, top + 0.5

@@ -9,12 +9,14 @@ from hayani.resume_parsing.engine.layout.columns import Column, split_cards, spl
 from hayani.resume_parsing.engine.layout.headings import Heading, find_headings
 from hayani.resume_parsing.engine.layout.lines import build_fragments
 from hayani.resume_parsing.engine.layout.wrapping import join_wrapped_lines
+from hayani.resume_parsing.engine.text import build_key
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 
 # In points. The gap at a page break is unknown, so it gets the value of an ordinary line gap.
 RULE_GAP_BONUS = 8
 FIRST_ROW_GAP = 100
 PAGE_BREAK_GAP = 7
+SCHOOLING = re.compile("학과|치위생과|고등학교|졸업")
 
 
 @dataclass(slots=True)
@@ -33,14 +35,22 @@ def build_sections(document: Document) -> list[Section]:
     left_margin = min(fragment.left for fragment in fragments) - page_box.left
     text_right = max(page_box.right - left_margin, *(fragment.right for fragment in fragments))
     sections = [Section(SectionKind.PROFILE, "", [])]
-    for column in split_columns(Column(fragments, text_right), headings, document):
+    prominent = {fragment for fragment, heading in headings.items() if heading.is_prominent}
+    for column in split_columns(Column(fragments, text_right), prominent, document):
         if column.is_beside_previous:
             sections.append(Section(SectionKind.PROFILE, "", []))
         for heading, content in split_at_headings(column.fragments, headings):
             if heading:
                 sections.append(Section(headings[heading].kind, heading.text, []))
             for card in split_cards(Column(content, column.right)):
-                sections[-1].rows += attach_captions(build_rows(card, document))
+                is_list = sections[-1].kind in (SectionKind.SKILLS, SectionKind.CERTIFICATES)
+                cells = join_wrapped_lines(card, document.graphics, is_list=is_list)
+                sections[-1].rows += attach_captions(build_rows(cells, document))
+    for section in sections:
+        # 교육 alone heads either schooling or continuing education.
+        is_ambiguous = build_key(section.heading) in ("교육", "교육사항")
+        if is_ambiguous and any(SCHOOLING.search(row.text) for row in section.rows):
+            section.kind = SectionKind.EDUCATION
     return sections
 
 
@@ -74,12 +84,12 @@ def is_subheading(heading: Heading, parent: Heading) -> bool:
     )
 
 
-def build_rows(column: Column, document: Document) -> list[Row]:
+def build_rows(fragments: list[Fragment], document: Document) -> list[Row]:
     rows: list[Row] = []
     page_tops = [page.box.top for page in document.pages]
-    for cells in group_lines(join_wrapped_lines(column, document.graphics)):
+    for cells in group_lines(fragments):
         gap = (
-            measure_gap(rows[-1].cells, cells, document.graphics, page_tops)
+            measure_row_gap(rows[-1].cells, cells, document.graphics, page_tops)
             if rows
             else FIRST_ROW_GAP
         )
@@ -87,7 +97,7 @@ def build_rows(column: Column, document: Document) -> list[Row]:
     return rows
 
 
-def measure_gap(
+def measure_row_gap(
     upper_cells: list[Fragment], cells: list[Fragment], graphics: Graphics, page_tops: list[float]
 ) -> float:
     upper = max(upper_cells, key=lambda cell: cell.bottom)

@@ -2,9 +2,11 @@
 
 import re
 from dataclasses import replace
+from math import inf
 
 from hayani.resume_parsing.engine.dates import CURRENT, MONTH_NAME, completes_period, has_date
 from hayani.resume_parsing.engine.geometry import SOFT_BREAK, Fragment, Graphics, group_lines
+from hayani.resume_parsing.engine.identifiers import EMAIL, PHONE
 from hayani.resume_parsing.engine.layout.columns import Column
 from hayani.resume_parsing.engine.text import has_hangul
 from hayani.resume_parsing.engine.vocabulary import terms
@@ -24,15 +26,17 @@ RANGE_PART = re.compile(
 CAPTIONED_LINE = re.compile(r"[^:,]{1,28}:\s|\d{1,2}[.)]\s")
 
 
-def join_wrapped_lines(column: Column, graphics: Graphics) -> list[Fragment]:
-    """Return the cells of column: its fragments, with each continuation line appended."""
-    fragments = sorted(column.fragments, key=lambda fragment: fragment.top)
-    cells = join_stacked_dates(fragments, graphics)
-    dated_fragments = [cell for cell in cells if has_date(cell.text)]
-    joined_cells = []
+def join_wrapped_lines(column: Column, graphics: Graphics, *, is_list: bool) -> list[Fragment]:
+    """Return the cells of column: its fragments, with each continuation line appended.
+
+    is_list means that the column can hold one unmarked item per line.
+    """
+    lines = join_stacked_dates(sorted(column.fragments, key=lambda line: line.top), graphics)
+    dated_lines = [line for line in lines if has_date(line.text)]
+    cells = []
     # Maps the last line of each cell that can still continue to that cell.
     open_cells: dict[Fragment, Fragment] = {}
-    for lower in cells:
+    for lower in lines:
         max_gap = MAX_LINE_GAP * lower.style.size
         open_cells = {
             line: cell for line, cell in open_cells.items() if lower.top - line.bottom < 2 * max_gap
@@ -42,23 +46,23 @@ def join_wrapped_lines(column: Column, graphics: Graphics) -> list[Fragment]:
             for line in open_cells
             if line.overlaps_horizontally(lower) and -2 < lower.top - line.bottom < max_gap
         ]
-        starts_entry = any(abs(dated.top - lower.top) < 2 for dated in dated_fragments) and any(
-            dated.shares_line(upper) or dated is lower
-            for dated in dated_fragments
-            for upper in uppers
-        )
-        if (
-            len(uppers) == 1
-            and not starts_entry
-            and is_continuation(uppers[0], lower, column, graphics)
-        ):
-            cell = open_cells.pop(uppers[0])
+        is_wrapped = False
+        if len(uppers) == 1 and can_continue(upper := uppers[0], lower, graphics):
+            are_items = is_list and not re.search("[,·|/]", open_cells[upper].text + lower.text)
+            are_rows = all(
+                any(abs(dated.center_y - line.center_y) < 2 for dated in dated_lines)
+                for line in (upper, lower)
+            )
+            is_wrapped = reads_as_continuation(upper, lower) or (
+                not are_items and not are_rows and is_line_full(upper, lower, column, graphics)
+            )
+        if is_wrapped:
+            open_cells[lower] = cell = open_cells.pop(uppers[0])
             cell.append_fragment(lower, choose_separator(cell, lower))
         else:
-            cell = replace(lower)
-            joined_cells.append(cell)
-        open_cells[lower] = cell
-    return joined_cells
+            open_cells[lower] = replace(lower)
+            cells.append(open_cells[lower])
+    return cells
 
 
 def join_stacked_dates(fragments: list[Fragment], graphics: Graphics) -> list[Fragment]:
@@ -83,33 +87,46 @@ def join_stacked_dates(fragments: list[Fragment], graphics: Graphics) -> list[Fr
     return [fragment for fragment in fragments if fragment not in joined_parts]
 
 
-def is_continuation(upper: Fragment, lower: Fragment, column: Column, graphics: Graphics) -> bool:
+def can_continue(upper: Fragment, lower: Fragment, graphics: Graphics) -> bool:
+    """Return whether lower matches upper in style and alignment, and starts nothing new."""
     size = upper.style.size
-    has_mixed_styles = SOFT_BREAK in upper.text or SOFT_BREAK in lower.text
-    if lower.is_bulleted or abs(size - lower.style.size) > 0.3:
-        return False
-    if upper.style != lower.style and not (has_mixed_styles and len(upper.text) > 40):
-        return False
+    has_mixed_styles = SOFT_BREAK in upper.text + lower.text and len(upper.text) > 40
     is_centered = abs(upper.center_x - lower.center_x) < 0.4 * size
-    if not is_centered and lower.left - upper.left > (12 if ":" in upper.text else 3) * size:
-        return False
-    if upper.is_bulleted and lower.left < upper.left - 2:
-        return False
-    if graphics.has_rule_between(upper, lower) or CAPTIONED_LINE.match(lower.text):
-        return False
-    if classify_caption(upper.text) or (classify_caption(lower.text) and len(lower.text) > 2):
-        return False
-    if len(upper.text) < 40 and has_date(upper.text):
-        return False
-    return upper.text.endswith((",", " 및", " and", " of", "&")) or is_line_full(
-        upper, lower, column, graphics
+    max_indent = (12 if ":" in upper.text else 3) * size
+    min_indent = -2 if upper.is_bulleted and not lower.text[0].islower() else -inf
+    starts_value = (
+        CAPTIONED_LINE.match(lower.text) or EMAIL.match(lower.text) or PHONE.match(lower.text)
+    )
+    return (
+        not (lower.is_bulleted or starts_value)
+        and abs(size - lower.style.size) <= 0.3
+        and (upper.style == lower.style or has_mixed_styles)
+        and (is_centered or min_indent < lower.left - upper.left < max_indent)
+        and not graphics.has_rule_between(upper, lower)
+        and not classify_caption(upper.text)
+        and not (len(lower.text) > 2 and classify_caption(lower.text))
+    )
+
+
+def reads_as_continuation(upper: Fragment, lower: Fragment) -> bool:
+    if upper.text.endswith((",", " 및", " and", " of", " in", "&")):
+        return True
+    is_sentence = upper.text.count(" ") > 1 or upper.is_bulleted
+    return (
+        is_sentence and upper.text.isascii() and bool(re.match(r"[a-z]+(?:[ ,-]|\.?$)", lower.text))
     )
 
 
 def is_line_full(upper: Fragment, lower: Fragment, column: Column, graphics: Graphics) -> bool:
     """Return whether the first word of lower would not have fitted at the end of upper."""
     first_word_width = lower.width * (len(lower.text.split()[0]) + 1) / len(lower.text)
-    if upper.width + first_word_width < lower.width:
+    is_right_aligned = (
+        abs(upper.right - lower.right) < 1 < abs(upper.left - lower.left) and len(upper.text) < 40
+    )
+    has_date_at_break = RANGE_PART.fullmatch(lower.text) or (
+        has_date(upper.text) and RANGE_PART.fullmatch(upper.text.split()[-1])
+    )
+    if upper.width + first_word_width < lower.width or is_right_aligned or has_date_at_break:
         return False
     limits = [column.right, *graphics.list_vertical_rule_positions(upper.center_y)]
     limits += [

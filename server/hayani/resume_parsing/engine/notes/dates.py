@@ -139,6 +139,8 @@ def resolve_bare_month(
     """Take the year from the previous date of the sentence, or else from reference_date."""
     month = read_month(match) or 0
     sentence_start, sentence_end = note.find_unit(match.start(), Boundary.SENTENCE)
+    if re.search(r"(?:같은|그) ?해 ?$", note.text[: match.start()][-8:]):
+        sentence_start = 0
     earlier = [period for period in periods if sentence_start <= period.start_index < match.start()]
     if earlier:
         previous = max(earlier, key=lambda period: period.start_index)

@@ -18,20 +18,29 @@ PREVIOUS_PHRASE = re.compile(
 PARTICLE_AFTER_MENTION = re.compile(r"에|엔|[은는랑](?=..+치과)(?!행|평)|이고|으?로(?=..+치과)")
 CLINIC = re.compile(
     rf"(?:{terms.LEGAL_FORM} ?(?:\w+재단 )?)?(?P<word>[\w&]{{0,30}}?){terms.CLINIC_SUFFIX}"
-    r"(?! ?(?:위생|기공[사과학]|의사|보험|건강보험|코디네이터 ?자격|경력|쪽|업계))"
+    r"(?!위생|기공[사과학]|(?<!\w\w치과) (?:위생|기공)"
+    r"| ?(?:의사|보험|건강보험|코디네이터 ?자격|경력|쪽|업계))"
     rf"(?:(?:교정|보철|보존|치주)과|{terms.CLINIC_SUFFIX}|대학| 치과(?:병원)?(?! ?[위기]))*"
     rf"(?: ?[가-힣]{{1,5}}(?<![장단])점(?!심))?"
 )
-GENERIC_WORD = re.compile(
+GENERIC_PREFIX = re.compile(
     join_alternatives(
-        """동네 개인 일반 대형 소형 작은 큰 다른 여러 같은 지금 현재 이전 예전 전 첫 그 이
-        저희 우리 대학 종합 교정 소아 어린이 로컬 네트워크 전문 교정전문 임플란트 요양
-        치과 지방 근처 집앞 모 계속 쭉 바로 거기 여기 그곳 곳 군데 학교 회사 직장 집 현장
-        임상 해외 졸업 후 퇴사 경력 신입 그냥 주말 평일 야간 토요일
-        파트 잠깐 기간제 근무 입사"""
+        """동네 개인 일반 대형 소형 작은 큰 다른 여러 같은 지금 현재 이전 예전 전 첫 그 저희
+        대학 종합 교정 소아 어린이 로컬 네트워크 전문 교정전문 임플란트 요양 치과 지방
+        근처 집앞"""
     )
 )
-INFLECTED_WORD = re.compile(r".*(?:[는을를에엔고요다서로랑만도데]|부터|까지|지금은)")
+GENERIC_WORD = re.compile(
+    f"{GENERIC_PREFIX.pattern}|"
+    + join_alternatives(
+        """계속 바로 거기 여기 그곳 군데 학교 회사 직장 현장 임상 해외 그냥 주말 평일 야간
+        토요일 파트 잠깐 경력 신입 학력 첫직장 두번째 세번째 그담 다음 이후 처음 최근 원래
+        아직 동안 우리"""
+    )
+)
+PREVIOUS_WORD = re.compile(rf"(?<![\w{MASK}])([가-힣A-Za-z0-9]{{2,}}) $")
+MAX_SEPARATE_WORD_COUNT = 2
+INFLECTED_WORD = re.compile(r".*(?:[는을를에엔고요다서로랑만도데던]|부터|까지|[금곳장습력]은|곳이)")
 COMPANY = re.compile(rf"{terms.LEGAL_FORM} ?\w+?(?=에서|[에을를]\s|\W|$)|\w+\(주\)")
 WORKPLACE = re.compile(
     r"(?<!\w)(\w{2,20}?(?: \w+점)?)(?:이?라는 ?(?:회사|곳))?(?:에서(?=[^.\n]{0,40}?"
@@ -40,13 +49,16 @@ WORKPLACE = re.compile(
 )
 SCHOOL = re.compile(
     rf"(?P<word>[가-힣]{{0,30}}?){terms.KOREAN_SCHOOL_SUFFIX}(?:학교|학)?"
-    rf"(?: ?[가-힣]{{0,8}}대학원)?"
+    rf"(?: ?[가-힣]{{0,8}}(?:대학원|캠퍼스))?"
 )
 MAJOR = r"(?:치위생|치기공|치과기공|보건행정|구강보건(?=학)|간호(?=학|과))(?:학과|학부|학|과)?"
 SHORT_SCHOOL = re.compile(
     rf"(?P<word>[가-힣]{{2,30}}?)(?:(?<!응)대|(?<![하했이았었였왔리니두오있없라려다])고)"
     rf"(?=(?:를|을|에서|에)?[\s{MASK}(/,]*(?:{MAJOR}|[가-힣]{{2,8}}학?과(?<!치과)(?![가-힣])"
     r"|졸|나[왔오와옴온]|입학|재학|출신|편입|중퇴|전공심화))"
+)
+CAPTIONED_SCHOOL = re.compile(
+    r"(?:학교|학력|대학)[는은:] ?([가-힣]{2,8}?[대고])(?=요|예요|입니|\W|$)"
 )
 KNOWN_MAJOR = re.compile(
     rf"{MAJOR}(?! ?(?:사|면허|국시))"
@@ -109,6 +121,7 @@ ENGLISH_ROLE = re.compile(
 def claim_organizations(note: Note) -> None:
     claim_korean_names(note, MentionKind.EMPLOYER, CLINIC)
     note.claim_matches(MentionKind.EMPLOYER, COMPANY)
+    note.claim_matches(MentionKind.SCHOOL, CAPTIONED_SCHOOL)
     for pattern in (SCHOOL, SHORT_SCHOOL):
         claim_korean_names(note, MentionKind.SCHOOL, pattern)
     note.claim_matches(MentionKind.MAJOR, KNOWN_MAJOR)
@@ -128,26 +141,36 @@ def claim_organizations(note: Note) -> None:
 def claim_korean_names(note: Note, kind: MentionKind, pattern: re.Pattern[str]) -> None:
     """Claim each name that ends in a suffix. A generic one, such as 동네 치과, gets no value."""
     for match in pattern.finditer(note.unclaimed_text):
-        text, (start, stem_end) = note.unclaimed_text, match.span("word")
-        if phrase := PREVIOUS_PHRASE.match(text, start, stem_end):
-            start = phrase.end()
-        elif text[:start].endswith(MASK) and (
-            particle := PARTICLE_AFTER_MENTION.match(text, start)
-        ):
-            start = particle.end()
-        else:
-            start = match.start()
-        is_generic = start >= stem_end or bool(GENERIC_WORD.fullmatch(text, start, stem_end))
-        previous_word = re.search(rf"(?<![\w{MASK}])([가-힣A-Za-z0-9]{{2,}}) $", text[:start][-20:])
-        if is_generic and previous_word and can_be_proper_name(previous_word[1]):
-            start, is_generic = start - len(previous_word[0]), False
-        is_named = not is_generic or (start < stem_end and "보건소" in match[0])
-        note.claim_span(kind, start, match.end(), None if is_named else "")
+        text, stem_end = note.unclaimed_text, match.end("word")
+        start = find_name_start(text, match)
+        is_generic = start >= stem_end or bool(GENERIC_PREFIX.fullmatch(text, start, stem_end))
+        extended_start = include_previous_words(text, start) if is_generic else start
+        is_named = not is_generic or extended_start < start
+        note.claim_span(kind, extended_start, match.end(), None if is_named else "")
+
+
+def find_name_start(text: str, match: re.Match[str]) -> int:
+    start, stem_end = match.span("word")
+    prefix = PREVIOUS_PHRASE.match(text, start, stem_end)
+    if not prefix and text.endswith(MASK, 0, start):
+        prefix = PARTICLE_AFTER_MENTION.match(text, start)
+    return prefix.end() if prefix else match.start()
+
+
+def include_previous_words(text: str, start: int) -> int:
+    """Return the start of a name that is written with spaces, such as 연세 푸른솔 치과."""
+    for _ in range(MAX_SEPARATE_WORD_COUNT):
+        word = PREVIOUS_WORD.search(text, max(0, start - 20), start)
+        if not word or not can_be_proper_name(word[1]):
+            break
+        start = word.start()
+    return start
 
 
 def can_be_proper_name(word: str) -> bool:
-    return terms.classify_word(word) in ("", "company", "school", "branch") and not (
-        GENERIC_WORD.fullmatch(word)
+    return terms.classify_word(word) in ("", "company", "school", "branch", "task") and not (
+        re.match(terms.KOREAN_TASK, word)
+        or GENERIC_WORD.fullmatch(word)
         or INFLECTED_WORD.fullmatch(word)
         or is_typical_korean_name(word)
     )

@@ -8,7 +8,7 @@ from hayani.resume_parsing.engine.vocabulary.terms import KOREAN_TASK
 
 VERB_TAIL = r"[가-힣]*(?: (?:거|것|일)[도을은]?(?![가-힣]))?"
 SPOKEN_VERBS = {
-    rf"본 ?[뜨떠떴뜰]{VERB_TAIL}": "인상채득,",
+    rf"본 ?[뜨떠떴뜰](?!기){VERB_TAIL}": "인상채득,",
     rf"[을를도]? ?(?:만[들드]|깎){VERB_TAIL}": " 제작,",
     rf"[을를도]? ?찍{VERB_TAIL}": " 촬영,",
     rf"(?<=전화)[를도]? ?받{VERB_TAIL}": " 응대,",
@@ -46,7 +46,7 @@ LEADING_FILLER = re.compile(
             계속 쭉 때 아 참"""
         )
     )
-    + "|^(?:에서|으로)"
+    + "|^(?:에서|으로|까지|부터)"
 )
 ENGLISH_FILLER = re.compile(
     "^(?:{0}(?:\\s+|$))+|(?:\\s+{0})+$".format(
@@ -70,7 +70,7 @@ TASK = re.compile(
 )
 NOT_A_TASK = re.compile(
     r"출근|야간|주말|[평요]일|오[전후]|연락|전화$|문자|통화|면접|협의|바로|즉시|언제|이름|번호"
-    r"|메일|면허|졸업|경력|신입$|연봉|파트|[요다서데게면]$"
+    r"|메일|면허|자격|졸업|경력|신입$|연봉|파트|[요다서데게면]$"
 )
 LIST_MARKER = re.compile(
     r"담당|맡|업무 ?[:는]|특기|스킬|능숙|다[루룹뤄룰]|[할쓸] ?줄|[a-z] ?(?:사용|가능|써|씁)"
@@ -78,6 +78,7 @@ LIST_MARKER = re.compile(
     r"|responsible|handl|doing|\b(?:did|know|use)\b",
     re.IGNORECASE,
 )
+DEPARTMENT = re.compile(r"진료[실부]|\w+팀|(?:교정|보철|보존|치주|\w*외)과")
 MAX_TASK_WORD_COUNT = 6
 # Nouns that complete the task before them, as in 파노라마 촬영.
 HEAD_NOUN = (
@@ -87,21 +88,21 @@ HEAD_NOUN = (
 DEPENDENT_NOUN = re.compile("어시|보조|협조|관리$|업무|프로그램")
 
 
-def extract_tasks(clause: str, *, is_announced: bool) -> list[str]:
-    """Return the tasks in clause. is_announced means that a verb or caption expects some."""
+def extract_tasks(clause: str, *, is_list: bool) -> list[str]:
+    """Return the tasks in clause. is_list means that a heading announces them."""
     for pattern, noun in SPOKEN_VERBS.items():
         clause = re.sub(pattern, noun, clause)
     tasks = []
     for segment in re.split(f"{MASK}+", clause):
         items = [item for part in ITEM_SEPARATOR.split(segment) if (item := tidy_item(part))]
         has_known_task = any(TASK.search(item) for item in items)
-        is_list = has_known_task or bool(is_announced and LIST_MARKER.search(segment))
+        accepts_unknown = is_list or has_known_task or LIST_MARKER.search(segment)
         tasks += [
             item
             for item in items
             if len(item.split()) <= MAX_TASK_WORD_COUNT
-            and not re.match("야간 ?진료", item)
-            and (TASK.search(item) or (is_list and not NOT_A_TASK.search(item)))
+            and not DEPARTMENT.fullmatch(item)
+            and (TASK.search(item) or (accepts_unknown and not NOT_A_TASK.search(item)))
         ]
     return tasks
 

@@ -32,7 +32,12 @@ INTRODUCED_NAME = re.compile(
     rf"(?:(?<![가-힣])|저는|세요|[니는인]|전)({KOREAN_SURNAME}[가-힣]{{1,3}}?) ?"
     rf"(?:{COPULA}|고(?=\s))"
 )
-STANDALONE_NAME = re.compile(r"(?:(?<![가-힣])|(?<=[요다]))([가-힣]{2,4})(?![가-힣])")
+STANDALONE_NAME = re.compile(
+    r"(?:(?<![가-힣])|(?<=[요다]))([가-힣]{2,4})"
+    r"(?! ?(?!연락|전화|번호|폰|면허|신입|경력|[여남]\b|올해|현재|지금|이?메일|드림"
+    r"|올림)[가-힣])"
+)
+OPENING_NAME = re.compile(r"(?:^\W*|저는? )([가-힣]{3,4}) ")
 ENGLISH_WORD = rf"(?!(?i:{ENGLISH_STOP_WORD}|here|phone|email)(?![\w'-]))[A-Za-z][A-Za-z'-]+"
 ENGLISH_NAME = rf"({ENGLISH_WORD}(?: {ENGLISH_WORD}){{0,2}})"
 CAPTIONED_ENGLISH_NAME = re.compile(rf"\b(?i:name)(?: is|'s| ?[:-]) ?{ENGLISH_NAME}")
@@ -112,13 +117,13 @@ def claim_licence(note: Note) -> Finding | None:
 def claim_name(note: Note) -> Finding | None:
     """Claim the name with the strongest evidence: a caption, an introduction, then shape alone."""
     text = note.unclaimed_text
-    introduced, standalone = (
-        list(pattern.finditer(text)) for pattern in (INTRODUCED_NAME, STANDALONE_NAME)
+    introduced, standalone, opening = (
+        list(pattern.finditer(text)) for pattern in (INTRODUCED_NAME, STANDALONE_NAME, OPENING_NAME)
     )
     candidates = [
         *CAPTIONED_NAME.finditer(text),
         *CAPTIONED_ENGLISH_NAME.finditer(text),
-        *(match for match in introduced + standalone if is_typical_korean_name(match[1])),
+        *(match for match in introduced + standalone + opening if is_typical_korean_name(match[1])),
         *(
             match
             for match in introduced
@@ -127,7 +132,7 @@ def claim_name(note: Note) -> Finding | None:
         *(
             match
             for match in standalone
-            if is_korean_name(match[1]) and precedes_contact(note, match.end())
+            if is_korean_name(match[1]) and is_header_word(note, match)
         ),
         *(
             match
@@ -140,8 +145,13 @@ def claim_name(note: Note) -> Finding | None:
     return build_finding(note, note.claim_span(MentionKind.NAME, *candidates[0].span(1)))
 
 
-def precedes_contact(note: Note, index: int) -> bool:
-    return bool(identifiers.PHONE.match(note.text[index:].lstrip(" ,/|\n")))
+def is_header_word(note: Note, match: re.Match[str]) -> bool:
+    """Recognise a word right before the phone number, or one that opens a list of fields."""
+    following = note.text[match.end() :].lstrip(" ,/|\n")
+    opens_fields = match.start() == 0 and re.match(
+        rf" ?[/|,\n{MASK}]", note.unclaimed_text[match.end() :]
+    )
+    return bool(identifiers.PHONE.match(following) or (opens_fields and len(match[1]) == 3))
 
 
 def is_typed_english_name(text: str) -> bool:

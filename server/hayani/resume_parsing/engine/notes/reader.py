@@ -6,11 +6,14 @@ from datetime import date
 from hayani.resume_parsing.engine.dates import format_date
 from hayani.resume_parsing.engine.findings import Entry, Findings
 from hayani.resume_parsing.engine.identifiers import RESIDENT_NUMBER
-from hayani.resume_parsing.engine.notes import entries, profile
+from hayani.resume_parsing.engine.notes import profile
 from hayani.resume_parsing.engine.notes.dates import claim_dates
+from hayani.resume_parsing.engine.notes.entries import EntryList
 from hayani.resume_parsing.engine.notes.mentions import MentionKind, Note
 from hayani.resume_parsing.engine.notes.organizations import claim_organizations
+from hayani.resume_parsing.engine.notes.periods import attach_dates
 from hayani.resume_parsing.engine.notes.tasks import attach_tasks
+from hayani.resume_parsing.engine.notes.titles import attach_majors, attach_roles
 from hayani.resume_parsing.engine.privacy import BIRTH_OR_BODY_DETAIL
 from hayani.resume_parsing.engine.text import normalize_characters
 
@@ -34,12 +37,12 @@ def read_note(text: str, reference_date: date) -> Findings:
     claim_organizations(note)
     name = profile.claim_name(note)
 
-    entry_list = entries.EntryList(note)
-    entries.attach_majors(entry_list)
-    entries.attach_roles(entry_list)
-    entries.attach_dates(entry_list, periods)
+    entry_list = EntryList(note)
+    attach_majors(entry_list)
+    attach_roles(entry_list)
+    attach_dates(entry_list, periods)
     skills = attach_tasks(entry_list)
-    found_entries = entries.list_entries(entry_list)
+    found_entries = entry_list.list_own_entries()
     new_graduate_source = find_new_graduate_source(note, found_entries, reference_date)
     return Findings(name, phone, email, licence_no, new_graduate_source, found_entries, skills)
 

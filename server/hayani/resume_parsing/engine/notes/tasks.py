@@ -1,10 +1,11 @@
 """Turns the spoken phrasing that remains in a note into tidy duties and skills."""
 
 import re
+from dataclasses import replace
 from itertools import pairwise
 
-from hayani.resume_parsing.engine.findings import Finding
-from hayani.resume_parsing.engine.notes.entries import NOT_EMPLOYMENT, EntryList
+from hayani.resume_parsing.engine.findings import Entry, Finding
+from hayani.resume_parsing.engine.notes.entries import INTENTION, EntryList
 from hayani.resume_parsing.engine.notes.mentions import MASK, Boundary, Mention, MentionKind
 from hayani.resume_parsing.engine.notes.phrases import extract_tasks, split_adjacent_skills
 from hayani.resume_parsing.engine.skill_lists import is_skill
@@ -40,35 +41,38 @@ def attach_tasks(entry_list: EntryList) -> list[Finding]:
     is_under_skill_heading = False
     for start, end in list_task_units(entry_list):
         text = note.unclaimed_text[start:end]
-        is_under_skill_heading = bool(HEADING_LINE.fullmatch(text)) or (
-            is_under_skill_heading and MASK not in text
+        is_under_skill_heading = MASK not in text and (
+            is_under_skill_heading or bool(HEADING_LINE.fullmatch(text))
         )
-        if NEGATION.search(text) or (NOT_EMPLOYMENT.search(text) and MASK not in text):
-            continue
-        is_ability = is_under_skill_heading or bool(ABILITY.search(text))
-        is_activity = bool(ACTIVITY.search(text))
-        tasks = extract_tasks(text, is_announced=is_ability or is_activity)
-        if not tasks:
+        tasks = extract_tasks(text, is_list=is_under_skill_heading)
+        if not tasks or NEGATION.search(text) or (INTENTION.search(text) and MASK not in text):
             continue
         first_index = start + max(text.find(tasks[0].split()[0]), 0)
-        last_index = start + len(text.rstrip(f"{MASK} \n"))
+        last_index = start + len(text.rstrip(f"{MASK} .!\n"))
         mention = Mention(
             MentionKind.IGNORED, first_index, last_index, note.text[first_index:last_index]
         )
-        entry, separation = entry_list.find_owner(
-            mention, False if is_activity else None, lambda _: False
-        )
-        is_sub_item = separation == Boundary.LINE and text.lstrip().startswith(
-            ("-", "·", "•", "(", "*", ":")
-        )
-        is_tied = is_activity or is_sub_item or separation < Boundary.LINE
-        if entry and not entry.is_education and is_tied and not is_ability:
-            entry.duties = ", ".join(filter(None, [entry.duties, *tasks]))
-            entry_list.quote_mention(entry, mention)
+        is_ability = is_under_skill_heading or ABILITY.search(text)
+        if job := None if is_ability else find_job(entry_list, mention, text):
+            job.duties = ", ".join(filter(None, [job.duties, *tasks]))
+            entry_list.quote_mention(job, mention)
         else:
             items = split_adjacent_skills(tasks[0]) if len(tasks) == 1 else tasks
             skills += [Finding(item, mention.value) for item in items if is_skill(item)]
     return skills
+
+
+def find_job(entry_list: EntryList, tasks: Mention, clause: str) -> Entry | None:
+    """Return the job that a verb, a list marker or the same line ties the tasks to."""
+    is_activity = ACTIVITY.search(clause)
+    # The clause's own ending is no boundary between the tasks and the job before them.
+    first_character = replace(tasks, end=tasks.start + 1)
+    entry, separation = entry_list.find_owner(
+        first_character, False if is_activity else None, lambda _: False
+    )
+    is_sub_item = separation == Boundary.LINE and clause.lstrip().startswith(tuple("-·•(*:→ᄂ"))
+    is_tied = is_activity or is_sub_item or separation < Boundary.LINE
+    return entry if entry and is_tied and not entry.is_education else None
 
 
 def list_task_units(entry_list: EntryList) -> list[tuple[int, int]]:

@@ -35,7 +35,7 @@ TOPICS = {
         leadership community""",
     SectionKind.EXPERIENCE: """경력(?:기술서)?
         (?:근무|재직|업무|직장|임상|실무|직무|일)(?:이력|경험|내역) 일한곳 일해온곳 근무한곳
-        experiences? employment careers? work(?:history)? positions
+        experiences? employment careers? work(?!shop)(?:history)? positions
         professional(?:background|history) internships appointments""",
     SectionKind.EDUCATION: (
         "학력 학업 학적 출신학교 배운곳 공부한곳 education(?:al)? academics? schooling studies"
@@ -49,28 +49,40 @@ TOPICS = {
     SectionKind.EXTRAS: """활동 교육 연수 훈련 세미나 수상 (?:어학|외국어|언어)(?:능력)? 취미
         관심사 논문 포트폴리오 우대 activit(?:y|ies) awards? honou?rs languages?(?:skills)?
         interests hobbies publications trainings? courses coursework affiliations memberships
-        development achievements accomplishments involvement presentations portfolio""",
+        development achievements accomplishments involvement presentations seminars? talks
+        patents workshops conferences 학회 학술 portfolio""",
     SectionKind.PROFILE: "인적 신상 기본 개인 프로필 연락처 링크 profile contacts? personal links",
     SectionKind.ESSAY: """자기소개서? 소개글? 지원동기 성장과정 성격의?장단점 (?:입사후)?포부
         하고싶은말 요약 summary about (?:career)?objective careersummary introduction
-        introduce coverletter statement""",
+        introduce declaration coverletter statement""",
     SectionKind.HISTORY: (
         "이력 약력 연혁 걸어온길 발자취 타임라인 경험 timeline history journey background"
     ),
     SectionKind.UNKNOWN: "기타 추가 additional others? miscellaneous qualifications",
 }
 MODIFIERS = """사항 정보 내역 내용 현황 관계 상세 세부 주요 핵심 보유 전문 업무 직무 실무 임상
-    현장 병원 치과 진료 및 과 와 나의 내 간단 간략 한줄 최종 사용 활용 가능 컴퓨터 전산 대외
-    대내외 교내외? 학내외? 사회 해외 이수 수료 취득 보수 취업 근무 조건 관련 지원자 학생 인턴
-    아르바이트 알바 oa it and professional relevant related technical tech core key clinical
-    selected my me of areas? information info details computer top hard soft industry teaching
-    research recent previous earlier continuing highlights digital executive nursing"""
+    현장 병원 치과 진료 및 과 와 혹은 또는 service 나만?의 내 직업 campus 간단 간략 한줄 최종
+    사용 활용 가능 컴퓨터 전산 대외 대내외 교내외? 학내외? 사회 해외 이수 수료 취득 보수 취업
+    근무 조건 관련 지원자 학생 인턴 아르바이트 알바 oa it and professional relevant related
+    technical tech core key clinical selected my me of areas? information info details
+    computer top hard soft industry teaching research recent previous earlier continuing
+    highlights digital executive nursing"""
 HEADING_PATTERN = regex.compile(
     "(?:{}|{})+".format(
         "|".join(f"(?P<{kind}>{join_alternatives(words)})" for kind, words in TOPICS.items()),
         join_alternatives(MODIFIERS),
     )
 )
+# Verb stems of conversational headings, such as 이런 곳에서 일했어요.
+CONVERSATIONAL_TOPICS = {
+    SectionKind.EXPERIENCE: "일[했한해] 근무 직장",
+    SectionKind.EDUCATION: "공부 배[웠운움] 학교 studied",
+    SectionKind.SKILLS: "잘[해하] 자신 할수있 다[루룰뤄] 강점 goodat icando toolbox toolkit",
+}
+TOPIC_PATTERNS = {
+    kind: re.compile(join_alternatives(f"{words} {CONVERSATIONAL_TOPICS.get(kind, '')}"))
+    for kind, words in TOPICS.items()
+}
 NUMBERING = re.compile(r"^\W*(?:\d{1,2}|[IVX]{1,4}(?=[. ])|[가나다라마바사](?=[.)]))[.)]?\s*")
 ANNOTATION = re.compile(r"(?<=\S)\s*(?:\(.*\)|총\s*\d.*|\d+\s*(?:년|개월|건|개).{0,6})$")
 # Headings whose kind differs from that of their highest-precedence topic.
@@ -97,3 +109,12 @@ def classify_heading(text: str) -> SectionKind | None:
         if pattern.search(key):
             return kind
     return next((kind for kind in SectionKind if match.group(kind.value)), None)
+
+
+def guess_section_kind(text: str) -> SectionKind:
+    """Classify text that its style marks as a heading by any topic word that it contains."""
+    key = build_key(text)
+    return next(
+        (kind for kind, pattern in TOPIC_PATTERNS.items() if pattern.search(key)),
+        SectionKind.UNKNOWN,
+    )

@@ -5,7 +5,7 @@ import re
 from hayani.resume_parsing.engine.text import join_alternatives
 
 CLINIC_SUFFIX = join_alternatives(
-    "치과 의원 병원 의료원 보건소 보건지소 기공소 클리닉 약국 요양원 덴탈"
+    "치과 의원 병원 의료원 보건소 보건지소 기공소 클리닉 약국 요양원 덴탈랩?"
 )
 COMPANY_SUFFIX = join_alternatives(
     """센터 재단 법인 공단 공사 협회 회사 마트 백화점 카페 커피 호텔 은행 어린이집 유치원
@@ -24,7 +24,8 @@ KOREAN_RANK = join_alternatives(
     엔지니어 마케터 리셉셔니스트 치프 헤드 리더 크루 소장 치료사 복지사 보호사"""
 )
 KOREAN_ROLE_MODIFIER = join_alternatives(
-    "수석 선임 책임 총괄 주임 상담 진료실? 데스크 교정 수술 예방 보험 경영 교육 영업 부 헤드"
+    "수석 선임 책임 총괄 [주시]니어 주임 상담 진료실? 데스크 교정 수술 예방 보험 경영 교육 "
+    "영업 부 헤드"
 )
 KOREAN_SCHOOL_SUFFIX = join_alternatives(
     "대학교 대학원 대학 고등학교 중학교 간호학원 여고 여상 여대 보건대 과학대 전문대"
@@ -90,9 +91,17 @@ OTHER_PERSON = re.compile(
     re.IGNORECASE,
 )
 PRACTICUM = re.compile(
-    r"실습(?!생?\s?(?:지도|교육|관리|조교))|봉사|practicum|externship|clinical rotation"
+    r"실습(?!생?\s?(?:지도|교육|관리|조교))|봉사(?!단체)|practicum|externship|clinical rotation"
     r"|\bvolunteer\b(?! coord)",
     re.IGNORECASE,
+)
+START_EVENT = re.compile(r"입\s?사|입\s?학|편입|\b(?:since|started|joined)\b", re.IGNORECASE)
+END_EVENT = re.compile(
+    r"퇴\s?사|퇴\s?직|사직|졸\s?업|수료|중퇴|\b(?:graduat|expected|until)", re.IGNORECASE
+)
+# Instructions and closing declarations of a printed form.
+FORM_TEXT = re.compile(
+    r"십시오|[주하]세요|바랍니다|기재(?!료)|사실과|사실임|이하 ?여백|귀하|\((?:인|서명)\)"
 )
 SENTENCE_ENDING = re.compile(r"(?:니다|[어아해에예]요|[했였었한된이]다)(?:[.!\s]|$)")
 
@@ -112,9 +121,9 @@ WORD_CLASSES = {
         (?:치과)?(?:교정|보철|보존|치주)과 구강[가-힣]*[내외]과
         [가-힣]+(?:팀|본부|사업부|지원부|파트)""",
     "clinic": rf".*{CLINIC_SUFFIX} \w+(?:내과|외과|피부과|안과|소아과|이비인후과|산부인과)",
-    "school": rf".*{KOREAN_SCHOOL_SUFFIX} {ENGLISH_SCHOOL}",
+    "school": rf".*{KOREAN_SCHOOL_SUFFIX} .*캠퍼스 {ENGLISH_SCHOOL}",
     "role": rf"\w*(?:{KOREAN_OCCUPATION}|{KOREAN_RANK}) {ENGLISH_ROLE}",
-    "modifier": f"수석 선임 책임 총괄 {ENGLISH_ROLE_MODIFIER}",
+    "modifier": f"수석 선임 책임 총괄 [주시]니어 {ENGLISH_ROLE_MODIFIER}",
     "company": rf".*{COMPANY_SUFFIX} \w+학원 {ENGLISH_EMPLOYER_SUFFIX}",
     "major": r"\w+(?:학과|학부|전공) 치위생\w* 치기공\w*",
     "branch": r"\w+(?:점|분원) 본원 본사",

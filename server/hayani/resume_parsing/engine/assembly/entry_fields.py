@@ -1,0 +1,117 @@
+"""Reads the fields of one entry from its labelled rows."""
+
+import re
+
+from hayani.resume_parsing.engine.assembly.grouping import LabelledRow, Span
+from hayani.resume_parsing.engine.findings import Entry
+from hayani.resume_parsing.engine.labelling.tokens import Label
+from hayani.resume_parsing.engine.vocabulary import terms
+from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
+from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
+
+ONGOING = re.compile(
+    r"재\s?[직학](?!\s?기간)|근무\s?중|현재|\b(?:present|current|since|till date)\b", re.IGNORECASE
+)
+ROLE_WITH_EMPLOYER = re.compile(r"(.+?)(?:,| [-–—|·@]| at) (.+)")
+TRAILING_CITY = re.compile(
+    rf", (?!.*(?:&|\b(?i:and|{terms.ENGLISH_EMPLOYER_SUFFIX}|p\.?c|dds|dmd|pllc)\b))"
+    r"[A-Z][A-Za-z ,.]+$"
+)
+LOCATION = re.compile(r"[A-Z][A-Za-z. ]+, [A-Z][A-Za-z ]+$")
+PHRASE_SEPARATOR = re.compile(r"[|/·•,;()\[\]]|(?:^| )(?:[-–—@]|at) ")
+# The faculty in a degree name such as Bachelor of Engineering.
+FACULTIES = ("engineering", "science", "arts", "commerce", "technology", "business administration")
+REMARK_CLASSES = {"contract", "degree", "metric", "department", "region"}
+
+
+def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
+    spans = [span for row in group for span in row.spans]
+    texts = {label: [span.text for span in spans if span.label == label] for label in Label}
+    remarks = " ".join(texts[Label.OTHER])
+    if texts[Label.SCHOOL] or (texts[Label.MAJOR] and not texts[Label.EMPLOYER]):
+        entry = build_course(texts[Label.SCHOOL], texts[Label.MAJOR])
+    else:
+        entry = build_job(texts[Label.EMPLOYER], texts[Label.ROLE], texts[Label.DUTY])
+    entry.source = quote_header(group)
+    set_dates(entry, spans, remarks)
+    is_announced = kind == SectionKind.EXPERIENCE or re.search("입사|퇴[사직]", remarks)
+    if (entry.start or entry.end) and (is_announced or entry.organization or entry.is_education):
+        fill_missing_fields(entry, list_unlabelled_phrases(group))
+    return entry
+
+
+def build_course(schools: list[str], majors: list[str]) -> Entry:
+    major = min(majors, key=lambda major: major.lower() in FACULTIES, default=None)
+    return Entry(is_education=True, organization=next(iter(schools), None), title=major)
+
+
+def build_job(employers: list[str], roles: list[str], duties: list[str]) -> Entry:
+    employer, roles = next(iter(employers), ""), list(dict.fromkeys(roles))
+    # A Korean entry can state an occupation and a rank separately, as in 치과위생사 (팀장).
+    has_rank = len(roles) > 1 and re.fullmatch("[가-힣]+", roles[1])
+    role = " ".join(roles[: 2 if has_rank else 1])
+    if not employer and (parts := ROLE_WITH_EMPLOYER.fullmatch(role)):
+        role, employer = parts.groups()
+    employer = TRAILING_CITY.sub("", employer)
+    return Entry(
+        organization=employer or None, title=role or None, duties="\n".join(duties) or None
+    )
+
+
+def quote_header(group: list[LabelledRow]) -> str:
+    """Quote the header rows without cells, such as 퇴사사유, that can hold private details."""
+    return " ".join(
+        cell.text
+        for row in group
+        for cell in row.row.cells
+        if row.slots and (cell.field_kind != FieldKind.UNUSED or terms.PRACTICUM.search(cell.text))
+    )
+
+
+def set_dates(entry: Entry, spans: list[Span], remarks: str) -> None:
+    """Set the dates of entry. Words in remarks, such as 입사, tell what a single date means."""
+    periods = [span.period for span in spans if span.period]
+    field_kinds = [span.cell.field_kind for span in spans if span.period]
+    entry.is_current = bool(ONGOING.search(remarks))
+    if period := next((period for period in periods if period.is_range), None):
+        entry.start, entry.end, entry.is_current = period.start, period.end, period.is_current
+    elif len(periods) > 1:
+        entry.start, entry.end = sorted(period.start for period in periods[:2])
+    elif periods:
+        is_start = FieldKind.START in field_kinds or terms.START_EVENT.search(remarks)
+        is_end = FieldKind.END in field_kinds or terms.END_EVENT.search(remarks)
+        if not is_start and (is_end or (entry.is_education and not entry.is_current)):
+            entry.end = periods[0].start
+        else:
+            entry.start = periods[0].start
+
+
+def list_unlabelled_phrases(group: list[LabelledRow]) -> list[str]:
+    """Return the header phrases that have no label and are no location or known remark."""
+    spans = [
+        span
+        for row in group
+        for span in row.spans
+        if span.label == Label.OTHER
+        and span.cell.field_kind != FieldKind.UNUSED
+        and (row.slots or terms.classify_word(span.text) in ("role", "major"))
+    ]
+    phrases = []
+    for span in spans:
+        for phrase in PHRASE_SEPARATOR.split(LOCATION.sub("", span.text)):
+            words = [word for word in phrase.split() if terms.classify_word(word) != "status"]
+            is_remark = REMARK_CLASSES & set(map(terms.classify_word, words)) or re.search(
+                r"[\d:]", phrase
+            )
+            if len("".join(words)) > 1 and not is_remark:
+                phrases.append(" ".join(words))
+    return phrases
+
+
+def fill_missing_fields(entry: Entry, phrases: list[str]) -> None:
+    title_class = "major" if entry.is_education else "role"
+    for phrase in phrases:
+        if terms.classify_word(phrase.split()[-1]) == title_class:
+            entry.title = entry.title or phrase
+        elif not terms.FORM_TEXT.search(phrase) and (entry.title or entry.duties):
+            entry.organization = entry.organization or phrase

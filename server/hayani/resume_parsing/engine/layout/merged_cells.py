@@ -1,0 +1,65 @@
+"""Headings and captions in the narrow, row-spanning cells of ruled forms."""
+
+import re
+
+from hayani.resume_parsing.engine.geometry import Fragment, Graphics
+from hayani.resume_parsing.engine.vocabulary.captions import classify_caption
+from hayani.resume_parsing.engine.vocabulary.headings import classify_heading
+
+# Vertical gaps, as fractions of the font size.
+MAX_WORD_GAP = 0.6
+MAX_SYLLABLE_GAP = 1.5
+STACKED_LINE = re.compile("[가-힣]{1,4}|[A-Z][A-Za-z]+(?: &)?")
+
+
+def join_stacked_captions(fragments: list[Fragment], graphics: Graphics) -> None:
+    """Join a heading or caption that a narrow table cell breaks over several lines."""
+    short_fragments = [
+        fragment
+        for fragment in sorted(fragments, key=lambda fragment: fragment.top)
+        if STACKED_LINE.fullmatch(fragment.text)
+    ]
+    while short_fragments:
+        stack = [short_fragments.pop(0)]
+        for lower in short_fragments:
+            upper = stack[-1]
+            max_gap = MAX_WORD_GAP if upper.text.isascii() else MAX_SYLLABLE_GAP
+            if lower.top - upper.bottom > max_gap * upper.style.size:
+                break
+            is_aligned = lower.style == upper.style and lower.overlaps_horizontally(upper)
+            if is_aligned and not graphics.has_rule_between(upper, lower):
+                stack.append(lower)
+        text = "".join(fragment.text for fragment in stack)
+        is_enclosed = len(graphics.list_vertical_rule_positions(stack[0].center_y)) > 1
+        is_emphasized = stack[0].style.is_bold or text.isupper()
+        are_separate = not (is_enclosed or is_emphasized) and all(
+            len(fragment.text) > 1 for fragment in stack
+        )
+        if (
+            len(stack) > 1
+            and not are_separate
+            and (classify_heading(text) or classify_caption(text))
+        ):
+            for lower in stack[1:]:
+                stack[0].append_fragment(lower, "")
+                short_fragments.remove(lower)
+                fragments.remove(lower)
+            size = stack[0].style.size
+            center_y = stack[0].top + size / 2 if text.isascii() else stack[0].center_y
+            stack[0].top, stack[0].bottom = center_y - size / 2, center_y + size / 2
+
+
+def move_to_cell_top(heading: Fragment, fragments: list[Fragment], graphics: Graphics) -> None:
+    """Move a heading that is centred in a cell beside its rows to the top of that cell."""
+    x, y = heading.center_x, heading.center_y
+    positions = [rule.top for rule in graphics.horizontal_rules if rule.left < x < rule.right]
+    top = max((position for position in positions if position < y), default=None)
+    bottom = min((position for position in positions if position > y), default=None)
+    if top is None or bottom is None or abs((top + bottom) / 2 - y) > heading.style.size:
+        return
+    others = [
+        other for other in fragments if top < other.center_y < bottom and other is not heading
+    ]
+    has_row_above = any(other.center_y < heading.top + 1 for other in others)
+    if has_row_above and all(other.left > heading.right for other in others):
+        heading.top, heading.bottom = top - 0.5, top + 0.5

@@ -1,0 +1,124 @@
+import pytest
+
+from tests.resume_parsing.engine.pdf_builders import list_jobs, parse_lines
+
+EXPERIENCE = ("# 경력", "2020.03 ~ 2022.02 봄빛치과 팀장")
+EDUCATION = ("# 학력", "2017.03 ~ 2020.02 마산대학교 치위생과 졸업")
+JOB = ("봄빛치과", "팀장", "2020-03", "2022-02")
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ("# 임상 실습", "2019.07 ~ 2019.08 달빛치과병원"),
+        ("2019.07 ~ 2019.08 달빛치과병원 임상실습",),
+        ("# 가족사항", "부 김철수 2001.03 ~ 현재 달빛병원 과장"),
+        ("# 자기소개서", "2018년 3월부터 2019년 2월까지 달빛치과에서 교정 치료를 받았습니다."),
+        ("# 경력기술서", "봄빛치과 (2020.03 ~ 2022.02)", "- 재고 관리"),
+    ],
+    ids=["practicum section", "practicum row", "family", "essay", "repeated entry"],
+)
+def test_other_dated_text_adds_no_job(lines):
+    assert list_jobs(parse_lines(*EXPERIENCE, *lines)) == [JOB]
+
+
+def test_entries_are_found_without_headings():
+    resume = parse_lines("김하늘", EDUCATION[1], EXPERIENCE[1])
+
+    assert list_jobs(resume) == [JOB]
+    assert [course.school for course in resume.education] == ["마산대학교"]
+
+
+def test_arrival_and_departure_rows_form_one_job():
+    resume = parse_lines(
+        "# 학력 및 경력", "2020.03.02 봄빛치과 팀장 입사", "2022.02.28 동 치과 퇴사"
+    )
+
+    assert list_jobs(resume) == [JOB]
+
+
+def test_return_to_the_same_clinic_is_a_second_job():
+    resume = parse_lines(*EXPERIENCE, "2024.01 ~ 2025.06 봄빛치과 실장")
+
+    assert list_jobs(resume) == [JOB, ("봄빛치과", "실장", "2024-01", "2025-06")]
+
+
+def test_positions_under_one_employer_share_it():
+    resume = parse_lines(
+        "# Experience",
+        "Fernwood Logistics Inc.",
+        "Operations Manager, Aug 2021 - Present",
+        "- Directed a warehouse team",
+        "Shift Supervisor, May 2017 - Jul 2021",
+    )
+
+    assert [job.clinic_name for job in resume.experiences] == ["Fernwood Logistics Inc."] * 2
+
+
+def test_year_inside_a_duty_starts_no_entry():
+    resume = parse_lines(*EXPERIENCE, "- 감염관리 지침을 2021년에 개정", "- 재고 관리")
+
+    assert [job.duties for job in resume.experiences] == [
+        "감염관리 지침을 2021년에 개정\n재고 관리"
+    ]
+
+
+@pytest.mark.parametrize(("period", "is_current"), [("2020.03 ~ 재직중", True), ("2020.03", False)])
+def test_job_is_current_only_if_stated(period, is_current):
+    assert parse_lines("# 경력", f"{period} 봄빛치과 팀장").experiences[0].is_current is is_current
+
+
+def test_end_before_start_is_dropped():
+    assert list_jobs(parse_lines("# 경력", "2020.03 ~ 2019.02 봄빛치과 팀장")) == [(*JOB[:3], None)]
+
+
+@pytest.mark.parametrize(
+    ("lines", "expected"), [(EDUCATION, True), (EDUCATION + EXPERIENCE, False)]
+)
+def test_resume_without_employment_is_a_new_graduate(lines, expected):
+    assert parse_lines(*lines).new_graduate is expected
+
+
+def test_emergency_number_is_not_the_phone():
+    resume = parse_lines("비상연락처: 010-0999-0000", "휴대폰: 010.0123.4567", *EXPERIENCE)
+
+    assert resume.phone == "010-0123-4567"
+
+
+def test_referee_is_not_the_applicant():
+    resume = parse_lines(*EXPERIENCE, "# 추천인", "성명: 오기철", "010-0999-0000 oh@example.com")
+
+    assert (resume.name, resume.phone, resume.email) == (None, None, None)
+
+
+def test_licence_number_is_not_taken_from_another_certificate():
+    resume = parse_lines(*EXPERIENCE, "# 자격증", "치과위생사 면허", "병원코디네이터 제36531호")
+
+    assert resume.licence_no is None
+
+
+def test_private_details_beside_a_value_stay_out_of_the_result():
+    resume = parse_lines(
+        "성명: 김하늘 (950417-2345678)",
+        "1995.04.17 163cm 010-0123-4567 면허번호 73318",
+        *EXPERIENCE,
+    )
+
+    assert resume.excerpts == {
+        "name": "성명 김하늘",
+        "phone": "010-0123-4567",
+        "licenceNo": "73318",
+    }
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("스케일링 / CAD/CAM / 환자 상담", ["스케일링", "CAD/CAM", "환자 상담"]),
+        ("임상: 스케일링(상), 인상채득(중) 등", ["스케일링", "인상채득"]),
+        ("덴트웹: 상", ["덴트웹"]),
+        ("Proficient in Excel, SQL, and Tableau.", ["Excel", "SQL", "Tableau"]),
+    ],
+)
+def test_skills_are_listed_without_categories_and_levels(line, expected):
+    assert parse_lines(*EXPERIENCE, "# 보유 기술", line).skills == expected

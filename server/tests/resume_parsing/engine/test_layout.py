@@ -1,0 +1,98 @@
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from tests.resume_parsing.engine.pdf_builders import Text, list_jobs, parse_pages, stack_lines
+
+FIRST_JOB = ("봄빛치과", "팀장", "2022-03", "2024-02")
+SECOND_JOB = ("달빛치과", "사원", "2019-03", "2022-02")
+SIDEBAR_PAGE = [
+    *stack_lines(
+        "# 학력", "마산대학교", "치위생과", "2016.03 ~ 2019.02", "# 스킬", "스케일링", "덴트웹"
+    ),
+    *stack_lines(
+        "# 경력", "봄빛치과 팀장", "- 재고 관리", "", "달빛치과 사원", "- 진료 보조", x=220
+    ),
+    Text(440, 96, "2022.03 ~ 2024.02"),
+    Text(440, 144, "2019.03 ~ 2022.02"),
+]
+
+
+def test_sidebar_is_separated_while_dates_stay_with_their_rows():
+    resume = parse_pages(SIDEBAR_PAGE)
+
+    assert list_jobs(resume) == [FIRST_JOB, SECOND_JOB]
+    assert resume.skills == ["스케일링", "덴트웹"]
+
+
+@settings(max_examples=10)
+@given(st.permutations(SIDEBAR_PAGE))
+def test_content_order_does_not_change_the_result(texts):
+    assert parse_pages(texts) == parse_pages(SIDEBAR_PAGE)
+
+
+def test_cards_side_by_side_are_separate_entries():
+    resume = parse_pages(
+        stack_lines("# 경력", "2022.03 ~ 2024.02", "봄빛치과", "팀장")
+        + stack_lines("", "2019.03 ~ 2022.02", "달빛치과", "사원", x=300)
+    )
+
+    assert list_jobs(resume) == [FIRST_JOB, SECOND_JOB]
+
+
+def test_letter_spaced_caption_and_name_are_joined():
+    resume = parse_pages(
+        [
+            *stack_lines("성      명", "# 경 력 사 항", "2022.03 ~ 2024.02 봄빛치과 팀장"),
+            Text(160, 80, "김 하 늘"),
+        ]
+    )
+
+    assert resume.excerpts["name"] == "성명 김하늘"
+
+
+def test_hangul_wrapped_inside_a_ruled_cell_is_rejoined():
+    texts = [
+        Text(50, 80, "경력", 13),
+        Text(55, 118, "2022.03 ~ 2024.02"),
+        Text(184, 112, "서울봄빛교정치"),
+        Text(184, 124, "과의원"),
+        Text(270, 118, "팀장"),
+    ]
+
+    resume = parse_pages(texts, rules=[(x, 98, x, 132) for x in (50, 180, 260, 330)])
+
+    assert list_jobs(resume) == [("서울봄빛교정치과의원", *FIRST_JOB[1:])]
+
+
+def test_date_range_wrapped_over_two_lines_is_one_range():
+    resume = parse_pages(
+        [*stack_lines("# 경력", "2022년 3월 ~", "2024년 2월"), Text(180, 96, "봄빛치과 팀장")]
+    )
+
+    assert list_jobs(resume) == [FIRST_JOB]
+
+
+def test_heading_centred_in_a_merged_cell_owns_the_rows_above_it():
+    texts = [
+        *stack_lines("# 임상 실습", "2018.07 ~ 2018.08 별빛치과"),
+        *stack_lines("경력", "사항", x=60, y=150),
+        Text(100, 128, "2022.03 ~ 2024.02 봄빛치과 팀장"),
+        Text(100, 184, "2019.03 ~ 2022.02 달빛치과 사원"),
+    ]
+    rules = [(50, 110, 500, 110), (50, 200, 500, 200), (50, 110, 50, 200), (90, 110, 90, 200)]
+
+    resume = parse_pages(texts, rules=rules)
+
+    assert list_jobs(resume) == [FIRST_JOB, SECOND_JOB]
+
+
+def test_entry_continues_across_a_footer_and_a_header():
+    header = Text(50, 30, "김하늘 이력서")
+    first_page = stack_lines("# 경력", "2022.03 ~ 2024.02 봄빛치과 팀장", "- 재고 관리", y=720)
+
+    resume = parse_pages(
+        [header, *first_page, Text(290, 820, "1 / 2")],
+        [header, *stack_lines("- 신입 교육"), Text(290, 820, "2 / 2")],
+    )
+
+    assert [job.duties for job in resume.experiences] == ["재고 관리\n신입 교육"]
