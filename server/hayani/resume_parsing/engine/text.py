@@ -6,16 +6,16 @@ import unicodedata
 import regex
 
 INVISIBLE_CHARACTER = regex.compile(r"(?![\n\t])[\p{Cc}\p{Cf}\p{Cs}\ufe0f\ufffe\uffff]")
-PRIVATE_USE_CHARACTER = regex.compile(r"\p{Co}")
+BULLET_CHARACTER = regex.compile(r"[\p{Co}①-⑳]")
 PUNCTUATION_VARIANTS = str.maketrans("∼〜ㆍ・･∙‧⋅−‐‑‒―│┃ㅣ’‘", "~~······----—|||''")
 EDGE_PUNCTUATION = " \t\n,;:|/·•-–—~"
 BRACKET_PAIRS = (("(", ")"), ("[", "]"))
 
 
 def normalize_characters(text: str) -> str:
-    """Return NFKC text without control characters. Symbol-font glyphs become bullets."""
+    """Return NFKC text without control characters. Icons and circled numbers become bullets."""
     text = INVISIBLE_CHARACTER.sub("", text).translate(PUNCTUATION_VARIANTS)
-    return unicodedata.normalize("NFKC", PRIVATE_USE_CHARACTER.sub("•", text))
+    return unicodedata.normalize("NFKC", BULLET_CHARACTER.sub("•", text))
 
 
 def build_key(text: str) -> str:

@@ -22,6 +22,11 @@ def test_other_dated_text_adds_no_job(lines):
     assert list_jobs(parse_lines(*EXPERIENCE, *lines)) == [JOB]
 
 
+@pytest.mark.parametrize("marker", ["1.", "가.", "①", "■"])
+def test_list_marker_is_not_part_of_the_employer(marker):
+    assert list_jobs(parse_lines("# 경력", f"{marker} 봄빛치과 팀장 (2020.03 ~ 2022.02)")) == [JOB]
+
+
 def test_entries_are_found_without_headings():
     resume = parse_lines("김하늘", EDUCATION[1], EXPERIENCE[1])
 

@@ -55,6 +55,12 @@ def test_job_without_a_title_takes_the_stated_occupation():
     assert [job.role for job in resume.experiences] == ["치위생사", "실장"]
 
 
+def test_promotion_replaces_the_first_title():
+    resume = parse_text("봄빛치과에서 스탭으로 시작해서 지금은 팀장이에요")
+
+    assert [job.role for job in resume.experiences] == ["팀장"]
+
+
 def test_only_the_job_described_as_ongoing_is_current():
     resume = parse_text("봄빛치과 다녔고 지금은 달빛치과에 있어요")
 

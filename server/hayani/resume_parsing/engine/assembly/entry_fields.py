@@ -17,6 +17,11 @@ TRAILING_CITY = re.compile(
     rf", (?!.*(?:&|\b(?i:and|{terms.ENGLISH_EMPLOYER_SUFFIX}|p\.?c|dds|dmd|pllc)\b))"
     r"[A-Z][A-Za-z ,.]+$"
 )
+DEGREE_SUBJECT = re.compile(
+    rf"(?P<before>[a-z &]+)(?:, | \(){terms.ENGLISH_DEGREE}\W*$"
+    rf"|(?:associate|{terms.ENGLISH_DEGREE})\b[a-z. ]*? in (?P<after>[a-z &]+)",
+    re.IGNORECASE,
+)
 LOCATION = re.compile(r"[A-Z][A-Za-z. ]+, [A-Z][A-Za-z ]+$")
 PHRASE_SEPARATOR = re.compile(r"[|/·•,;()\[\]]|(?:^| )(?:[-–—@]|at) ")
 # The faculty in a degree name such as Bachelor of Engineering.
@@ -29,7 +34,9 @@ def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
     texts = {label: [span.text for span in spans if span.label == label] for label in Label}
     remarks = " ".join(texts[Label.OTHER])
     if texts[Label.SCHOOL] or (texts[Label.MAJOR] and not texts[Label.EMPLOYER]):
-        entry = build_course(texts[Label.SCHOOL], texts[Label.MAJOR])
+        entry = build_course(
+            texts[Label.SCHOOL], texts[Label.MAJOR] or find_degree_subjects(texts[Label.OTHER])
+        )
     else:
         entry = build_job(texts[Label.EMPLOYER], texts[Label.ROLE], texts[Label.DUTY])
     entry.source = quote_header(group)
@@ -38,6 +45,11 @@ def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
     if (entry.start or entry.end) and (is_announced or entry.organization or entry.is_education):
         fill_missing_fields(entry, list_unlabelled_phrases(group))
     return entry
+
+
+def find_degree_subjects(remarks: list[str]) -> list[str]:
+    matches = filter(None, map(DEGREE_SUBJECT.match, remarks))
+    return [match["before"] or match["after"] for match in matches]
 
 
 def build_course(schools: list[str], majors: list[str]) -> Entry:
@@ -49,7 +61,7 @@ def build_job(employers: list[str], roles: list[str], duties: list[str]) -> Entr
     employer, roles = next(iter(employers), ""), list(dict.fromkeys(roles))
     # A Korean entry can state an occupation and a rank separately, as in 치과위생사 (팀장).
     has_rank = len(roles) > 1 and re.fullmatch("[가-힣]+", roles[1])
-    role = " ".join(roles[: 2 if has_rank else 1])
+    role = re.sub(r" ?\d+년차 ?", "", " ".join(roles[: 2 if has_rank else 1]))
     if not employer and (parts := ROLE_WITH_EMPLOYER.fullmatch(role)):
         role, employer = parts.groups()
     employer = TRAILING_CITY.sub("", employer)

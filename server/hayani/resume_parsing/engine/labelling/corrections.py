@@ -4,6 +4,7 @@ import re
 from itertools import groupby
 
 from hayani.resume_parsing.engine.geometry import Fragment
+from hayani.resume_parsing.engine.labelling.rules import LABELS_BY_FIELD_KIND
 from hayani.resume_parsing.engine.labelling.tokens import Label, Token
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
@@ -11,6 +12,7 @@ from hayani.resume_parsing.engine.vocabulary.terms import FORM_TEXT
 
 ORGANIZATION_LABELS = (Label.EMPLOYER, Label.SCHOOL)
 HEADER_LABELS = (*ORGANIZATION_LABELS, Label.ROLE, Label.MAJOR)
+NEUTRAL_WORD_CLASSES = ("", "company", "function", "separator", "task")
 NAMED_ORGANIZATIONS = {
     Label.EMPLOYER: re.compile(r"(?!소아|교정|예방|일반|종합|대학)\w{2,}(?:치과|의원|병원|보건소)"),
     Label.SCHOOL: re.compile(r"\w{2,}(?:대|고등)학교"),
@@ -27,6 +29,8 @@ def correct_labels(tokens: list[Token], labels: list[Label], kind: SectionKind) 
         cell_labels = {token: labels_by_token[token] for token in group}
         if is_remark(cell, cell_labels):
             labels_by_token |= dict.fromkeys(cell_labels, Label.OTHER)
+        elif label := find_ignored_caption(cell, cell_labels):
+            labels_by_token |= dict.fromkeys(cell_labels, label)
         elif is_body_text(cell, cell_labels, first_header):
             labels_by_token |= dict.fromkeys(cell_labels, body_label)
         else:
@@ -49,6 +53,13 @@ def is_remark(cell: Fragment, cell_labels: dict[Token, Label]) -> bool:
     if is_unused and not has_header and not has_date_range(cell_labels):
         return True
     return bool(FORM_TEXT.search(cell.text))
+
+
+def find_ignored_caption(cell: Fragment, cell_labels: dict[Token, Label]) -> Label | None:
+    """Return the label that the caption names if no word has it and none speaks against it."""
+    label = LABELS_BY_FIELD_KIND.get(cell.field_kind)
+    is_contradicted = any(token.word_class not in NEUTRAL_WORD_CLASSES for token in cell_labels)
+    return None if label in (Label.OTHER, *cell_labels.values()) or is_contradicted else label
 
 
 def is_body_text(

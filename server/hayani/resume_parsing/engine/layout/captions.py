@@ -9,9 +9,13 @@ from hayani.resume_parsing.engine.geometry import Fragment, Row
 from hayani.resume_parsing.engine.text import EDGE_PUNCTUATION
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
 
-CAPTION_END = re.compile(r"\s*[:\]]\s*|\s{2}")
+CAPTION_END = re.compile(
+    r"(?P<colon>\s*[:\]]\s*)|\s+[|-]\s+|\s{2}|(?<=담당업무|주요업무|퇴사사유|이직사유) "
+)
 # 입사 and 졸업 are captions before a date, and otherwise state what happened on a date.
 EVENT_KINDS = (FieldKind.START, FieldKind.END)
+# A row with fewer cells has merged ones, to which the column headers do not apply.
+MIN_FILLED_COLUMN_RATIO = 0.4
 LIST_KINDS = (FieldKind.DUTIES, FieldKind.SKILLS)
 
 
@@ -43,7 +47,7 @@ def attach_captions(rows: list[Row]) -> list[Row]:
         if len(row.cells) == 1 and first_kind and first_kind not in EVENT_KINDS:
             pending_caption = row.cells[0]
             continue
-        if len(row.cells) > 1 and headers:
+        if headers and len(row.cells) > max(1, len(headers) * MIN_FILLED_COLUMN_RATIO):
             for cell in row.cells:
                 set_caption(cell, find_header(cell, headers).text)
         elif pending_caption and not has_date(row.cells[0].text):
@@ -114,7 +118,7 @@ def split_inline(cell: Fragment) -> list[Fragment]:
 
 def find_caption_start(text: str, start: int, mark: re.Match[str]) -> int | None:
     """Return the index of the longest caption in text[start:] that ends at mark."""
-    has_colon = not mark[0].isspace()
+    has_colon = bool(mark["colon"])
     for index in range(max(start, mark.start() - 24), mark.start()):
         starts_phrase = index == 0 or text[:index].endswith(("  ", "| ", "· ", "/ "))
         if starts_phrase or (has_colon and text[index - 1] in " (" and not text[index].isascii()):

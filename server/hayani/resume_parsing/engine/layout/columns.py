@@ -14,6 +14,7 @@ from hayani.resume_parsing.engine.geometry import Box, Document, Fragment
 
 MIN_GUTTER_WIDTH = 6
 MAX_HEADING_INDENT = 30
+ALIGNED_GUTTER_WEIGHT = 1.4
 
 
 @dataclass(slots=True)
@@ -72,10 +73,11 @@ def split_columns(
     ]
 
 
-def rank_split(split: Split, headings: Collection[Fragment]) -> tuple[bool, int, float]:
+def rank_split(split: Split, headings: Collection[Fragment]) -> tuple[float, float]:
+    """Prefer the gutter that divides the most text, and among those the one beside a heading."""
     heading_left = min(fragment.left for fragment in split.right if fragment in headings)
-    starts_at_heading = heading_left - split.right_edge < MAX_HEADING_INDENT
-    return starts_at_heading, len(split.left) + len(split.right), split.gutter_width
+    weight = ALIGNED_GUTTER_WEIGHT if heading_left - split.right_edge < MAX_HEADING_INDENT else 1
+    return weight * (len(split.left) + len(split.right)), split.gutter_width
 
 
 def divide_at(fragments: list[Fragment], x: float) -> Split:
@@ -113,42 +115,59 @@ def find_splits(
 
 
 def trim_split(
-    split: Split, headings: Collection[Fragment], document: Document, bottom: float
+    split: Split, headings: Collection[Fragment], document: Document, band_bottom: float
 ) -> Split:
     """Remove the rows above and below the columns that belong to full-width sections."""
-    left_headings = [fragment for fragment in split.left if fragment in headings]
-    right_headings = [fragment for fragment in split.right if fragment in headings]
-    first_heading = min(right_headings, key=lambda heading: heading.top)
-    last_top = max(heading.top for heading in right_headings)
-    leading = [fragment for fragment in split.right if fragment.bottom < first_heading.top]
-    has_peer = any(heading.shares_line(first_heading) for heading in left_headings)
-    continues_rows = has_peer or (bool(leading) and are_row_ends(leading, split.left))
-    is_dated = any(has_date(fragment.text) for fragment in leading)
-    top = (
-        first_heading.top - 2
-        if continues_rows and (is_dated or are_row_ends(leading, split.left))
-        else -inf
-    )
-    limits = [bottom]
-    for heading in left_headings:
-        trailing = [fragment for fragment in split.right if fragment.bottom > heading.top - 6]
-        is_clear = all(fragment.top > heading.bottom for fragment in trailing)
-        is_full_width = are_row_ends(trailing, split.left) if trailing else bottom < inf
-        is_near_end = trailing or not any(
-            heading.top < page.box.top < bottom for page in document.pages
-        )
-        if heading.top > last_top and is_clear and is_full_width and is_near_end:
-            limits.append(heading.top)
-    limits += [
-        page.box.top
-        for page in document.pages
-        if last_top < page.box.top < bottom < page.box.bottom
-    ]
-    bottom = min(limits)
+    top = find_columns_top(split, headings)
+    bottom = find_columns_bottom(split, headings, document, band_bottom)
     return Split(
         [fragment for fragment in split.left if top < fragment.center_y < bottom],
         [fragment for fragment in split.right if top < fragment.center_y < bottom],
     )
+
+
+def find_columns_top(split: Split, headings: Collection[Fragment]) -> float:
+    """Start at the first right heading if the text above it ends rows of the left side."""
+    first_heading = min(
+        (item for item in split.right if item in headings), key=lambda heading: heading.top
+    )
+    leading = [fragment for fragment in split.right if fragment.bottom < first_heading.top]
+    has_peer = any(item in headings and item.shares_line(first_heading) for item in split.left)
+    if not leading:
+        return first_heading.top if has_peer else -inf
+    is_dated = any(has_date(fragment.text) for fragment in leading)
+    return (
+        first_heading.top if are_row_ends(leading, split.left) or (has_peer and is_dated) else -inf
+    )
+
+
+def find_columns_bottom(
+    split: Split, headings: Collection[Fragment], document: Document, band_bottom: float
+) -> float:
+    """End at the first full-width section, or at the page on which text crosses the gutter."""
+    last_top = max(fragment.top for fragment in split.right if fragment in headings)
+    boxes = [page.box for page in document.pages]
+    limits = [
+        band_bottom,
+        *(box.top for box in boxes if last_top < box.top < band_bottom < box.bottom),
+    ]
+    for heading in split.left:
+        if heading not in headings or heading.top <= last_top:
+            continue
+        trailing = [
+            fragment
+            for fragment in split.right
+            if fragment.bottom > heading.top - heading.height / 2
+        ]
+        if trailing:
+            is_full_width = all(item.top > heading.bottom for item in trailing) and are_row_ends(
+                trailing, split.left
+            )
+        else:
+            is_full_width = any(box.top < heading.top and band_bottom < box.bottom for box in boxes)
+        if is_full_width:
+            limits.append(heading.top)
+    return min(limits)
 
 
 def are_row_ends(right_fragments: list[Fragment], left_fragments: list[Fragment]) -> bool:

@@ -8,7 +8,7 @@ from hayani.resume_parsing.engine.dates import has_date
 from hayani.resume_parsing.engine.geometry import Fragment, Graphics, Style, group_lines
 from hayani.resume_parsing.engine.layout.captions import is_header_row
 from hayani.resume_parsing.engine.layout.merged_cells import join_stacked_captions, move_to_cell_top
-from hayani.resume_parsing.engine.vocabulary.captions import classify_caption
+from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
 from hayani.resume_parsing.engine.vocabulary.headings import (
     SectionKind,
     classify_heading,
@@ -171,7 +171,7 @@ def can_be_heading(fragment: Fragment, line: list[Fragment]) -> bool:
         0 < len(words) <= MAX_HEADING_WORD_COUNT
         and classify_word(words[-1]) not in ("clinic", "company", "school", "role", "branch")
         and not re.search(r"\d", fragment.text)
-        and not classify_caption(fragment.text)
+        and classify_caption(fragment.text) in (None, FieldKind.SCHOOL)
         and not is_typical_korean_name(fragment.text)
         and not any(has_date(other.text) for other in line if other.left > fragment.left)
     )

@@ -20,7 +20,9 @@ MAX_SPACE_GAP = 0.95
 MAX_UNSPACED_GAP = 0.62
 MAX_JUSTIFIED_GAP = 1.8
 MAX_BULLET_GAP = 3
-LEADING_SYMBOLS = re.compile(r"^(?:[^\w\s(\[<【+~'\"$.&]\s*|[oᄋ]\s+|\d[.)]\s+(?!\d\d?\b))+")
+LEADING_SYMBOLS = re.compile(
+    r"^(?:[^\w\s(\[<【+~'\"$.&]\s*|[oᄋᄂᄆ]\s+|[가나다라마바사][.)]\s+|\d[.)]\s+(?!\d\d?\b))+"
+)
 RANGE_CONTINUATION = re.compile(
     r"[-–—]\s*(?:\d{4}[\d./년월 -]*|[A-Za-z]+\.? \d{4}|현재|재직\s?중|[Pp]resent)?$"
 )

@@ -109,6 +109,8 @@ def can_continue(upper: Fragment, lower: Fragment, graphics: Graphics) -> bool:
 
 
 def reads_as_continuation(upper: Fragment, lower: Fragment) -> bool:
+    if upper.text.count("(") > upper.text.count(")") and ")" in lower.text:
+        return True
     if upper.text.endswith((",", " 및", " and", " of", " in", "&")):
         return True
     is_sentence = upper.text.count(" ") > 1 or upper.is_bulleted

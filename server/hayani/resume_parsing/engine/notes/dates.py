@@ -146,6 +146,8 @@ def resolve_bare_month(
         previous = max(earlier, key=lambda period: period.start_index)
         year, _, previous_month = (previous.end or previous.start).partition("-")
         return format_date(int(year) + (month < int(previous_month or 0)), month)
-    if re.search("예정|졸업[해합]|graduating|will", note.text[match.end() : sentence_end]):
+    if re.search(
+        "예정|졸업(?:[해합]|이에|입니)|graduating|will", note.text[match.end() : sentence_end]
+    ):
         return format_date(reference_date.year + (month < reference_date.month), month)
     return format_date(reference_date.year - (month > reference_date.month), month)

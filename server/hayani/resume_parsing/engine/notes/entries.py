@@ -114,4 +114,5 @@ class EntryList:
 
 def is_employment(context: str) -> bool:
     is_intended = INTENTION.search(context) and not UNRELATED_INTENTION.search(context)
-    return not (is_intended or PRACTICUM.search(context) or NOT_OWN_JOB.search(context))
+    is_practicum = PRACTICUM.search(context) and not re.search("(?:취업|입사)[해했]", context)
+    return not (is_intended or is_practicum or NOT_OWN_JOB.search(context))

@@ -75,7 +75,7 @@ KOREAN_ROLE = re.compile(
 
 ENGLISH_STOP_WORD = join_alternatives(
     """i i'm i've im a an the at in on for with from to as and of my is was am been now then since
-    until currently previously worked work works working joined left graduated graduating grad
+    until currently previously worked work working joined left graduated graduating grad
     attended studied finished went hi hello name also before after local small private rdh"""
 )
 NAME_WORD = (

@@ -61,11 +61,12 @@ ENGLISH_FILLER = re.compile(
     re.IGNORECASE,
 )
 TASK = re.compile(
-    rf"{KOREAN_TASK}|(?<![a-z])(?:tbi|c?b?ct|srp|pmtc|gbt|emr|cad|x-?rays?|excel|scaling"
+    rf"{KOREAN_TASK}|영어|중국어|일본어|(?<![a-z])(?:tbi|c?b?ct|srp|pmtc|gbt|emr|cad|x-?rays?"
+    r"|excel|scaling"
     r"|cleanings?|impressions?"
     r"|whitening|sealants?|fluoride|radiograph\w+|sterili[sz]\w+|assist(?:ing|ed)|implants?"
     r"|perio\w*|claims"
-    r"|charting|scheduling|billing|crowns?|patients?)(?![a-z])",
+    r"|design|charting|scheduling|billing|crowns?|patients?)(?![a-z])",
     re.IGNORECASE,
 )
 NOT_A_TASK = re.compile(
@@ -78,11 +79,12 @@ LIST_MARKER = re.compile(
     r"|responsible|handl|doing|\b(?:did|know|use)\b",
     re.IGNORECASE,
 )
-DEPARTMENT = re.compile(r"진료[실부]|\w+팀|(?:교정|보철|보존|치주|\w*외)과")
+DEPARTMENT = re.compile(r"진료부|(?:진료|수술|상담)실|\w+팀|(?:교정|보철|보존|치주|\w*외)과")
 MAX_TASK_WORD_COUNT = 6
 # Nouns that complete the task before them, as in 파노라마 촬영.
 HEAD_NOUN = (
-    "촬영|제작|채득|도포|교육|상담|청구|응대|소독|수술|진료|치료|교체|디자인|세팅|발주|작성|준비"
+    "스캔|촬영|제작|채득|도포|교육|상담|청구|응대|소독|수술|진료|치료|교체|디자인|세팅|발주"
+    "|작성|준비"
     "|안내"
 )
 DEPENDENT_NOUN = re.compile("어시|보조|협조|관리$|업무|프로그램")

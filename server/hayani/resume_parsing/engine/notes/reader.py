@@ -22,6 +22,7 @@ CERTIFICATE = re.compile(
     r"(?:자격증?|\d ?급)|(?<!\w)\w{1,12} ?\d ?급"
     r"|운전 ?면허|BLS|CPR"
 )
+REASON_FOR_LEAVING = re.compile(r"(?:퇴사|퇴직|이직) ?사유[^/,.\n]*")
 PAY = re.compile(r"(?:연봉|월급|급여|시급|세[전후])[은는\s:]*[\d,]+ ?만?원?")
 
 
@@ -29,7 +30,7 @@ def read_note(text: str, reference_date: date) -> Findings:
     note = Note(re.sub(r"[^\S\n]+", " ", normalize_characters(text)))
     email = profile.claim_email(note)
     phone = profile.claim_phone(note)
-    for pattern in (RESIDENT_NUMBER, BIRTH_OR_BODY_DETAIL, PAY):
+    for pattern in (RESIDENT_NUMBER, BIRTH_OR_BODY_DETAIL, PAY, REASON_FOR_LEAVING):
         note.claim_matches(MentionKind.IGNORED, pattern)
     licence_no = profile.claim_licence(note)
     note.claim_matches(MentionKind.IGNORED, CERTIFICATE)

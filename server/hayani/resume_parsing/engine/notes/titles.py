@@ -17,6 +17,7 @@ OCCUPATION = re.compile(
     re.IGNORECASE,
 )
 VAGUE_TITLE = re.compile("알바|아르바이트|파트타임|직원")
+PROMOTION = re.compile("지금은|현재는|승진|promoted")
 STUDY_VERB = re.compile("졸|나[왔오]|학년|재학|전공|다[니녀]")
 CREDENTIAL = re.compile(r" ?(?:면허|국시|국가|시험|licen|(?P<certificate>자격|학원))")
 
@@ -36,7 +37,10 @@ def attach_roles(entry_list: EntryList) -> None:
     occupations = []
     for mention in note.list_mentions(MentionKind.ROLE):
         before, after = note.get_text_before(mention), note.get_text_after(mention)
-        entry, separation = entry_list.find_owner(mention, False, has_rank)
+        is_promotion = PROMOTION.search(before + after)
+        entry, separation = entry_list.find_owner(
+            mention, False, (lambda _: False) if is_promotion else has_rank
+        )
         is_remote = separation >= Boundary.CLAUSE
         if is_remote and INTENTION.search(before[-20:] + after[:12]):
             continue

@@ -41,7 +41,7 @@ TOPICS = {
         "학력 학업 학적 출신학교 배운곳 공부한곳 education(?:al)? academics? schooling studies"
     ),
     SectionKind.SKILLS: """기술 스킬 역량 능력 술기 스택
-        (?:가능한?|할수있는)(?:업무|진료|술식|일|것) 잘하는[일것] 전문분야 프로그램 장비 툴
+        (?:가능한?|할수있는|자신있는)(?:업무|진료|술식|일|것) 잘하는[일것] 전문분야 프로그램 장비 툴
         도구 특기 skills? skillset competenc(?:ies|e|es|y) expertise technologies tools
         proficiencies stack software strengths abilities specialties""",
     SectionKind.CERTIFICATES: """자격증? 면허증? licen[cs]es? licensure certifications?
@@ -53,7 +53,7 @@ TOPICS = {
         patents workshops conferences 학회 학술 portfolio""",
     SectionKind.PROFILE: "인적 신상 기본 개인 프로필 연락처 링크 profile contacts? personal links",
     SectionKind.ESSAY: """자기소개서? 소개글? 지원동기 성장과정 성격의?장단점 (?:입사후)?포부
-        하고싶은말 요약 summary about (?:career)?objective careersummary introduction
+        하고싶은말 요약 summary about (?:career)?objective careersummary intro(?:duction)?
         introduce declaration coverletter statement""",
     SectionKind.HISTORY: (
         "이력 약력 연혁 걸어온길 발자취 타임라인 경험 timeline history journey background"
@@ -84,7 +84,7 @@ TOPIC_PATTERNS = {
     for kind, words in TOPICS.items()
 }
 NUMBERING = re.compile(r"^\W*(?:\d{1,2}|[IVX]{1,4}(?=[. ])|[가나다라마바사](?=[.)]))[.)]?\s*")
-ANNOTATION = re.compile(r"(?<=\S)\s*(?:\(.*\)|총\s*\d.*|\d+\s*(?:년|개월|건|개).{0,6})$")
+ANNOTATION = re.compile(r"(?<=\S)\s*(?:\(.*\)|총\s*\d.*|\d+\s*(?:년|개월|건|개).{0,6}|\s\d\d?)$")
 # Headings whose kind differs from that of their highest-precedence topic.
 EXCEPTIONS = (
     (re.compile("수상경력|활동경력|continuingeducation"), SectionKind.EXTRAS),
