@@ -138,9 +138,13 @@ test('remote sign-out returns the other phone to the sign-in screen', async ({
 });
 
 test('a signed-in user starts offline in cached content', async ({ app, accounts }) => {
-    await app.launch(await accounts.createUser());
+    const account = await accounts.createUser();
+    await app.launch(account);
     await expect(app.getControl(/% match/).first()).toBeVisible();
     await app.setControls({ network: 'offline' });
+    await expect
+        .poll(() => listStoredKeys(app, account.user.id))
+        .toContainEqual(expect.stringContaining('listPostingsPages'));
 
     await app.restart();
 
