@@ -51,6 +51,7 @@ async function startFaultyDevice({ random, api, onRequestInFlight }) {
         },
         http: { sendRequest: request => transmitRequest(() => api.sendRequest(request)) },
         media: {
+            cacheImage: async () => {},
             uploadMedia: ({ uri }) =>
                 transmitRequest(() => api.uploadPhoto(device.files.readContent(uri))),
         },

@@ -6,6 +6,7 @@ const UPLOAD_TIMEOUT_MS = 120000;
 export function createMediaService({ adapters, session, userId, http }) {
     const { config, files } = adapters;
     const pendingLookups = new Map();
+    const getImagePath = (key, size) => `cache/${userId}/media/${key}-${size}.jpg`;
 
     /**
      * Posts file ({uri, name, type}) and fields as multipart form data to url.
@@ -52,9 +53,11 @@ export function createMediaService({ adapters, session, userId, http }) {
         /** Downloads apiPath anew, as a file named fileName, and resolves to its local URI. */
         downloadToCache: (apiPath, fileName) =>
             downloadAsUser(config.apiUrl + apiPath, `cache/${userId}/downloads/${fileName}`),
+        /** Caches the local file that was uploaded as key, so that it needs no download. */
+        cacheImage: (key, uri) => files.copyFile(uri, getImagePath(key, 'original')),
         /** Resolves to a local URI of the image. size is 'original' or 'thumbnail'. */
         getImageUri(key, size) {
-            const path = `cache/${userId}/media/${key}-${size}.jpg`;
+            const path = getImagePath(key, size);
             if (!pendingLookups.has(path)) {
                 const lookup = findOrDownloadFile(
                     `${config.apiUrl}/media/${key}?size=${size}`,

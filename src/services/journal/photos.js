@@ -37,6 +37,9 @@ export function createPhotoStore({ files, media, uploadTable, userId }) {
                 ? new InvalidPhotoError(error.code)
                 : error;
         });
+        await media
+            .cacheImage(mediaKey, uri)
+            .catch(error => logError('Caching a photo failed', error));
         await uploadTable.writeValues([[localKey, mediaKey]]);
     }
 

@@ -8,6 +8,8 @@ let device;
 let uploadedNames;
 let errorsByName;
 
+const cacheImage = jest.fn(async () => {});
+
 async function uploadMedia({ uri }) {
     const name = device.files.readContent(uri);
     if (errorsByName[name]) {
@@ -28,7 +30,7 @@ beforeEach(async () => {
     uploadedNames = [];
     errorsByName = {};
     server = createJournalServer();
-    device = await startJournalDevice({ http: server.http, media: { uploadMedia } });
+    device = await startJournalDevice({ http: server.http, media: { uploadMedia, cacheImage } });
 });
 
 test('uploads a photo after the documents directory has moved', async () => {
@@ -91,4 +93,12 @@ test('refuses to import a photo above 2 MB', async () => {
     await expect(device.journal.photos.importPhoto('large')).rejects.toMatchObject({
         code: 'photo_not_compressible',
     });
+});
+
+test('caches an uploaded photo, so that it stays visible offline', async () => {
+    await createEntryWithPhotos('cached');
+
+    await device.journal.syncRecords();
+
+    expect(cacheImage).toHaveBeenLastCalledWith('key-cached', expect.stringContaining('/journal/'));
 });
