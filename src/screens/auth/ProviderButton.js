@@ -31,7 +31,7 @@ function BrandedButton({ provider, isBusy, isDisabled, onPress }) {
                 )}
             </View>
             <AppText
-                variant="title"
+                weight="semiBold"
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
@@ -92,7 +92,7 @@ const useStyles = createStyles(colors => ({
     },
     nativeButton: { height: BUTTON_HEIGHT },
     mark: { width: spacing.xl, alignItems: 'center' },
-    label: { flex: 1, marginRight: spacing.md },
+    label: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.md },
     dimmed: { opacity: 0.4 },
     lastUsed: {
         position: 'absolute',
