@@ -172,7 +172,7 @@ test('closing a posting can send the result to everyone waiting', async ({
 
     await app.pressControl('Close posting');
     await app.pressControl(/weren't selected/, 'radio');
-    await app.pressControl('Close posting');
+    await app.pressControl('Yes, close it');
 
     await expect(secondApp.getControl(/Not selected/)).toBeVisible();
 });

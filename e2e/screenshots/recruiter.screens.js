@@ -14,7 +14,7 @@ function createScrollAction(key) {
         app
             .getText(app.t(key))
             .first()
-            .evaluate(element => element.scrollIntoView());
+            .evaluate(element => element.scrollIntoView({ block: 'end' }));
 }
 
 /** Opens routeName with the id of the first item at listPath as the parameter idName. */
@@ -45,7 +45,7 @@ defineScreen('recruiter-verification-form', {
         invalid: { account: createRecruiter, act: createPressAction('recruiter:clinic.submit') },
         'no-maps-key': {
             controls: { mapsKey: 'missing' },
-            act: createScrollAction('recruiter:clinic.contactTitle'),
+            act: createScrollAction('recruiter:pin.noMapHint'),
         },
     },
 });
@@ -53,7 +53,7 @@ defineScreen('recruiter-verification-form', {
 defineScreen('recruiter-clinic-contact', {
     account: 'recruiter',
     open: ({ app }) => app.openScreen('ClinicContact'),
-    states: { pin: createScrollAction('recruiter:clinic.fields.position') },
+    states: { pin: createScrollAction('recruiter:pin.mapHint') },
 });
 
 defineScreen('recruiter-postings', {
@@ -80,7 +80,7 @@ defineScreen('recruiter-posting', {
         await app.openScreen('ClinicPosting', { postingId });
     },
     requestPath: /^\/clinic\/postings\/.+/,
-    states: { 'close-sheet': createPressAction('recruiter:closing.close.confirm') },
+    states: { 'close-sheet': createPressAction('recruiter:closing.close.open') },
 });
 
 defineScreen('recruiter-closed-posting', {
@@ -96,7 +96,7 @@ defineScreen('recruiter-posting-editor', {
     account: 'recruiter',
     open: createOpenAction('EditPosting', 'postingId', '/clinic/postings'),
     states: {
-        details: createScrollAction('recruiter:editor.sections.details'),
+        details: createScrollAction('recruiter:editor.hints.closesOn'),
         preview: createPressAction('common:actions.preview'),
         'skills-sheet': ({ app }) =>
             app.pressControl(new RegExp(`^${app.t('recruiter:editor.fields.tags')}, `)),
@@ -170,7 +170,6 @@ defineScreen('recruiter-admin-clinic', {
     account: 'admin',
     open: createOpenAction('AdminClinicReview', 'clinicId', '/admin/clinics'),
     states: {
-        certificate: createScrollAction('recruiter:clinic.fields.certificate'),
         'approve-sheet': createPressAction('recruiter:review.decisions.approved.button'),
         'reject-sheet': createPressAction('recruiter:review.decisions.rejected.button'),
     },

@@ -43,13 +43,13 @@ export function ClinicDetails({ clinic }) {
                     value={formatDateTime(clinic.submittedAt, 'full')}
                 />
             </ListSection>
-            <ClinicMap position={clinic} />
             {clinic.certificateKey ? (
                 <VStack gap="sm">
                     <SectionHeader title={t('clinic.fields.certificate')} />
                     <CertificateImage mediaKey={clinic.certificateKey} />
                 </VStack>
             ) : null}
+            <ClinicMap position={clinic} />
         </>
     );
 }

@@ -20,7 +20,7 @@ import { createStyles, spacing } from '../../../theme';
 function FieldRow({ icon, label, error, children }) {
     const styles = useStyles();
     return (
-        <HStack gap="md" style={styles.row}>
+        <HStack gap="md" align="flex-start" style={styles.row}>
             <AppIcon name={icon} />
             <AppText variant="secondary" style={styles.label}>
                 {label}
@@ -130,6 +130,6 @@ export function InterviewFields({ form }) {
 }
 
 const useStyles = createStyles(() => ({
-    row: { minHeight: 50, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    label: { minWidth: 44 },
+    row: { minHeight: 50, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+    label: { minWidth: 44, marginTop: 1 },
 }));

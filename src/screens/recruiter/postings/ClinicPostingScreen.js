@@ -30,7 +30,7 @@ function PostingActions({ posting }) {
             {posting.status === 'open' ? (
                 <ButtonRow>
                     <ActionButton
-                        label={t('closing.close.confirm')}
+                        label={t('closing.close.open')}
                         variant="outlined"
                         onPress={() => setIsClosing(true)}
                     />
