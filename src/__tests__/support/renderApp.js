@@ -13,6 +13,13 @@ export { mockApi };
 // The first render of a test file also loads its modules.
 configure({ asyncUtilTimeout: 20000 });
 
+// An unmounted sheet closes on a timer, which crashes Jest if it fires after the file's teardown.
+const SHEET_CLOSE_TIMEOUT_MS = 400;
+afterAll(() => {
+    jest.useRealTimers();
+    return new Promise(resolve => setTimeout(resolve, SHEET_CLOSE_TIMEOUT_MS));
+});
+
 const PreviousScreen = () => null;
 
 async function renderSignedIn(buildElement, { user = buildUser(), adapters: adapterOverrides }) {
