@@ -43,9 +43,9 @@ test('lists an applicant with occupation and experience', async () => {
 test('lists matched skills before other skills', async () => {
     await renderList();
 
-    expect(
-        await screen.findByRole('button', { name: /Scaling DentWeb Sealant/ }),
-    ).toBeOnTheScreen();
+    const badges = await screen.findAllByText(/^(Scaling|DentWeb|Sealant|Reception)$/);
+
+    expect(badges.map(badge => badge.props.children)).toEqual(['Scaling', 'DentWeb', 'Sealant']);
 });
 
 test('dials the phone number on the résumé', async () => {
