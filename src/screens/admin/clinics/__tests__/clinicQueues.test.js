@@ -49,7 +49,7 @@ test.each([
     mockApi.onGet('/admin/posting-reports').reply(() => [200, buildPage(reports)]);
     mockApi.onPost(`/admin/posting-reports/report-1/${decision}`).reply(() => {
         reports = [];
-        return [204];
+        return [204, ''];
     });
     await renderScreen(AdminPostingReportsScreen);
 

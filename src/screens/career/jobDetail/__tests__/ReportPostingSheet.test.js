@@ -13,7 +13,7 @@ test('disables sending until a reason is chosen', async () => {
 });
 
 test('sends the reason and the details', async () => {
-    mockApi.onPut('/postings/posting-1/report').reply(204);
+    mockApi.onPut('/postings/posting-1/report').reply(204, '');
     await renderScreen(OpenSheet);
 
     await pressControl('Scam or advertising', 'radio');
