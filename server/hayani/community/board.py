@@ -22,6 +22,10 @@ EXCERPT_LENGTH = 140
 POPULAR_PERIOD = timedelta(days=14)
 
 
+def build_readable_condition(viewer: User) -> ColumnElement[bool]:
+    return build_visibility_condition(viewer) & ~build_block_condition(viewer.id, Post.author_id)
+
+
 def select_posts(viewer: User, *extra_columns: Any) -> Select[Any]:
     """Select the PostSummary fields of the posts that viewer may see."""
     summary: Bundle[Any] = Bundle(
@@ -42,13 +46,8 @@ def select_posts(viewer: User, *extra_columns: Any) -> Select[Any]:
         .label("is_liked"),
         *extra_columns,
     )
-    return (
-        select(summary)
-        .outerjoin_from(Post, User, User.id == Post.author_id)
-        .where(
-            build_visibility_condition(viewer), ~build_block_condition(viewer.id, Post.author_id)
-        )
-    )
+    statement = select(summary).outerjoin_from(Post, User, User.id == Post.author_id)
+    return statement.where(build_readable_condition(viewer))
 
 
 def build_feed_condition(feed: BoardFeed, viewer: User) -> ColumnElement[bool]:
@@ -58,13 +57,15 @@ def build_feed_condition(feed: BoardFeed, viewer: User) -> ColumnElement[bool]:
         case BoardFeed.POPULAR:
             return Post.created_at > get_current_time() - POPULAR_PERIOD
         case BoardFeed.OCCUPATION:
-            return User.occupation == viewer.occupation
+            return Post.author_id.in_(select(User.id).where(User.occupation == viewer.occupation))
         case BoardFeed.MINE:
             return Post.author_id == viewer.id
 
 
-async def list_posts(session: AsyncSession, query: BoardQuery, viewer: User) -> Page[Any]:
-    statement = select_posts(viewer).where(build_feed_condition(query.feed, viewer))
+async def list_post_ids(session: AsyncSession, query: BoardQuery, viewer: User) -> Page[UUID]:
+    statement = select(Post.id).where(
+        build_readable_condition(viewer), build_feed_condition(query.feed, viewer)
+    )
     if query.category:
         statement = statement.where(Post.category == query.category)
 
@@ -79,6 +80,14 @@ async def list_posts(session: AsyncSession, query: BoardQuery, viewer: User) -> 
     if query.feed == BoardFeed.POPULAR:
         sort_keys.insert(0, Post.like_count + Post.comment_count)
     return await fetch_page(session, statement, query, sort_keys=sort_keys)
+
+
+async def list_posts(session: AsyncSession, query: BoardQuery, viewer: User) -> Page[Any]:
+    """Page the ids first, so that a sort of many candidates computes no author or excerpt."""
+    page = await list_post_ids(session, query, viewer)
+    posts = await session.scalars(select_posts(viewer).where(Post.id.in_(page.items)))
+    items = sorted(posts, key=lambda post: page.items.index(post.id))
+    return Page(items=items, next_cursor=page.next_cursor)
 
 
 async def get_post_detail(session: AsyncSession, post_id: UUID, viewer: User) -> PostDetail:
