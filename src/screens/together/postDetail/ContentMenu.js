@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatNickname } from '../../../components/together/authorFormatting';
 import { ConfirmSheet, MenuSheet } from '../../../components/ui';
 import { showToast } from '../../../services/toast.service';
-import { ReportSheet } from './ReportSheet';
+import { ContentReportSheet } from './ContentReportSheet';
 import { useContentActions } from './useContentActions';
 
 /** The menu of one post or comment, and the sheets that its items open. */
@@ -39,7 +39,7 @@ export function ContentMenu({ targetType, content, isOpen, onClose }) {
                 }))}
                 onClose={onClose}
             />
-            <ReportSheet
+            <ContentReportSheet
                 reference={reference}
                 isOpen={openSheetName === 'report'}
                 onClose={closeSheet}
