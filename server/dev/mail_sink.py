@@ -1,6 +1,7 @@
 """An SMTP listener on loopback that accepts every message and forwards none."""
 
 import asyncio
+import ssl
 from collections.abc import Callable
 from contextlib import closing
 from dataclasses import dataclass, field
@@ -26,9 +27,13 @@ class MailSink:
     on_message: Callable[[EmailMessage], None]
     # Replaces the reply to a command, such as {"RCPT": "451 Try again later"}.
     reply_overrides: dict[str, str] = field(default_factory=dict)
+    # STARTTLS is offered only if this is set.
+    starttls_context: ssl.SSLContext | None = None
 
-    async def start_server(self, port: int) -> asyncio.Server:
-        return await asyncio.start_server(self.serve_connection, "127.0.0.1", port)
+    async def start_server(
+        self, port: int, tls_context: ssl.SSLContext | None = None
+    ) -> asyncio.Server:
+        return await asyncio.start_server(self.serve_connection, "127.0.0.1", port, ssl=tls_context)
 
     async def serve_connection(
         self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter
@@ -39,9 +44,14 @@ class MailSink:
         with closing(writer):
             send_reply("220 localhost")
             while line := await reader.readline():
-                command = line[:4].decode(errors="replace").upper()
+                command = line.decode(errors="replace").strip().partition(" ")[0].upper()
                 if command in self.reply_overrides:
                     send_reply(self.reply_overrides[command])
+                elif command == "EHLO" and self.starttls_context:
+                    send_reply("250-localhost\r\n250 STARTTLS")
+                elif command == "STARTTLS" and self.starttls_context:
+                    send_reply("220 Ready")
+                    await writer.start_tls(self.starttls_context)
                 elif command == "DATA":
                     send_reply("354 End the message with a period")
                     self.on_message(await read_message(reader))

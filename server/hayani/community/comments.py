@@ -64,13 +64,15 @@ async def create_comment(
 ) -> CommentResponse:
     """Return the new comment, or the one that request.client_id has already created."""
     post = await access.lock_unhidden_post(session, post_id, author)
-    is_requested = (Comment.author_id == author.id) & (Comment.client_id == request.client_id)
+    # The key is scoped to the post, whose lock serializes parallel retries.
+    client_id = f"{post_id}/{request.client_id}"
+    is_requested = (Comment.author_id == author.id) & (Comment.client_id == client_id)
     if not await session.scalar(select(Comment.id).where(is_requested)):
         comment = Comment(
             id=uuid4(),
             post_id=post_id,
             author_id=author.id,
-            client_id=request.client_id,
+            client_id=client_id,
             body=request.body,
         )
         session.add(comment)

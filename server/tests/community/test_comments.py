@@ -49,6 +49,14 @@ async def test_parallel_retries_have_the_effect_of_one_comment(client):
     assert (await reload_post(post)).comment_count == 1
 
 
+async def test_one_client_id_creates_a_comment_on_each_of_two_posts(client):
+    user, posts = await create_user(), [await create_post(), await create_post()]
+
+    await asyncio.gather(*(create_comment(client, user, post, clientId="key") for post in posts))
+
+    assert len(await fetch_rows(Comment)) == 2
+
+
 async def test_comment_above_the_length_limit_is_refused(client):
     response = await submit_comment(
         client, await create_user(), await create_post(), body="가" * 1001

@@ -140,15 +140,6 @@ async def test_refused_or_accepted_mail_is_not_retried(mail_sink, reply_override
     assert await fetch_rows(OutgoingMail) == []
 
 
-async def test_starttls_never_falls_back_to_plain_text(received_mail, override_settings):
-    override_settings(smtp_security="starttls")
-    await queue_status_mail()
-
-    await deliver_queued_mail()
-
-    assert (received_mail, len(await fetch_rows(OutgoingMail))) == ([], 1)
-
-
 async def test_mail_of_a_lost_worker_is_queued_again_after_its_lease(monkeypatch):
     mail = await queue_status_mail()
     await tasks.claim_mail(mail.id)

@@ -20,16 +20,28 @@ export function ReportSheet({ reasonOptions, noteConstraints, onSend, onClose, .
 
     return (
         <BottomSheet
-            footer={<ActionButton label={t('report.send')} isDisabled={!reason} onPress={sendReport} />}
+            footer={
+                <ActionButton label={t('report.send')} isDisabled={!reason} onPress={sendReport} />
+            }
             onClose={onClose}
             {...sheetProps}
         >
             <ListSection>
                 {reasonOptions.map(({ value, label }) => (
-                    <ChoiceRow key={value} title={label} isChecked={value === reason} onPress={() => form.setValue('reason', value)} />
+                    <ChoiceRow
+                        key={value}
+                        title={label}
+                        isChecked={value === reason}
+                        onPress={() => form.setValue('reason', value)}
+                    />
                 ))}
             </ListSection>
-            <FormField control={form.control} name="note" label={t('report.note')} constraints={noteConstraints} />
+            <FormField
+                control={form.control}
+                name="note"
+                label={t('report.note')}
+                constraints={noteConstraints}
+            />
         </BottomSheet>
     );
 }

@@ -1,20 +1,19 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard, FormLoader } from '../../../components/ui';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import { useGetPostQuery, useUpdatePostMutation } from '../../../services/generated/endpoints';
-import { showToast } from '../../../services/toast.service';
 import { PostForm } from './PostForm';
 
-function EditPostForm({ post: { id: postId, category, title, body }, onSaved }) {
+function EditPostForm({ post: { id: postId, category, title, body } }) {
     const { t } = useTranslation('together');
     const [updatePost] = useUpdatePostMutation();
     const form = useForm({ defaultValues: { category, title, body } });
-    const { isDirty, isSubmitting } = form.formState;
+    const { hasChanges, exitEditor } = useEditorExit(form);
 
     async function savePost(postContent) {
         await updatePost({ postId, postContent }).unwrap();
-        showToast(t('editor.saved'));
-        onSaved();
+        exitEditor(t('editor.saved'));
     }
 
     return (
@@ -24,17 +23,17 @@ function EditPostForm({ post: { id: postId, category, title, body }, onSaved }) 
             submitLabel={t('actions.save')}
             onSubmit={savePost}
         >
-            <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+            <DiscardGuard hasChanges={hasChanges} />
         </PostForm>
     );
 }
 
-export function EditPostScreen({ navigation, route }) {
+export function EditPostScreen({ route }) {
     const { t } = useTranslation('together');
     const postQuery = useGetPostQuery({ postId: route.params.postId });
     return (
         <FormLoader title={t('editor.editTitle')} query={postQuery}>
-            {post => <EditPostForm post={post} onSaved={navigation.goBack} />}
+            {post => <EditPostForm post={post} />}
         </FormLoader>
     );
 }

@@ -8,7 +8,8 @@ import { CONSTRAINTS } from '../../../services/generated/schemas';
 export function ContentReportSheet({ reference, isOpen, onClose }) {
     const { t } = useTranslation('together');
     const [reportContent] = useReportContentMutation();
-    const sendReport = values => reportContent({ contentReportRequest: { ...reference, ...values } }).unwrap();
+    const sendReport = values =>
+        reportContent({ contentReportRequest: { ...reference, ...values } }).unwrap();
     return (
         <ReportSheet
             isOpen={isOpen}
