@@ -23,6 +23,7 @@ export function BoardSection({ category, feed, onChangeFeed }) {
     const searchInputRef = useRef(null);
     const [search, setSearch] = useState('');
     const postsQuery = useBoardPosts({ category, feed, search });
+    const isFeedEmpty = !search && postsQuery.items?.length === 0;
     const openComposer = () => navigation.navigate('NewPost', { category });
 
     const header = (
@@ -64,7 +65,13 @@ export function BoardSection({ category, feed, onChangeFeed }) {
                 empty={search ? noResults : noPosts}
                 hasFloatingButton
             />
-            <FloatingButton icon="pencil-outline" label={t('board.post')} onPress={openComposer} />
+            {!isFeedEmpty && (
+                <FloatingButton
+                    icon="pencil-outline"
+                    label={t('board.post')}
+                    onPress={openComposer}
+                />
+            )}
         </>
     );
 }
