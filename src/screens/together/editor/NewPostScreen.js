@@ -61,7 +61,7 @@ export function NewPostScreen({ navigation, route }) {
             <ConfirmSheet
                 isOpen={isDiscarding}
                 title={t('editor.discardTitle')}
-                confirmLabel={t('discard.confirm')}
+                confirmLabel={t('editor.discardConfirm')}
                 cancelLabel={t('discard.cancel')}
                 isDestructive
                 onConfirm={() => form.reset(emptyValues)}
