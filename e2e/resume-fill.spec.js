@@ -26,6 +26,19 @@ async function openPosting(app, account) {
     await app.openScreen('JobDetail', { postingId: posting.id });
 }
 
+/** Presses Share as PDF and returns the path of the file that the share sheet receives. */
+async function sharePdfToDisk(app) {
+    await app.page.evaluate(() => {
+        window.preview.adapters.share.shareFile = ({ uri }) =>
+            Object.assign(document.createElement('a'), { href: uri, download: '' }).click();
+    });
+    const [download] = await Promise.all([
+        app.page.waitForEvent('download'),
+        app.pressControl('Share as PDF'),
+    ]);
+    return download.path();
+}
+
 test('acceptance 2: a PDF fills marked fields, and Apply is disabled until each is confirmed', async ({
     app,
     accounts,
@@ -161,13 +174,10 @@ test("a shared PDF fills the same résumé in another user's app", async ({
         }),
     );
     await app.pressControl('Preview');
-    const [download] = await Promise.all([
-        app.page.waitForEvent('download'),
-        app.pressControl('Share as PDF'),
-    ]);
+    const sharedFilePath = await sharePdfToDisk(app);
     await openResumeSection(secondApp, await accounts.createUser());
 
-    await uploadResume(secondApp, await download.path());
+    await uploadResume(secondApp, sharedFilePath);
 
     await secondApp.expectText('한서윤');
     await expect(secondApp.getControl('Confirm 푸른치과')).toBeVisible();

@@ -42,6 +42,28 @@ test('restores an unsaved draft after a restart', async () => {
     expect(screen.getByRole('heading', { name: '한서윤' })).toBeOnTheScreen();
 });
 
+test('keeps a typed skill that was not submitted, without its partial syllables', async () => {
+    await renderResume();
+    openScreen('ResumeSkills');
+    const input = await screen.findByLabelText('Type a skill, or pick below');
+
+    ['ㅅ', '수', '숭', '수어'].forEach(text => fireEvent.changeText(input, text));
+    await pressButton('Done');
+
+    expect(await findButton('수어')).toBeOnTheScreen();
+});
+
+test('deletes an experience after confirmation', async () => {
+    await renderResume(buildCompleteResume());
+    openScreen('ResumeExperience', { rowId: 'job' });
+    await pressButton('Delete');
+
+    fireEvent.press(await screen.findByText('Delete'));
+
+    await screen.findByText('Changes not saved');
+    expect(screen.queryByText('Pureun Dental')).toBeNull();
+});
+
 describe('with an unsaved change to a complete résumé', () => {
     beforeEach(async () => {
         await renderResume(buildCompleteResume());
@@ -102,7 +124,7 @@ describe('with an unsaved change to a complete résumé', () => {
     test('labels the preview as a draft and offers no PDF', async () => {
         await pressButton('Preview');
 
-        expect(await screen.findByText('Draft.')).toBeOnTheScreen();
+        expect(await screen.findByText('Not ready to send.')).toBeOnTheScreen();
         expect(screen.queryByText('Share as PDF')).toBeNull();
     });
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, HStack, IconButton, VStack } from '../../../../components/ui';
+import { DeleteAction, HStack, VStack } from '../../../../components/ui';
 import { editItem, readValue } from '../../../../utils/resumeDraft';
 import { useResumeDraft } from '../useResumeDraft';
 import { DraftField, DraftForm } from './DraftForm';
@@ -12,7 +11,6 @@ export function RowForm({ path, title, children }) {
     const { t } = useTranslation('resume');
     const navigation = useNavigation();
     const { draft, changeDraft } = useResumeDraft();
-    const [isConfirming, setIsConfirming] = useState(false);
 
     function deleteRow() {
         navigation.goBack();
@@ -20,24 +18,15 @@ export function RowForm({ path, title, children }) {
     }
 
     const deleteButton = draft && readValue(draft, path) && (
-        <IconButton
-            icon="trash-can-outline"
-            label={t('actions.delete')}
-            onPress={() => setIsConfirming(true)}
+        <DeleteAction
+            title={t('row.deleteTitle')}
+            description={t('row.deleteDescription')}
+            onDelete={deleteRow}
         />
     );
     return (
         <DraftForm title={title} itemPaths={[path]} actions={deleteButton}>
             {children}
-            <ConfirmSheet
-                isOpen={isConfirming}
-                title={t('row.deleteTitle')}
-                description={t('row.deleteDescription')}
-                confirmLabel={t('row.deleteConfirm')}
-                isDestructive
-                onConfirm={deleteRow}
-                onClose={() => setIsConfirming(false)}
-            />
         </DraftForm>
     );
 }
