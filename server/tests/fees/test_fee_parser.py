@@ -194,6 +194,14 @@ def test_hira_row_yields_the_tiers_that_bill_its_code(code, general_amount, expe
     assert {row.tier: row.amount_krw for row in table.rows if row.code == code} == expected_amounts
 
 
+def test_damaged_hira_code_is_reported_instead_of_skipped():
+    rows = [HIRA_HEADER, ["U2233*", "20270101", "치석제거[전악]", "2", "0", "36430", "43950"]]
+
+    [problem] = parse_fee_table(BytesIO(build_workbook(fees=rows))).problems
+
+    assert (problem.column, problem.code) == ("수가코드", "invalid_code")
+
+
 @given(
     st.integers(1, 10**8), st.sampled_from(["{}", "{:,}", "{:,} 원", "₩{:,}", "\\{:,}", "{:,.2f}"])
 )

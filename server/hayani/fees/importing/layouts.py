@@ -57,6 +57,9 @@ def convert_template_row(header: Header, row: TableRow) -> list[FeeRow]:
 def convert_hira_row(header: Header, row: TableRow) -> list[FeeRow]:
     """Return one fee row per tier that bills a dental code. HIRA writes 0 for the other tiers."""
     code = header.read_value(row, Column.CODE, cells.normalize_symbols)
+    # A damaged code must not be skipped as if it belonged to another specialty.
+    if not (code.isascii() and code.isalnum()):
+        raise header.build_error(row, Column.CODE, FeeProblemCode.INVALID_CODE)
     if not is_dental_code(code):
         return []
     header.check_row_width(row)
