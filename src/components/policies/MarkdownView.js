@@ -48,11 +48,7 @@ const useTagStyles = createStyles(colors => {
         marginTop: spacing.sm,
         marginBottom: spacing.sm,
     };
-    const cell = {
-        justifyContent: 'center',
-        paddingHorizontal: spacing.md,
-        paddingVertical: spacing.sm,
-    };
+    const cell = { justifyContent: 'center', padding: spacing.sm };
     return {
         body: { ...textVariants.body, lineHeight: 24, color: colors.foreground },
         p: block,

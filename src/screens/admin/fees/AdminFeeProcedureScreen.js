@@ -11,8 +11,13 @@ import {
     ScreenLayout,
 } from '../../../components/ui';
 import { useGetFeeProcedureQuery } from '../../../services/generated/endpoints';
+import { ENUMS } from '../../../services/generated/schemas';
 import { listEffectiveDates } from '../../../utils/feeRates';
 import { formatDate, formatWon } from '../../../utils/formatting';
+
+function compareTiers(first, second) {
+    return ENUMS.FeeTier.indexOf(first.tier) - ENUMS.FeeTier.indexOf(second.tier);
+}
 
 export function AdminFeeProcedureScreen({ navigation, route }) {
     const { t } = useTranslation('fees');
@@ -56,7 +61,10 @@ export function AdminFeeProcedureScreen({ navigation, route }) {
                 .reverse()
                 .map(date => (
                     <ListSection key={date} title={t('effective', { date: formatDate(date) })}>
-                        {items.filter(item => item.effectiveFrom === date).map(renderItem)}
+                        {items
+                            .filter(item => item.effectiveFrom === date)
+                            .sort(compareTiers)
+                            .map(renderItem)}
                     </ListSection>
                 ))}
         </>

@@ -12,6 +12,7 @@ import {
     DiscardGuard,
     FormLoader,
     HStack,
+    IconButton,
     ScreenLayout,
 } from '../../../components/ui';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -69,16 +70,21 @@ function PolicyForm({ note }) {
         <ScreenLayout
             title={t(noteId ? 'editor.edit' : 'editor.new')}
             actions={
-                noteId ? (
-                    <DeleteAction
-                        title={t('editor.deleteTitle')}
-                        description={note.title}
-                        onDelete={deleteAndExit}
+                <>
+                    <IconButton
+                        icon="eye-outline"
+                        label={t('actions.preview')}
+                        onPress={openPreview}
                     />
-                ) : null
+                    {noteId ? (
+                        <DeleteAction
+                            title={t('editor.deleteTitle')}
+                            description={note.title}
+                            onDelete={deleteAndExit}
+                        />
+                    ) : null}
+                </>
             }
-            actionLabel={t('actions.preview')}
-            onAction={openPreview}
             footer={
                 <HStack gap="sm" align="stretch">
                     <ActionButton

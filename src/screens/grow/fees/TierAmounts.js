@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { AppText, HStack, VStack } from '../../../components/ui';
 import { createStyles, spacing } from '../../../theme';
 import { formatRateYear } from '../../../utils/feeRates';
 import { formatWon } from '../../../utils/formatting';
+
+// Below this width, in points at the default text size, three amounts need a smaller variant.
+const COMPACT_WIDTH = 350;
 
 /**
  * The latest amount of each tier, side by side; tiers that do not fit wrap to another line.
@@ -11,12 +15,14 @@ import { formatWon } from '../../../utils/formatting';
 export function TierAmounts({ tierRates, hasYearLabels }) {
     const { t } = useTranslation('fees');
     const styles = useStyles();
+    const { width, fontScale } = useWindowDimensions();
+    const amountVariant = width / fontScale < COMPACT_WIDTH ? 'secondary' : 'title';
     return (
         <HStack align="stretch" isWrapping style={styles.row}>
             {tierRates.map(({ tier, latest, isExpired }) => (
                 <VStack key={tier} align="center" style={styles.tier}>
                     <AppText variant="caption">{t(`FeeTier.${tier}`)}</AppText>
-                    <AppText variant="title" weight="bold" isTabular>
+                    <AppText variant={amountVariant} weight="bold" isTabular>
                         {latest ? formatWon(latest.amountKrw) : '–'}
                     </AppText>
                     {hasYearLabels && isExpired && (
