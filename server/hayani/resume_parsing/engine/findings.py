@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
-from hayani.resume_parsing.engine.privacy import remove_private_details, remove_resident_numbers
+from hayani.resume_parsing.engine.privacy import remove_identity_numbers, remove_private_details
 from hayani.resume_parsing.engine.results import ParsedEducation, ParsedExperience, ParsedResume
 from hayani.resume_parsing.engine.text import collapse_spaces
 
@@ -130,7 +130,7 @@ def get_valid_dates(entry: Entry) -> tuple[str | None, str | None]:
 
 
 def limit_text(text: str | None, max_length: int) -> str | None:
-    return remove_resident_numbers(text or "")[:max_length].strip() or None
+    return remove_identity_numbers(text or "")[:max_length].strip() or None
 
 
 def build_excerpt(source: str) -> str:

@@ -10,7 +10,8 @@ KOREAN_PHONE = (
     rf"(?P<exchange>\d{{3,4}}){SEPARATOR}(?P<line>\d{{4}})"
 )
 FOREIGN_PHONE = (
-    r"\+\d{1,3}(?:[-. ()]{0,2}\d){7,12}|(?:1[-. ])?\(?\d{3}[-–. )]{1,3}\d{3}[-–. ]{1,3}\d{4}"
+    r"\+\d{1,3}[-. ()]{0,2}\d(?:(?:[-. ]|\) ?)?\d){3}(?:[-. ]?\d){3,8}"
+    r"|(?:1[-. ])?\(?\d{3}[-–. )]{1,3}\d{3}[-–. ]{1,3}\d{4}"
     r"|0\d{2,4} \d{3,4} ?\d{3,4}|[2-9]\d{9}"
 )
 PHONE = re.compile(rf"(?<!\d)(?:{KOREAN_PHONE}|{FOREIGN_PHONE})(?!\d)", re.ASCII)
@@ -39,7 +40,7 @@ def format_phone(match: re.Match[str]) -> str:
     """Return a Korean number in national form, and any other number as written."""
     if match["prefix"]:
         return f"0{match['prefix']}-{match['exchange']}-{match['line']}"
-    return re.sub("[-–]+", "-", match[0])
+    return re.sub(r"([-. ])[-. ]+", r"\1", match[0].replace("–", "-"))
 
 
 def find_email(text: str) -> str | None:

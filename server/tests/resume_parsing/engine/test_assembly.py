@@ -42,6 +42,14 @@ def test_arrival_and_departure_rows_form_one_job():
     assert list_jobs(resume) == [JOB]
 
 
+def test_back_reference_to_a_school_ends_that_course():
+    resume = parse_lines(
+        "# 학력 및 경력", "2017.03.02 마산대학교 치위생과 입학", "2020.02.20 동교 졸업"
+    )
+
+    assert [(course.start, course.end) for course in resume.education] == [("2017-03", "2020-02")]
+
+
 def test_return_to_the_same_clinic_is_a_second_job():
     resume = parse_lines(*EXPERIENCE, "2024.01 ~ 2025.06 봄빛치과 실장")
 
@@ -100,6 +108,12 @@ def test_licence_number_is_not_taken_from_another_certificate():
     resume = parse_lines(*EXPERIENCE, "# 자격증", "치과위생사 면허", "병원코디네이터 제36531호")
 
     assert resume.licence_no is None
+
+
+def test_birth_date_inside_a_duty_is_removed():
+    resume = parse_lines(*EXPERIENCE, "- 1995년 4월 17일생, 재고 관리")
+
+    assert "1995" not in resume.model_dump_json()
 
 
 def test_private_details_beside_a_value_stay_out_of_the_result():

@@ -30,6 +30,16 @@ def test_content_order_does_not_change_the_result(texts):
     assert parse_pages(texts) == parse_pages(SIDEBAR_PAGE)
 
 
+def test_centred_headings_do_not_form_a_column():
+    texts = [
+        *stack_lines("# 경력", "", "", "# 스킬", x=280),
+        *stack_lines("", "봄빛치과 팀장", "", "", "스케일링"),
+        Text(440, 96, "2022.03 ~ 2024.02"),
+    ]
+
+    assert list_jobs(parse_pages(texts)) == [FIRST_JOB]
+
+
 def test_cards_side_by_side_are_separate_entries():
     resume = parse_pages(
         stack_lines("# 경력", "2022.03 ~ 2024.02", "봄빛치과", "팀장")

@@ -35,7 +35,9 @@ SPECIFIC_KINDS = (SectionKind.EXPERIENCE, SectionKind.EDUCATION)
 SAME_ORGANIZATION = re.compile(
     r"(?:동|同|상기|위)\s?(?:치과|병원|의원|회?사|원|학?교|대학교?|대학원)|상동"
 )
-CREDENTIAL = re.compile(r"면허|자격증|취득|합격|수상|이수|표창")
+# The label of a blank form row, or a faculty of the school above it.
+UNNAMED_SCHOOL = re.compile(f"{KOREAN_SCHOOL_SUFFIX}|(?:College|School) of .*")
+CREDENTIAL = re.compile(r"면허|자격증|취득|합격|수상|이수|표창|Certificat")
 
 
 def find_entries(sections: list[Section], labeller: Labeller, reference_date: date) -> list[Entry]:
@@ -70,9 +72,14 @@ def build_section_entries(groups: list[list[LabelledRow]], kind: SectionKind) ->
     entries: list[Entry] = []
     for group in groups:
         entry = build_entry(group, kind)
+        is_back_reference = SAME_ORGANIZATION.fullmatch(entry.organization or "")
+        if is_back_reference:
+            entry.is_education = bool(re.search("[교학]", is_back_reference[0]))
         peers = [other for other in entries if other.is_education == entry.is_education]
-        if SAME_ORGANIZATION.fullmatch(entry.organization or ""):
+        if is_back_reference:
             entry.organization = peers[-1].organization if peers else None
+        if not entry.organization and CREDENTIAL.search(entry.source):
+            continue
         is_position = kind in SPECIFIC_KINDS and entry.title and (entry.start or entry.end)
         # Several positions or degrees can stand under one organization.
         if peers and is_position and not entry.organization:
@@ -90,8 +97,7 @@ def is_credible(entry: Entry, kind: SectionKind) -> bool:
         return False
     is_dated = bool(entry.start or entry.end)
     if kind == SectionKind.EDUCATION and entry.is_education:
-        # A form leaves rows such as 대학원 blank.
-        return is_dated or not re.fullmatch(KOREAN_SCHOOL_SUFFIX, entry.organization or "")
+        return is_dated or not UNNAMED_SCHOOL.fullmatch(entry.organization or "")
     if kind == SectionKind.EXPERIENCE:
         return is_dated or bool(entry.title) or classify_word(entry.organization or "") == "clinic"
     if kind == SectionKind.CERTIFICATES:

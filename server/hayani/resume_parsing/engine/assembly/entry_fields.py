@@ -5,6 +5,7 @@ import re
 from hayani.resume_parsing.engine.assembly.grouping import LabelledRow, Span
 from hayani.resume_parsing.engine.findings import Entry
 from hayani.resume_parsing.engine.labelling.tokens import Label
+from hayani.resume_parsing.engine.text import join_alternatives
 from hayani.resume_parsing.engine.vocabulary import terms
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
@@ -22,7 +23,10 @@ DEGREE_SUBJECT = re.compile(
     rf"|(?:associate|{terms.ENGLISH_DEGREE})\b[a-z. ]*? in (?P<after>[a-z &]+)",
     re.IGNORECASE,
 )
-LOCATION = re.compile(r"[A-Z][A-Za-z. ]+, [A-Z][A-Za-z ]+$")
+LOCATION = re.compile(
+    r"[A-Z][A-Za-z. ]+, "
+    rf"(?:[A-Z]{{2}}|[A-Za-z ]*(?i:{join_alternatives(terms.WORD_CLASSES['region'])}))$"
+)
 PHRASE_SEPARATOR = re.compile(r"[|/·•,;()\[\]]|(?:^| )(?:[-–—@]|at) ")
 # The faculty in a degree name such as Bachelor of Engineering.
 FACULTIES = ("engineering", "science", "arts", "commerce", "technology", "business administration")

@@ -5,7 +5,7 @@ from itertools import groupby
 
 from hayani.resume_parsing.engine.geometry import Fragment
 from hayani.resume_parsing.engine.labelling.rules import LABELS_BY_FIELD_KIND
-from hayani.resume_parsing.engine.labelling.tokens import Label, Token
+from hayani.resume_parsing.engine.labelling.tokens import Label, Token, split_phrases
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 from hayani.resume_parsing.engine.vocabulary.terms import FORM_TEXT
@@ -13,6 +13,8 @@ from hayani.resume_parsing.engine.vocabulary.terms import FORM_TEXT
 ORGANIZATION_LABELS = (Label.EMPLOYER, Label.SCHOOL)
 HEADER_LABELS = (*ORGANIZATION_LABELS, Label.ROLE, Label.MAJOR)
 NEUTRAL_WORD_CLASSES = ("", "company", "function", "separator", "task")
+MIN_TOKENS_PER_STRAY_LABEL = 8
+WORK_ARRANGEMENTS = ("remote", "hybrid", "on-site", "full-time", "정규직")
 NAMED_ORGANIZATIONS = {
     Label.EMPLOYER: re.compile(r"(?!소아|교정|예방|일반|종합|대학)\w{2,}(?:치과|의원|병원|보건소)"),
     Label.SCHOOL: re.compile(r"\w{2,}(?:대|고등)학교"),
@@ -35,6 +37,10 @@ def correct_labels(tokens: list[Token], labels: list[Label], kind: SectionKind) 
             labels_by_token |= dict.fromkeys(cell_labels, body_label)
         else:
             labels_by_token |= find_missed_organizations(cell_labels)
+    for first, *others in split_phrases(tokens):
+        is_arrangement = not others and first.text.lower() in WORK_ARRANGEMENTS
+        if is_arrangement and labels_by_token[first] in HEADER_LABELS:
+            labels_by_token[first] = Label.OTHER
     return list(labels_by_token.values())
 
 
@@ -73,7 +79,11 @@ def is_body_text(
     word_classes = {token.word_class for token in cell_labels}
     is_task_list = "task" in word_classes and word_classes <= {"task", "function", "separator", ""}
     has_duty = Label.DUTY in labels or (is_task_list and len(labels) > 1 and ":" not in cell.text)
-    if has_duty and not header_count and labels[0] != Label.DATE:
+    if (
+        has_duty
+        and header_count <= len(labels) // MIN_TOKENS_PER_STRAY_LABEL
+        and labels[0] not in (Label.DATE, *HEADER_LABELS)
+    ):
         return True
     is_sub_item = (
         cell.is_bulleted

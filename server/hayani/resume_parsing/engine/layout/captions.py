@@ -83,7 +83,8 @@ def find_header(cell: Fragment, headers: list[Fragment]) -> Fragment:
 def continue_list(cell: Fragment, previous_row: Row) -> None:
     """Give cell the caption of the list item directly above it."""
     for above in previous_row.cells:
-        is_aligned = min(abs(above.left - cell.left), abs(above.center_x - cell.center_x)) < 2
+        is_centered = not cell.is_bulleted and abs(above.center_x - cell.center_x) < 2
+        is_aligned = is_centered or abs(above.left - cell.left) < 2
         is_alike = above.style == cell.style and above.is_bulleted == cell.is_bulleted
         if above.field_kind in LIST_KINDS and is_aligned and is_alike and not has_date(cell.text):
             set_caption(cell, above.caption)

@@ -4,6 +4,7 @@ A gutter divides page columns only if a section heading stands to its right. It 
 only if date ranges stand on both of its sides.
 """
 
+from collections import Counter
 from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 from itertools import pairwise
@@ -47,7 +48,7 @@ def split_columns(
     """Return the parts of column in reading order."""
     split = max(
         find_splits(column.fragments, headings, document),
-        key=lambda split: rank_split(split, headings),
+        key=lambda split: rank_split(split, headings, column.right),
         default=None,
     )
     if split is None:
@@ -73,10 +74,14 @@ def split_columns(
     ]
 
 
-def rank_split(split: Split, headings: Collection[Fragment]) -> tuple[float, float]:
-    """Prefer the gutter that divides the most text, and among those the one beside a heading."""
-    heading_left = min(fragment.left for fragment in split.right if fragment in headings)
-    weight = ALIGNED_GUTTER_WEIGHT if heading_left - split.right_edge < MAX_HEADING_INDENT else 1
+def rank_split(
+    split: Split, headings: Collection[Fragment], column_right: float
+) -> tuple[float, float]:
+    """Prefer the gutter that divides the most text, and one that the headings are aligned to."""
+    heading = min((item for item in split.right if item in headings), key=lambda item: item.left)
+    indent = heading.left - split.right_edge
+    is_aligned = min(indent, abs(column_right - heading.right - indent)) < MAX_HEADING_INDENT
+    weight = ALIGNED_GUTTER_WEIGHT if is_aligned else 1
     return weight * (len(split.left) + len(split.right)), split.gutter_width
 
 
@@ -185,14 +190,14 @@ def is_column_split(split: Split, headings: Collection[Fragment]) -> bool:
         return False
     if split.gutter_width < MIN_GUTTER_WIDTH:
         return False
-    left_heading_count = sum(fragment in headings for fragment in split.left)
-    if left_heading_count:
+    if left_heading_count := sum(fragment in headings for fragment in split.left):
         return left_heading_count < len(split.left)
-    # Without a heading, the left side is either a contact sidebar or the dates of a timeline.
-    aligned_count = sum(
-        item in headings and item.left < split.right_edge + 3 for item in split.right
-    )
-    return aligned_count > 1 and sum(has_date(item.text) for item in split.left) < 2
+    # Without a heading, the left side is a sidebar only if the right side has a margin of its
+    # own and the left side is not the date rail of a timeline.
+    margin = split.right_edge + 3
+    counts = Counter(fragment in headings for fragment in split.right if fragment.left < margin)
+    has_own_margin = counts[True] > 1 and counts[False] > 0
+    return has_own_margin and sum(has_date(fragment.text) for fragment in split.left) < 2
 
 
 def split_cards(column: Column) -> list[Column]:

@@ -16,6 +16,9 @@ from hayani.resume_parsing.engine.layout.page_margins import find_running_fragme
 from hayani.resume_parsing.engine.text import has_hangul
 
 # Gaps are fractions of the font size.
+MAX_KERNING_GAP = 0.1
+MAX_TRACKED_CAPITAL_GAP = 0.18
+MAX_SCRIPT_GAP = 0.3
 MAX_SPACE_GAP = 0.95
 MAX_UNSPACED_GAP = 0.62
 MAX_JUSTIFIED_GAP = 1.8
@@ -106,12 +109,17 @@ def is_justified(gaps: list[float], index: int) -> bool:
 
 
 def is_one_word(left: Fragment, right: Fragment, has_space_glyphs: bool) -> bool:
-    """Recognise the gap that word processors insert between Hangul and digits or Latin letters."""
-    last, first = left.text[-1], right.text[0]
-    is_inserted = (
-        has_space_glyphs and has_hangul(last) != has_hangul(first) and (last + first).isalnum()
-    )
-    return not left.has_trailing_space and measure_gap(left, right) < (0.3 if is_inserted else 0.18)
+    """Recognise a small gap that is no space.
+
+    Word processors insert one between Hangul and digits or Latin letters, and designers track
+    capitals.
+    """
+    junction = left.text[-1] + right.text[0]
+    changes_script = has_hangul(junction[0]) != has_hangul(junction[1]) and junction.isalnum()
+    max_gap = MAX_TRACKED_CAPITAL_GAP if junction.isupper() else MAX_KERNING_GAP
+    if has_space_glyphs and changes_script:
+        max_gap = MAX_SCRIPT_GAP
+    return not left.has_trailing_space and measure_gap(left, right) < max_gap
 
 
 def mark_bullet(fragment: Fragment, graphics: Graphics) -> None:

@@ -31,8 +31,10 @@ def join_stacked_captions(fragments: list[Fragment], graphics: Graphics) -> None
                 stack.append(lower)
         text = "".join(fragment.text for fragment in stack)
         is_enclosed = len(graphics.list_vertical_rule_positions(stack[0].center_y)) > 1
-        is_emphasized = stack[0].style.is_bold or text.isupper()
-        are_separate = not (is_enclosed or is_emphasized) and all(
+        reads_as_one = stack[0].style.is_bold or (
+            text.isascii() and not classify_heading(stack[0].text)
+        )
+        are_separate = not (is_enclosed or reads_as_one) and all(
             len(fragment.text) > 1 for fragment in stack
         )
         if (

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable
 from datetime import date
+from itertools import islice
 
 from hayani.resume_parsing.engine.dates import (
     MONTH_NAME,
@@ -104,6 +105,8 @@ SHORT_YEAR = re.compile(
     r"|년(?= ?(?:부터|까지|에|[초말봄~-]|여름|가을|겨울|입[사학]|졸|퇴사))"
     r"|(?<=[~-]\d\d)년)"
 )
+# Each month without a year searches all earlier dates, so their number is bounded.
+MAX_BARE_MONTH_COUNT = 100
 BARE_MONTH = (
     re.compile(MONTH),
     re.compile(
@@ -126,7 +129,7 @@ def claim_dates(note: Note, reference_date: date) -> dict[Mention, Period]:
     for match in SHORT_YEAR.finditer(note.unclaimed_text):
         claim_period(Period(*match.span(), resolve_short_year(match, reference_date)))
     for month_pattern in BARE_MONTH:
-        for match in month_pattern.finditer(note.unclaimed_text):
+        for match in islice(month_pattern.finditer(note.unclaimed_text), MAX_BARE_MONTH_COUNT):
             value = resolve_bare_month(match, note, list(periods.values()), reference_date)
             claim_period(Period(match.start("month"), match.end(), value))
     note.claim_matches(MentionKind.IGNORED, re.compile(f"({DURATION.pattern})"))

@@ -41,7 +41,7 @@ GENERIC_WORD = re.compile(
 PREVIOUS_WORD = re.compile(rf"(?<![\w{MASK}])([가-힣A-Za-z0-9]{{2,}}) $")
 MAX_SEPARATE_WORD_COUNT = 2
 INFLECTED_WORD = re.compile(r".*(?:[는을를에엔고요다서로랑만도데던]|부터|까지|[금곳장습력]은|곳이)")
-COMPANY = re.compile(rf"{terms.LEGAL_FORM} ?\w+?(?=에서|[에을를]\s|\W|$)|\w+\(주\)")
+COMPANY = re.compile(rf"{terms.LEGAL_FORM} ?\w+?(?=에서|[에을를]\s|\W|$)|(?<!\w)\w+\(주\)")
 WORKPLACE = re.compile(
     r"(?<!\w)(\w{2,20}?(?: \w+점)?)(?:이?라는 ?(?:회사|곳))?(?:에서(?=[^.\n]{0,40}?"
     rf"(?:일[했하함해]|근무|{terms.KOREAN_RANK}))|에? (?=입사|다[니녔닙녀]|재직|근무)"
