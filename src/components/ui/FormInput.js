@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { formatNumber } from '../../utils/formatting';
 import { countCodePoints } from '../../utils/text';
 import { AppText } from './AppText';
@@ -19,6 +19,7 @@ export function FormInput({
     onChange,
     onBlur,
     style,
+    ref,
     ...inputProps
 }) {
     const styles = useInputBoxStyles();
@@ -33,14 +34,28 @@ export function FormInput({
         </AppText>
     );
 
+    const frameRef = useRef(null);
+    const inputRef = useRef(null);
+    useImperativeHandle(
+        ref,
+        () => ({
+            focus() {
+                inputRef.current?.focus();
+                frameRef.current?.focus();
+            },
+        }),
+        [],
+    );
+
     function handleBlur() {
         setIsFocused(false);
         onBlur?.();
     }
 
     return (
-        <FieldFrame label={label} hint={hint} error={error} accessory={counter}>
+        <FieldFrame ref={frameRef} label={label} hint={hint} error={error} accessory={counter}>
             <UncontrolledInput
+                ref={inputRef}
                 aria-label={label}
                 value={text}
                 onChangeText={onChange}
