@@ -1,5 +1,6 @@
 """A recruiter's actions on the applications to their clinic's postings."""
 
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
@@ -25,6 +26,8 @@ from hayani.postings.models import Posting
 from hayani.resumes.experience import count_experience_months
 from hayani.skills.service import build_tag_mask, filter_tags_by_mask
 from hayani.users.models import Occupation, User
+
+MAX_INTERVIEW_LEAD_DAYS = 365
 
 
 def build_access_condition(clinic_id: UUID, posting_id: UUID | None = None) -> ColumnElement[bool]:
@@ -86,6 +89,13 @@ async def open_applicant(
     return ApplicantDetail(**dict(applicant), resume_snapshot=application.resume_snapshot)
 
 
+def validate_interview_time(interview_at: datetime) -> None:
+    if interview_at < get_current_time():
+        raise InvalidFieldError("interviewAt", "time_in_past")
+    if interview_at > get_current_time() + timedelta(days=MAX_INTERVIEW_LEAD_DAYS):
+        raise InvalidFieldError("interviewAt", "time_too_distant", days=MAX_INTERVIEW_LEAD_DAYS)
+
+
 async def change_status(
     session: AsyncSession, application_id: UUID, request: StatusRequest, *, clinic_id: UUID
 ) -> Applicant:
@@ -94,8 +104,8 @@ async def change_status(
     if request.status not in RECRUITER_TRANSITIONS[application.status]:
         raise InvalidTransitionError(f"status={application.status} cannot become {request.status}")
     if request.status == ApplicationStatus.INTERVIEW:
-        if request.interview_at and request.interview_at < get_current_time():
-            raise InvalidFieldError("interviewAt", "time_in_past")
+        if request.interview_at:
+            validate_interview_time(request.interview_at)
         application.interview_at = request.interview_at
         application.interview_note = request.interview_note
     await advance_application(session, application, request.status)

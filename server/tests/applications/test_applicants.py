@@ -113,3 +113,12 @@ async def test_only_one_of_concurrent_withdrawal_and_status_change_succeeds(clie
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+async def test_interview_more_than_a_year_ahead_is_refused(client, posting):
+    application = await create_application(posting=posting)
+    body = {"status": "interview", "interviewAt": "9999-12-31T23:59:59-23:59"}
+
+    response = await client.put(f"/applicants/{application.id}/status", json=body)
+
+    assert response.json()["fields"]["interviewAt"]["code"] == "time_too_distant"
