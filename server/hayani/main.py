@@ -1,6 +1,7 @@
 """The API application. Run it with `uvicorn hayani.main:app`."""
 
 import asyncio
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -11,8 +12,9 @@ from hayani.core.database import get_engine
 from hayani.core.discovery import import_domain_modules
 from hayani.core.error_handlers import register_error_handlers
 from hayani.core.errors import ErrorResponse
-from hayani.core.log_redaction import install_log_redaction
+from hayani.core.log_configuration import configure_logging
 from hayani.core.redis_client import get_redis
+from hayani.core.request_log import RequestLogMiddleware
 from hayani.core.settings import get_settings
 from hayani.realtime.router import event_documentation_router
 from hayani.realtime.subscriber import run_subscriber
@@ -22,7 +24,8 @@ from hayani.realtime.subscriber import run_subscriber
 async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
     # Fails the start-up with the name of each missing or invalid setting.
     get_settings()
-    install_log_redaction()
+    # The level is that of uvicorn's --log-level.
+    configure_logging(logging.getLogger("uvicorn.error").getEffectiveLevel())
     subscriber = asyncio.create_task(run_subscriber())
     yield
     subscriber.cancel()
@@ -43,6 +46,7 @@ def create_app() -> FastAPI:
         openapi_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for module in import_domain_modules("router"):
         app.include_router(module.router)

@@ -3,11 +3,20 @@
 from pathlib import Path
 
 import typer
+from celery.signals import setup_logging
 
 from hayani.core.discovery import import_domain_modules
+from hayani.core.log_configuration import configure_logging
 from hayani.core.task_queue import celery_app
 
 commands = typer.Typer(pretty_exceptions_enable=False)
+
+
+def configure_celery_logging(loglevel: int, **_: object) -> None:
+    configure_logging(loglevel)
+
+
+setup_logging.connect(configure_celery_logging)
 
 
 @commands.callback()
