@@ -25,6 +25,11 @@ class ApiProcess:
     def url(self) -> str:
         return f"http://127.0.0.1:{self.port}"
 
+    def read_peak_memory_mb(self) -> int:
+        """Return the peak resident memory. Linux only."""
+        status_text = Path(f"/proc/{self.process.pid}/status").read_text()
+        return int(status_text.partition("VmHWM:")[2].split()[0]) // 1024
+
     def build_socket_url(self, token: str) -> str:
         return f"ws://127.0.0.1:{self.port}/ws?token={token}"
 

@@ -1,21 +1,20 @@
 """Fixtures that run the API on real PostgreSQL and Redis. Requests commit, as in production."""
 
 import os
-import shutil
 
 import httpx2
 import pytest
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import text
 
 from dev.databases import recreate_database
 from dev.isolation import isolate_environment
-from hayani.core.database import open_transaction
-from hayani.core.redis_client import build_redis_key, get_redis
+from hayani.auth.providers import http_client
+from hayani.auth.providers.jwks_cache import get_jwks_cache
 from hayani.core.settings import get_settings
-from hayani.main import app
 from hayani.realtime import service as realtime_service
-from tests.support.database import build_cleanup_statement
+from tests.support.clients import create_api_client
+from tests.support.database import clear_stored_data
+from tests.support.providers import ProviderTransport
 
 isolate_environment(f"test_{os.environ.get('PYTEST_XDIST_WORKER', 'main')}")
 
@@ -30,18 +29,12 @@ def migrated_database():
 
 @pytest.fixture
 async def database(migrated_database):
-    """Start the test with empty tables, no Redis keys and no media files."""
-    async with open_transaction() as session:
-        await session.execute(text(build_cleanup_statement()))
-    async for key in get_redis().scan_iter(build_redis_key("*"), count=10_000):
-        await get_redis().delete(key)
-    shutil.rmtree(get_settings().media_directory, ignore_errors=True)
+    await clear_stored_data()
 
 
 @pytest.fixture
 async def client(database):
-    transport = httpx2.ASGITransport(app)
-    async with httpx2.AsyncClient(transport=transport, base_url="http://api.test") as api_client:
+    async with create_api_client() as api_client:
         yield api_client
 
 
@@ -66,3 +59,13 @@ def published_messages(monkeypatch):
 
     monkeypatch.setattr(realtime_service, "publish_message", record_message)
     return messages
+
+
+@pytest.fixture(autouse=True)
+def provider_transport(monkeypatch):
+    """Routes every call to an identity provider to the mock providers in this process."""
+    transport = ProviderTransport()
+    provider_client = httpx2.AsyncClient(transport=transport, trust_env=False)
+    monkeypatch.setattr(http_client, "get_provider_client", lambda: provider_client)
+    get_jwks_cache.cache_clear()
+    return transport

@@ -7,7 +7,6 @@ import httpx2
 
 from dev.processes import run_api_process
 from hayani.core.clock import get_current_time
-from hayani.core.settings import get_settings
 from hayani.media.storage import get_file_path
 from hayani.resume_parsing.lifecycle import REQUEUE_INTERVAL
 from tests.support.database import update_row
@@ -18,12 +17,8 @@ from tests.support.parse_jobs import (
     create_pdf_job,
     poll_job,
 )
-from tests.support.tcp_proxy import run_tcp_proxy
+from tests.support.tcp_proxy import run_redis_proxy
 from tests.support.worker import run_worker_process, wait_until
-
-
-def run_redis_proxy():
-    return run_tcp_proxy(get_settings().redis_url, default_port=6379)
 
 
 async def wait_for_status(client, seeker, job, statuses=("done", "failed")):

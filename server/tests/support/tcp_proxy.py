@@ -2,15 +2,20 @@
 
 import asyncio
 from contextlib import asynccontextmanager, suppress
+from functools import partial
 from urllib.parse import urlsplit
+
+import psycopg
+
+from hayani.core.settings import get_settings
 
 CHUNK_BYTES = 65536
 RECONNECT_TIMEOUT_SECONDS = 60
 
 
 class TcpProxy:
-    def __init__(self, target_host, target_port):
-        self.target_address = (target_host, target_port)
+    def __init__(self, connect_to_target):
+        self.connect_to_target = connect_to_target
         self.url = None
         self.is_cut = False
         self.refusal_event = asyncio.Event()
@@ -31,7 +36,7 @@ class TcpProxy:
         await asyncio.wait_for(self.refusal_event.wait(), RECONNECT_TIMEOUT_SECONDS)
 
     async def handle_client(self, client_reader, client_writer):
-        target_reader, target_writer = await asyncio.open_connection(*self.target_address)
+        target_reader, target_writer = await self.connect_to_target()
         writers = {client_writer, target_writer}
         self.writers |= writers
         if self.is_cut:
@@ -52,10 +57,10 @@ async def forward_bytes(reader, writer):
 
 
 @asynccontextmanager
-async def run_tcp_proxy(target_url, *, default_port):
-    """Yield a TcpProxy to the host of target_url. Its `url` is target_url through the proxy."""
+async def run_tcp_proxy(target_url, connect_to_target):
+    """Yield a TcpProxy whose `url` is target_url through the proxy."""
     target = urlsplit(target_url)
-    proxy = TcpProxy(target.hostname, target.port or default_port)
+    proxy = TcpProxy(connect_to_target)
     async with await asyncio.start_server(proxy.handle_client, "127.0.0.1", 0) as server:
         credentials, separator, _ = target.netloc.rpartition("@")
         port = server.sockets[0].getsockname()[1]
@@ -64,3 +69,22 @@ async def run_tcp_proxy(target_url, *, default_port):
             yield proxy
         finally:
             proxy.cut_connections()
+
+
+def run_redis_proxy():
+    redis_url = get_settings().redis_url
+    target = urlsplit(redis_url)
+    return run_tcp_proxy(
+        redis_url, partial(asyncio.open_connection, target.hostname, target.port or 6379)
+    )
+
+
+def run_database_proxy():
+    database_url = get_settings().database_url
+    with psycopg.connect(database_url) as connection:
+        host, port = connection.info.host, connection.info.port
+    if host.startswith("/"):
+        connect_to_target = partial(asyncio.open_unix_connection, f"{host}/.s.PGSQL.{port}")
+    else:
+        connect_to_target = partial(asyncio.open_connection, host, port)
+    return run_tcp_proxy(database_url, connect_to_target)

@@ -1,0 +1,78 @@
+"""A seeded database on which every route can be called without changing it."""
+
+from dataclasses import dataclass
+
+import pytest
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.sample_requests.values import load_sample_values, sign_in_test_logins
+from dev.seed.runner import seed_database_once
+from hayani.community.models import UserBlock
+from hayani.core.clock import get_current_time
+from hayani.core.database import AFTER_COMMIT_KEY, open_transaction
+from hayani.resume_parsing.models import ParseJob
+from hayani.users.models import User
+from tests.support.career import create_clinic, create_seeker_with_resume
+from tests.support.clients import create_api_client
+from tests.support.database import clear_stored_data, fetch_rows, insert_rows
+from tests.support.users import build_auth_headers, create_recruiter, create_user
+
+
+@dataclass
+class SeededData:
+    samples: dict
+    headers_by_actor: dict
+
+
+async def create_other_actors():
+    actors = {
+        "other_seeker": await create_seeker_with_resume(),
+        "unverified_recruiter": await create_recruiter(),
+        "other_clinic": await create_recruiter(),
+        "suspended_user": await create_user(suspended_at=get_current_time()),
+        "deleted_user": await create_user(),
+    }
+    await create_clinic(actors["unverified_recruiter"], status="pending")
+    await create_clinic(actors["other_clinic"])
+    async with open_transaction() as session:
+        await session.execute(delete(User).filter_by(id=actors["deleted_user"].id))
+    return {name: build_auth_headers(user) for name, user in actors.items()}
+
+
+@pytest.fixture(scope="module")
+async def seeded_data(migrated_database):
+    await clear_stored_data()
+    await seed_database_once("en")
+    [seeker] = await fetch_rows(User, email="seeker@example.com")
+    await insert_rows(
+        [
+            ParseJob(user_id=seeker.id, source="text", text="Han Seoyun"),
+            UserBlock(user_id=seeker.id, blocked_user_id=(await create_user()).id),
+        ]
+    )
+    headers_by_actor = {"anonymous": {}} | await create_other_actors()
+    async with open_transaction() as session:
+        headers_by_actor |= await sign_in_test_logins(session)
+        return SeededData(await load_sample_values(session), headers_by_actor)
+
+
+@pytest.fixture
+def write_transaction_ids():
+    """The ids of the test's transactions that changed a row."""
+    return []
+
+
+@pytest.fixture
+async def client(seeded_data, write_transaction_ids, monkeypatch):
+    """A client whose requests reach the database's constraints and are then rolled back."""
+
+    async def flush_without_commit(session):
+        session.info.pop(AFTER_COMMIT_KEY, None)
+        await session.flush()
+        if transaction_id := await session.scalar(select(func.pg_current_xact_id_if_assigned())):
+            write_transaction_ids.append(transaction_id)
+
+    monkeypatch.setattr(AsyncSession, "commit", flush_without_commit)
+    async with create_api_client() as api_client:
+        yield api_client
