@@ -1,5 +1,6 @@
 const { randomUUID } = require('node:crypto');
 const { expect, test } = require('./support/fixtures');
+const { writeMinimalResume } = require('./support/resume');
 
 async function findRecruiterPosting(seeker) {
     return (await seeker.callApi('GET', '/postings?search=Onyu+Graduate')).items[0];
@@ -32,6 +33,31 @@ test('acceptance 1: a new Google user finishes onboarding and sees an empty rés
     await completeOnboarding(app);
 
     await expect(app.getControl('Résumé', 'tab')).toHaveAttribute('aria-selected', 'true');
+    await app.expectText('Let me fill in your résumé');
+});
+
+test('a new user writes a résumé, applies and sees the interview arrive', async ({
+    app,
+    secondApp: recruiterApp,
+    accounts,
+}) => {
+    const name = `Seeker ${randomUUID().slice(0, 8)}`;
+    await completeOnboarding(app);
+    await writeMinimalResume(app, { name });
+    await app.pressControl('Jobs', 'tab');
+    await app.fillField('Clinic, role or skill', 'onyu graduate');
+    await expect(app.getControl(/% match/)).toHaveCount(1);
+    await app.pressControl(/% match/);
+    await app.pressControl('Apply');
+    await app.pressControl('See application status');
+
+    await recruiterApp.launch(await accounts.signIn('recruiter'));
+    await recruiterApp.pressControl('Applicants', 'tab');
+    await recruiterApp.pressControl(new RegExp(name));
+    await recruiterApp.pressControl('Change status');
+    await recruiterApp.pressControl('Invite to interview');
+
+    await expect(app.getControl('Accept interview')).toBeVisible();
 });
 
 test('acceptance 4: tapping Apply twice creates one submitted application', async ({

@@ -1,4 +1,5 @@
 const { expect, test: baseTest } = require('@playwright/test');
+const { expectNamedControls } = require('./accessibility');
 const { createAccountFactory } = require('./accounts');
 const { AppDriver } = require('./AppDriver');
 
@@ -10,6 +11,7 @@ const test = baseTest.extend({
         page.on('pageerror', error => uncaughtErrors.push(error.stack));
         await provide(new AppDriver(page, locale.slice(0, 2)));
         expect(uncaughtErrors).toEqual([]);
+        await expectNamedControls(page);
     },
 
     /** The app on another phone, with storage of its own. */

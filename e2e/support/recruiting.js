@@ -1,7 +1,7 @@
 // Arranges clinics, postings and applicants through the real API.
 const { createReadStream } = require('node:fs');
 
-const CERTIFICATE_PATH = require.resolve('../fixtures/certificate.jpg');
+const CERTIFICATE_PATH = require.resolve('../files/certificate.jpg');
 // Far from the seeded seeker, so that these postings stay out of other tests' results.
 const JEJU_DISTRICT_CODE = '50110';
 
