@@ -23,7 +23,6 @@ LOCAL_SERVICE_SETTINGS = {
     "DATABASE_URL": "postgresql:///hayani",
     "REDIS_URL": "redis://127.0.0.1:6379/0",
     "MEDIA_DIRECTORY": str(DATA_DIRECTORY / "media"),
-    "PUBLIC_URL": f"http://localhost:{API_PORT}",
 }
 MAIL_SINK_SETTINGS = {
     "SMTP_HOST": "127.0.0.1",

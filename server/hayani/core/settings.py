@@ -78,7 +78,6 @@ class Settings(BaseSettings):
     # Separates deployments that share a Redis server. Pub/sub ignores the database number.
     redis_key_prefix: str = "hayani"
     media_directory: Path
-    public_url: str
     session_secret: SecretStr = Field(min_length=32)
 
     user_requests_per_minute: int = 1200

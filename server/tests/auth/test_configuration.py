@@ -16,7 +16,6 @@ REQUIRED_SETTINGS = {
     "DATABASE_URL": "postgresql:///unused",
     "REDIS_URL": "redis://127.0.0.1",
     "MEDIA_DIRECTORY": "media",
-    "PUBLIC_URL": "https://example.com",
     "SESSION_SECRET": "s" * 32,
 }
 

@@ -4,7 +4,8 @@ import { illustrationColors as palette } from '../../theme';
 export const TOOLS = {
     mirror: (
         <G stroke={palette.outline}>
-            <Path d="M170 136l10-50" strokeWidth={5} />
+            <Path d="M170 136l10-50" strokeWidth={7} />
+            <Path d="M170 136l10-50" stroke={palette.shade} strokeWidth={2} />
             <Circle cx={182} cy={75} r={12} fill={palette.glass} strokeWidth={4} />
             <Path d="M177 76l6-6" stroke={palette.white} strokeWidth={3} />
         </G>
