@@ -6,8 +6,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hayani.core.errors import ConflictError
 from hayani.core.pagination import Page, PageQuery, fetch_page
+from hayani.postings.errors import SavedPostingLimitError
 from hayani.postings.models import SavedPosting
 from hayani.postings.schemas import ScoredPosting
 from hayani.postings.service import get_posting
@@ -16,10 +16,6 @@ from hayani.users.models import User
 
 # Bounds the id list that the app loads to draw its bookmark icons.
 MAX_SAVED_POSTINGS = 500
-
-
-class SavedPostingLimitError(ConflictError):
-    code = "saved_posting_limit"
 
 
 async def list_saved_posting_ids(session: AsyncSession, seeker_id: UUID) -> list[UUID]:

@@ -12,9 +12,10 @@ from hayani.applications.notices import notify_seeker
 from hayani.applications.statuses import WAITING_STATUSES, ApplicationStatus
 from hayani.clinics.models import Clinic
 from hayani.core.clock import get_current_time
-from hayani.core.errors import ConflictError, NotFoundError
+from hayani.core.errors import NotFoundError
 from hayani.notifications.models import NotificationKind
 from hayani.postings import closing
+from hayani.postings.errors import DraftAlreadyPublishedError
 from hayani.postings.management_schemas import (
     ClosePostingRequest,
     NewPostingRequest,
@@ -25,10 +26,6 @@ from hayani.postings.schemas import PostingTerms
 from hayani.postings.validation import validate_posting
 
 ACTIVE_STATUSES = (*WAITING_STATUSES, ApplicationStatus.OFFERED)
-
-
-class DraftAlreadyPublishedError(ConflictError):
-    code = "draft_already_published"
 
 
 def get_editable_values(source: Posting | PostingRequest) -> dict[str, Any]:

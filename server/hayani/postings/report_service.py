@@ -8,21 +8,18 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from hayani.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from hayani.core.errors import InvalidFieldError, NotFoundError
 from hayani.core.pagination import Page, PageQuery, fetch_page
 from hayani.notifications.models import NotificationKind
 from hayani.notifications.service import notify_user
 from hayani.postings.closing import close_posting
+from hayani.postings.errors import ReportAlreadyReviewedError
 from hayani.postings.models import Posting
 from hayani.postings.report_models import PostingReport, PostingReportReason, PostingReportStatus
 from hayani.postings.report_schemas import PostingReportRequest
 from hayani.postings.service import get_posting
 
 IS_OPEN_REPORT = PostingReport.status == PostingReportStatus.OPEN
-
-
-class ReportAlreadyReviewedError(ConflictError):
-    code = "posting_report_reviewed"
 
 
 async def report_posting(
