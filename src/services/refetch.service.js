@@ -6,7 +6,7 @@ import { CONNECTED_EVENT } from './realtime.service';
 
 const TAGS_BY_EVENT_TYPE = {
     'application.status': ['applications', 'applicants'],
-    'application.new': ['applicants'],
+    'application.new': ['applications', 'applicants'],
     // A notification also announces changed terms, closed postings and verification results.
     'notification.new': ['notifications', 'applications', 'clinic'],
 };

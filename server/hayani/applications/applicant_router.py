@@ -45,7 +45,8 @@ async def get_applicant(
     return await applicant_service.open_applicant(session, application_id, clinic_id=clinic.id)
 
 
-@router.put("/{application_id}/status")
+# "applications" refreshes the applicant counts of the clinic's postings.
+@router.put("/{application_id}/status", tags=["applications"])
 async def change_applicant_status(
     application_id: UUID, request: StatusRequest, clinic: VerifiedClinic, session: DatabaseSession
 ) -> Applicant:

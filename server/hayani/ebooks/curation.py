@@ -7,9 +7,9 @@ from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hayani.core.errors import InvalidFieldError, NotFoundError
+from hayani.core.errors import NotFoundError
 from hayani.ebooks.admin_schemas import EbookCollectionRequest, EbookCuration
-from hayani.ebooks.errors import CollectionLimitError, CollectionsChangedError
+from hayani.ebooks.errors import CollectionLimitError, CollectionsChangedError, EbookDeletedError
 from hayani.ebooks.models import (
     FEATURED_ROW_ID,
     IS_PUBLISHED,
@@ -29,15 +29,15 @@ async def find_featured_ebook(
     return (await session.scalars(select(EbookPick).join(FeaturedEbook).where(condition))).first()
 
 
-async def require_ebooks(session: AsyncSession, ebook_ids: list[UUID], *, field_path: str) -> None:
+async def require_ebooks(session: AsyncSession, ebook_ids: list[UUID]) -> None:
     found_count = await session.scalar(select(func.count()).where(EbookPick.id.in_(ebook_ids)))
     if found_count != len(ebook_ids):
-        raise InvalidFieldError(field_path, "unknown_ebook")
+        raise EbookDeletedError(f"found_count={found_count}; expected {len(ebook_ids)} books")
 
 
 async def set_featured_ebook(session: AsyncSession, ebook_id: UUID | None) -> None:
     if ebook_id:
-        await require_ebooks(session, [ebook_id], field_path="ebookId")
+        await require_ebooks(session, [ebook_id])
     await session.execute(
         insert(FeaturedEbook)
         .values(id=FEATURED_ROW_ID, ebook_id=ebook_id)
@@ -114,7 +114,7 @@ async def update_collection(
     session: AsyncSession, collection: EbookCollection, request: EbookCollectionRequest
 ) -> None:
     ebook_ids = list(dict.fromkeys(request.ebook_ids))
-    await require_ebooks(session, ebook_ids, field_path="ebookIds")
+    await require_ebooks(session, ebook_ids)
     collection.title = request.title
     collection.description = request.description
     collection.ebook_ids = ebook_ids

@@ -17,6 +17,10 @@ class EbookNotDraftError(ConflictError):
     code = "ebook_not_draft"
 
 
+class EbookDeletedError(ConflictError):
+    code = "ebook_deleted"
+
+
 class CollectionLimitError(ConflictError):
     code = "ebook_collection_limit"
 

@@ -20,7 +20,7 @@ from hayani.ebooks.schemas import (
 router = APIRouter()
 
 
-@router.get("/ebook-library", tags=["ebooks", "readingList", "resume"])
+@router.get("/ebook-library", tags=["ebooks", "readingList", "resume", "user"])
 async def get_ebook_library(user: CurrentUser, session: DatabaseSession) -> EbookLibrary:
     """Return the featured pick, the caller's recommendations and the start of each collection."""
     return await service.get_library(session, user)
@@ -46,11 +46,11 @@ async def get_ebook(ebook_id: UUID, user: CurrentUser, session: DatabaseSession)
     return await service.get_ebook_detail(session, ebook_id, user_id=user.id)
 
 
-@router.post("/ebooks/{ebook_id}/opens", status_code=204, tags=["ebookActivity"])
+@router.post("/ebooks/{ebook_id}/opens", status_code=204)
 async def record_ebook_open(ebook_id: UUID, user: CurrentUser, session: DatabaseSession) -> None:
     await service.record_open(session, ebook_id, user_id=user.id)
 
 
-@router.put("/ebooks/{ebook_id}/link-report", status_code=204, tags=["ebookActivity"])
+@router.put("/ebooks/{ebook_id}/link-report", status_code=204)
 async def report_broken_link(ebook_id: UUID, user: CurrentUser, session: DatabaseSession) -> None:
     await service.report_broken_link(session, ebook_id, user_id=user.id)

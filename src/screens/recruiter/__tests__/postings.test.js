@@ -133,3 +133,14 @@ test('shows why an admin removed a posting', async () => {
         await screen.findByText('Removed after a report: Scam or advertising'),
     ).toBeOnTheScreen();
 });
+
+test('application.new updates the applicant counts without a notification', async () => {
+    const { emitEvent } = await renderPostingScreen(ClinicPostingScreen);
+    await screen.findByRole('button', { name: 'See applicants' });
+    const updatedPosting = buildClinicPosting({ applicantCounts: { submitted: 17 } });
+    mockApi.onGet('/clinic/postings/posting-1').reply(200, updatedPosting);
+
+    await emitEvent({ type: 'application.new', postingId: 'posting-1' });
+
+    expect(await screen.findByText('17')).toBeOnTheScreen();
+});
