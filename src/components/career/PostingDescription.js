@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useSkills } from '../../hooks/useSkills';
-import { AppText, Badge, Card, HStack, VStack } from '../ui';
+import { SkillBadges } from '../resume/SkillBadges';
+import { AppText, Card, VStack } from '../ui';
 
 function SkillGroup({ title, ids, matchedIds = [] }) {
-    const { getSkillLabel } = useSkills();
     if (ids.length === 0) {
         return null;
     }
@@ -12,15 +11,7 @@ function SkillGroup({ title, ids, matchedIds = [] }) {
             <AppText variant="secondary" weight="semiBold" role="heading">
                 {title}
             </AppText>
-            <HStack gap="sm" isWrapping>
-                {ids.map(id => (
-                    <Badge
-                        key={id}
-                        label={getSkillLabel(id)}
-                        tone={matchedIds.includes(id) ? 'brand' : 'neutral'}
-                    />
-                ))}
-            </HStack>
+            <SkillBadges skills={ids} isHighlighted={id => matchedIds.includes(id)} />
         </VStack>
     );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../../components/recruiter/ButtonRow';
+import { ButtonRow } from '../../../components/app/ButtonRow';
 import { ClinicDetails } from '../../../components/recruiter/ClinicDetails';
 import { TONES_BY_CLINIC_STATUS } from '../../../components/recruiter/clinicFormatting';
 import { getVisibleData, InlineBanner, QueryContent, ScreenLayout } from '../../../components/ui';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../../components/recruiter/ButtonRow';
+import { ButtonRow } from '../../../components/app/ButtonRow';
 import { ActionButton, AppText, Card, ListRow, ListSection, VStack } from '../../../components/ui';
 import { formatRelativeTime, joinDetails } from '../../../utils/formatting';
 import { formatPay } from '../../../utils/postingFormatting';

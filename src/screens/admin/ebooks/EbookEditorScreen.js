@@ -3,15 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/app/ButtonRow';
 import {
     ActionButton,
     DeleteAction,
     DiscardGuard,
     FormLoader,
-    HStack,
     IconButton,
     ScreenLayout,
-    VStack,
 } from '../../../components/ui';
 import { useEditorExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -74,23 +73,19 @@ function EbookForm({ pick }) {
         </>
     );
     const footer = (
-        <HStack gap="sm">
-            <VStack isFlexible>
-                <ActionButton
-                    variant="outlined"
-                    label={t(`editor.actions.${actionNames.hide}`)}
-                    isDisabled={isBusy}
-                    onPress={submitHidden}
-                />
-            </VStack>
-            <VStack isFlexible>
-                <ActionButton
-                    label={t(`editor.actions.${actionNames.show}`)}
-                    isDisabled={isBusy}
-                    onPress={submitPublished}
-                />
-            </VStack>
-        </HStack>
+        <ButtonRow>
+            <ActionButton
+                variant="outlined"
+                label={t(`editor.actions.${actionNames.hide}`)}
+                isDisabled={isBusy}
+                onPress={submitHidden}
+            />
+            <ActionButton
+                label={t(`editor.actions.${actionNames.show}`)}
+                isDisabled={isBusy}
+                onPress={submitPublished}
+            />
+        </ButtonRow>
     );
     return (
         <ScreenLayout

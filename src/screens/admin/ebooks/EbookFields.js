@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { DIGITS_CONSTRAINTS } from '../../../components/ebooks/numberFields';
 import { AppText, ChipField, FormField, Separator } from '../../../components/ui';
 import { useEnumOptions } from '../../../hooks/useEnumOptions';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
+import { DIGITS_CONSTRAINTS } from '../../../utils/numberFields';
 import { TaughtSkillsField } from './TaughtSkillsField';
 
 function GroupTitle({ title }) {

@@ -1,5 +1,5 @@
 // Converts between an EditableEbook, the editor's form values and an EbookRequest.
-import { parseOptionalNumber } from '../../../components/ebooks/numberFields';
+import { parseOptionalNumber } from '../../../utils/numberFields';
 
 const EMPTY_EBOOK = {
     title: '',

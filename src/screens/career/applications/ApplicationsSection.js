@@ -1,5 +1,6 @@
 // The seeker's applications. The server returns them grouped by status.
 import { useTranslation } from 'react-i18next';
+import { ACTIVE_STAGES } from '../../../components/career/applicationStatuses';
 import {
     MetricStrip,
     QueryList,
@@ -12,7 +13,6 @@ import { usePaginatedQuery } from '../../../hooks/usePaginatedQuery';
 import { openTabSection } from '../../../navigation/navigationRef';
 import { generatedApi, useCountApplicationsQuery } from '../../../services/generated/endpoints';
 import { ApplicationCard } from './ApplicationCard';
-import { STAGES } from './StageTrack';
 
 const SKELETON = (
     <VStack gap="md">
@@ -26,7 +26,7 @@ export function ApplicationsSection() {
     const applicationsQuery = usePaginatedQuery(generatedApi.endpoints.listApplications);
     const countsQuery = useCountApplicationsQuery();
     const applications = applicationsQuery.items ?? [];
-    const metrics = STAGES.map(status => ({
+    const metrics = ACTIVE_STAGES.map(status => ({
         label: t(`ApplicationStatus.${status}`),
         value: countsQuery.data?.[status] ?? '–',
     }));

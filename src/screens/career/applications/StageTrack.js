@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ACTIVE_STAGES } from '../../../components/career/applicationStatuses';
 import { AppText, HStack, VStack } from '../../../components/ui';
 import { createStyles, radii } from '../../../theme';
-
-export const STAGES = ['submitted', 'viewed', 'interview', 'offered'];
 
 /** How far an active application has come. It repeats the status, so screen readers skip it. */
 export function StageTrack({ status }) {
     const { t } = useTranslation('career');
     const styles = useStyles();
-    const currentIndex = STAGES.indexOf(status);
+    const currentIndex = ACTIVE_STAGES.indexOf(status);
     if (currentIndex === -1) {
         return null;
     }
     return (
         <HStack gap="xs" align="flex-start" aria-hidden>
-            {STAGES.map((stage, index) => (
+            {ACTIVE_STAGES.map((stage, index) => (
                 <VStack key={stage} gap="xs" isFlexible>
                     <View
                         style={[styles.segment, index <= currentIndex && styles.reachedSegment]}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/app/ButtonRow';
 import { InterviewNotice } from '../../../components/career/InterviewNotice';
 import { StatusTimeline } from '../../../components/career/StatusTimeline';
-import { ButtonRow } from '../../../components/recruiter/ButtonRow';
 import { ResumeView } from '../../../components/resume/ResumeView';
 import {
     ActionButton,

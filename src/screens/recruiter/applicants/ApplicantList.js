@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,18 +8,16 @@ import {
     StatePlaceholder,
 } from '../../../components/ui';
 import { usePaginatedQuery } from '../../../hooks/usePaginatedQuery';
+import { openTabSection } from '../../../navigation/navigationRef';
 import { generatedApi, useCountApplicantsQuery } from '../../../services/generated/endpoints';
 import { ENUMS } from '../../../services/generated/schemas';
 import { ApplicantRow } from './ApplicantRow';
 import { StageCounts } from './StageCounts';
 import { StatusSheet } from './StatusSheet';
 
-const POSTINGS_SECTION = { screen: 'Career', params: { section: 'postings' } };
-
 /** The applicants of postingId, or of all the clinic's postings without it. */
 export function ApplicantList({ postingId }) {
     const { t } = useTranslation('recruiter');
-    const navigation = useNavigation();
     const [status, setStatus] = useState(undefined);
     // The applicant stays set while the sheet closes.
     const [sheet, setSheet] = useState({ isOpen: false, applicant: null });
@@ -52,7 +49,7 @@ export function ApplicantList({ postingId }) {
             title={t('applicants.empty.title')}
             description={t('applicants.empty.description')}
             actionLabel={t('applicants.empty.action')}
-            onAction={() => navigation.navigate('Tabs', POSTINGS_SECTION, { pop: true })}
+            onAction={() => openTabSection('Career', 'postings')}
         />
     );
     const renderApplicant = ({ item }) => (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { ACTIVE_STAGES } from '../../../components/career/applicationStatuses';
 import { MetricStrip } from '../../../components/ui';
-
-export const ACTIVE_STAGES = ['submitted', 'viewed', 'interview', 'offered'];
 
 /** @param {{counts?: import('../../../services/generated/types').StatusCounts}} props */
 export function StageCounts({ counts }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../../components/recruiter/ButtonRow';
+import { ButtonRow } from '../../../components/app/ButtonRow';
 import { CertificateImage } from '../../../components/recruiter/CertificateImage';
 import { ActionButton, FieldFrame, InlineBanner } from '../../../components/ui';
 import { useAdapters } from '../../../hooks/useAdapters';

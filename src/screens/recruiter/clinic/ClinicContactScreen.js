@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,25 +7,23 @@ import {
     InlineBanner,
     ScreenLayout,
 } from '../../../components/ui';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
     useGetOwnClinicQuery,
     useUpdateClinicContactMutation,
 } from '../../../services/generated/endpoints';
-import { showToast } from '../../../services/toast.service';
 import { buildContactValues, ContactFields } from './ContactFields';
 
 function ContactForm({ title, clinic }) {
     const { t } = useTranslation('recruiter');
-    const navigation = useNavigation();
     const [updateContact] = useUpdateClinicContactMutation();
     const form = useForm({ defaultValues: buildContactValues(clinic) });
-    const { isDirty, isSubmitting } = form.formState;
+    const { hasChanges, exitEditor } = useEditorExit(form);
 
     const submitForm = useFormSubmit(form, async clinicContactRequest => {
         await updateContact({ clinicContactRequest }).unwrap();
-        showToast(t('clinic.contactSaved'));
-        navigation.goBack();
+        exitEditor(t('clinic.contactSaved'));
     });
 
     return (
@@ -36,7 +33,7 @@ function ContactForm({ title, clinic }) {
         >
             <InlineBanner message={t('clinic.contactNotice')} />
             <ContactFields form={form} />
-            <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+            <DiscardGuard hasChanges={hasChanges} />
         </ScreenLayout>
     );
 }

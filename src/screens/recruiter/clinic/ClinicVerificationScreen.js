@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatBusinessNumber } from '../../../components/recruiter/clinicFormatting';
@@ -10,13 +9,13 @@ import {
     ScreenLayout,
 } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
     useGetOwnClinicQuery,
     useSubmitClinicMutation,
 } from '../../../services/generated/endpoints';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
-import { showToast } from '../../../services/toast.service';
 import { FormSection } from '../FormSection';
 import { CertificateField } from './CertificateField';
 import { buildContactValues, ContactFields } from './ContactFields';
@@ -42,18 +41,16 @@ function buildFormValues(clinic) {
 
 function VerificationForm({ title, clinic }) {
     const { t } = useTranslation('recruiter');
-    const navigation = useNavigation();
     const { region } = useCurrentUser();
     const [submitClinic] = useSubmitClinicMutation();
     const form = useForm({
         defaultValues: clinic ? buildFormValues(clinic) : { ...EMPTY_VALUES, region },
     });
-    const { isDirty, isSubmitting } = form.formState;
+    const { hasChanges, exitEditor } = useEditorExit(form);
 
     const submitForm = useFormSubmit(form, async clinicRequest => {
         await submitClinic({ clinicRequest }).unwrap();
-        showToast(t('clinic.submitted'));
-        navigation.goBack();
+        exitEditor(t('clinic.submitted'));
     });
 
     return (
@@ -89,7 +86,7 @@ function VerificationForm({ title, clinic }) {
                 />
             </FormSection>
             <ContactFields form={form} />
-            <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+            <DiscardGuard hasChanges={hasChanges} />
         </ScreenLayout>
     );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../../components/recruiter/ButtonRow';
+import { ButtonRow } from '../../../components/app/ButtonRow';
 import { ClinicMap } from '../../../components/recruiter/ClinicMap';
 import { usePinDescription } from '../../../components/recruiter/usePinDescription';
 import { ActionButton, FieldFrame, InlineBanner } from '../../../components/ui';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ACTIVE_STAGES } from '../../../components/career/applicationStatuses';
 import { TONES_BY_STATUS } from '../../../components/career/ApplicationStatusLabel';
 import { AppText, Badge, HStack, StatusLabel, Touchable } from '../../../components/ui';
 import { useKstToday } from '../../../hooks/useKstToday';
@@ -7,7 +8,6 @@ import { createStyles, spacing } from '../../../theme';
 import { formatDate, joinDetails } from '../../../utils/formatting';
 import { countDaysUntil, formatDDay, getKstDate } from '../../../utils/kstDate';
 import { formatPay } from '../../../utils/postingFormatting';
-import { ACTIVE_STAGES } from '../applicants/StageCounts';
 
 const DEADLINE_WARNING_DAYS = 3;
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/app/ButtonRow';
 import { PostingDescription } from '../../../components/career/PostingDescription';
 import { PostingFacts } from '../../../components/career/PostingFacts';
 import { PostingHeadline } from '../../../components/career/PostingHeadline';
-import { ButtonRow } from '../../../components/recruiter/ButtonRow';
 import {
     ActionButton,
     getVisibleData,

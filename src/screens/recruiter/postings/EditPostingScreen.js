@@ -1,29 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ACTIVE_STAGES } from '../../../components/career/applicationStatuses';
 import { DiscardGuard, FormLoader, InlineBanner } from '../../../components/ui';
+import { useEditorExit } from '../../../hooks/useEditorExit';
 import {
     useGetClinicPostingQuery,
     useUpdatePostingMutation,
 } from '../../../services/generated/endpoints';
-import { showToast } from '../../../services/toast.service';
-import { ACTIVE_STAGES } from '../applicants/StageCounts';
 import { PostingFormLayout } from './PostingFormLayout';
 import { buildFormValues, buildPostingRequest } from './postingFormValues';
 
 function EditPostingForm({ title, posting }) {
     const { t } = useTranslation('recruiter');
-    const navigation = useNavigation();
     const [updatePosting] = useUpdatePostingMutation();
     const form = useForm({ defaultValues: buildFormValues(posting) });
-    const { isDirty, isSubmitting } = form.formState;
+    const { hasChanges, exitEditor } = useEditorExit(form);
     const hasActiveApplicants = ACTIVE_STAGES.some(stage => posting.applicantCounts[stage] > 0);
 
     async function savePosting(values) {
         const postingRequest = buildPostingRequest(values);
         await updatePosting({ postingId: posting.id, postingRequest }).unwrap();
-        showToast(t('editor.saved'));
-        navigation.goBack();
+        exitEditor(t('editor.saved'));
     }
 
     return (
@@ -34,7 +31,7 @@ function EditPostingForm({ title, posting }) {
             onSubmit={savePosting}
         >
             {hasActiveApplicants && <InlineBanner message={t('editor.termsNotice')} />}
-            <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+            <DiscardGuard hasChanges={hasChanges} />
         </PostingFormLayout>
     );
 }

@@ -52,7 +52,7 @@ export function NewPostingScreen() {
                 isOpen={isConfirmingReset}
                 title={t('draft.resetTitle')}
                 description={t('draft.resetDescription')}
-                confirmLabel={t('discard.confirm')}
+                confirmLabel={t('actions.discard')}
                 isDestructive
                 onConfirm={discardDraft}
                 onClose={() => setIsConfirmingReset(false)}

@@ -5,10 +5,10 @@ import { useEnumOptions } from '../../../hooks/useEnumOptions';
 import { useKstToday } from '../../../hooks/useKstToday';
 import { useSkills } from '../../../hooks/useSkills';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
+import { parseAmount } from '../../../utils/numberFields';
 import { formatPay } from '../../../utils/postingFormatting';
 import { FormSection } from '../FormSection';
 import { findDiscriminatoryPhrases } from './discriminatoryWording';
-import { parseAmount } from './postingFormValues';
 import { SkillsField } from './SkillsField';
 
 const EXPERIENCE_YEAR_OPTIONS = [0, 1, 2, 3, 5, 7, 10];

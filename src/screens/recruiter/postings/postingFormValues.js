@@ -1,6 +1,7 @@
 // Converts between a posting and the values of its form, in which numbers are text.
 import { formatNumber } from '../../../utils/formatting';
 import { getKstDate, shiftDate } from '../../../utils/kstDate';
+import { parseAmount } from '../../../utils/numberFields';
 
 export const POSTING_DRAFT_KEY = 'postingDraft';
 
@@ -41,10 +42,6 @@ export function buildFormValues(posting) {
         payMin: formatNumber(posting.payMin),
         payMax: posting.payMax === posting.payMin ? '' : formatNumber(posting.payMax),
     };
-}
-
-export function parseAmount(text) {
-    return Number(text.replace(/,/g, ''));
 }
 
 /**

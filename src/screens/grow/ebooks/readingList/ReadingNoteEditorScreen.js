@@ -4,10 +4,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-    DIGITS_CONSTRAINTS,
-    parseOptionalNumber,
-} from '../../../../components/ebooks/numberFields';
-import {
     ActionButton,
     DeleteAction,
     DiscardGuard,
@@ -21,6 +17,7 @@ import {
     useSaveReadingNoteMutation,
 } from '../../../../services/generated/endpoints';
 import { CONSTRAINTS } from '../../../../services/generated/schemas';
+import { DIGITS_CONSTRAINTS, parseOptionalNumber } from '../../../../utils/numberFields';
 
 export function ReadingNoteEditorScreen({ route }) {
     const { t } = useTranslation('ebooks');
