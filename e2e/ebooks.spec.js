@@ -1,5 +1,6 @@
 const { randomUUID } = require('node:crypto');
 const { expect, test } = require('./support/fixtures');
+const { waitUntilStored } = require('./support/storage');
 
 const BOOK_URL = 'https://books.example/probing';
 
@@ -66,13 +67,8 @@ async function openLinkAndReturn(app) {
 
 /** The app writes its disk cache in the background, so a restart must wait for it. */
 async function waitUntilNoteIsCached(app, noteText) {
-    const readStoredText = () =>
-        app.page.evaluate(async () => {
-            const { storage } = window.preview.adapters;
-            return Object.values(await storage.getMany(await storage.getAllKeys())).join();
-        });
-    await expect.poll(readStoredText).toContain(noteText);
-    await expect.poll(readStoredText).toContain('"noteCount":1');
+    await waitUntilStored(app, noteText);
+    await waitUntilStored(app, '"noteCount":1');
 }
 
 async function openSavedBookOffline(app, title) {

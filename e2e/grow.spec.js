@@ -1,5 +1,6 @@
 const { expect, test } = require('./support/fixtures');
 const { buildFeeFile } = require('./support/grow');
+const { waitUntilStored } = require('./support/storage');
 
 const FEE_SEARCH_LABEL = 'Procedure, code or everyday name';
 
@@ -39,7 +40,7 @@ test('fee search by initial consonants works after an offline restart', async ({
     accounts,
 }) => {
     await openGrowSection(app, accounts, 'fees');
-    await app.expectText('Scaling (full mouth)');
+    await waitUntilStored(app, 'Scaling (full mouth)');
     await app.setControls({ network: 'offline' });
     await app.restart();
     await app.openSection('Grow', 'fees');
