@@ -11,7 +11,7 @@ from hayani.core.settings import SERVER_DIRECTORY
 
 OPENAPI = json.loads((SERVER_DIRECTORY / "openapi.json").read_text(encoding="utf-8"))
 
-# {"path": {...}, "query": {...}, "body": ...}
+# {"path": {...}, "query": {...}, "body" or "form": {...}}
 RequestParts = dict[str, Any]
 
 
@@ -66,6 +66,8 @@ class Operation:
             parts[parameter["in"]][name] = value
         if body_schema := self.get_body_schema("application/json"):
             parts["body"] = build_value("", body_schema, samples)
+        if form_schema := self.get_body_schema("multipart/form-data"):
+            parts["form"] = build_value("", form_schema, samples)
         return parts
 
     def build_url(self, parts: RequestParts) -> str:
@@ -81,9 +83,16 @@ class Operation:
         self, client: httpx2.AsyncClient, parts: RequestParts, headers: dict[str, str]
     ) -> httpx2.Response:
         url = self.build_url(parts)
-        if self.get_body_schema("multipart/form-data"):
-            files = {"file": ("sample.pdf", b"%PDF-")}
-            return await client.post(url, data={"purpose": "resume"}, files=files, headers=headers)
+        if "form" in parts:
+            # A part without a file name is a plain form field.
+            files = {
+                name: (
+                    "sample" if name == "file" else None,
+                    str(value).encode(errors="surrogatepass"),
+                )
+                for name, value in parts["form"].items()
+            }
+            return await client.post(url, files=files, headers=headers)
         # json.dumps, unlike the client's encoder, writes NaN and lone surrogates.
         content = json.dumps(parts["body"]) if "body" in parts else None
         headers = headers | {"Content-Type": "application/json"}

@@ -11,6 +11,7 @@ from dev.seed.runner import seed_database_once
 from hayani.community.models import UserBlock
 from hayani.core.clock import get_current_time
 from hayani.core.database import AFTER_COMMIT_KEY, open_transaction
+from hayani.media.models import MediaFile
 from hayani.resume_parsing.models import ParseJob
 from hayani.users.models import User
 from tests.support.career import create_clinic, create_seeker_with_resume
@@ -45,8 +46,10 @@ async def seeded_data(migrated_database):
     await clear_stored_data()
     await seed_database_once("en")
     [seeker] = await fetch_rows(User, email="seeker@example.com")
+    [recruiter] = await fetch_rows(User, email="recruiter@example.com")
     await insert_rows(
         [
+            MediaFile(owner_id=recruiter.id, purpose="certificate"),
             ParseJob(user_id=seeker.id, source="text", text="Han Seoyun"),
             UserBlock(user_id=seeker.id, blocked_user_id=(await create_user()).id),
         ]

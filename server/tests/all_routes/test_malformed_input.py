@@ -86,3 +86,18 @@ async def test_no_input_causes_a_server_error(client, seeded_data, operation):
             failures.append(f"{description}: {error!a:.200}")
 
     assert not failures, "\n".join(failures)
+
+
+# confirm_email answers 422 unless a code was sent first.
+@pytest.mark.parametrize(
+    "operation", [each for each in OPERATIONS if str(each) != "confirm_email"], ids=str
+)
+async def test_unchanged_sample_passes_validation(client, seeded_data, operation):
+    """Otherwise the requests that derive from the sample would never reach the handler."""
+    headers = seeded_data.headers_by_actor[operation.owner_login]
+
+    response = await operation.send_request(
+        client, operation.build_parts(seeded_data.samples), headers
+    )
+
+    assert response.status_code != 422, response.text
