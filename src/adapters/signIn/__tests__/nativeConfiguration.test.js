@@ -16,11 +16,11 @@ const EXPECTED_ENTRIES_BY_PATH = {
         '<string>naversearchapp</string>',
         '<string>naversearchthirdlogin</string>',
     ],
-    'ios/Hayani/AppDelegate.swift': [
+    'ios/Hayani/AppDelegate.swift': ['forBundleRoot: "dev/index"'],
+    'ios/Hayani/SceneDelegate.swift': [
         'RNCKakaoUserUtil.handleOpen(url)',
         `url.scheme == "${NAVER_URL_SCHEME}"`,
         'GIDSignIn.sharedInstance.handle(url)',
-        'forBundleRoot: "dev/index"',
     ],
     'ios/Hayani/Hayani.entitlements': ['com.apple.developer.applesignin'],
     'ios/Hayani.xcodeproj/project.pbxproj': ['CODE_SIGN_ENTITLEMENTS = Hayani/Hayani.entitlements'],
