@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import ActionSheet, { useScrollHandlers } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 import { createStyles, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { ScrollToViewContext } from './ScrollBody';
@@ -37,6 +38,23 @@ function useSheetVisibility(isOpen) {
         };
     }, [isOpen]);
     return { sheetRef, isOpenRef };
+}
+
+// The sheet library's own ScrollView passes simultaneousHandlers, which Gesture Handler 3 reads
+// only on LegacyScrollView. Without it, the sheet's pan gesture cancels scrolling.
+function SheetBody({ children }) {
+    const styles = useStyles();
+    const scrollHandlers = useScrollHandlers();
+    return (
+        <LegacyScrollView
+            {...scrollHandlers}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+        >
+            <ScrollToViewContext value={ignoreScrollRequest}>{children}</ScrollToViewContext>
+        </LegacyScrollView>
+    );
 }
 
 /**
@@ -85,16 +103,7 @@ export function BottomSheet({
                 </View>
                 {header}
             </View>
-            {children ? (
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                >
-                    <ScrollToViewContext value={ignoreScrollRequest}>
-                        {children}
-                    </ScrollToViewContext>
-                </ScrollView>
-            ) : null}
+            {children ? <SheetBody>{children}</SheetBody> : null}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
         </ActionSheet>
     );

@@ -100,6 +100,7 @@ export function QueryList({
             onEndReached={loadNextPage}
             refreshControl={refreshControl}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
             {...listProps}

@@ -12,6 +12,7 @@ export function SectionTabs({ options, value, onChange }) {
             horizontal
             role="tablist"
             showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
             style={styles.tabs}
             contentContainerStyle={styles.content}
         >

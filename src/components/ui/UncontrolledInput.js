@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import { createStyles, textVariants, useTheme } from '../../theme';
 import { MAX_FONT_SCALE } from './AppText';
 
-export function UncontrolledInput({ value, onChangeText, style, ref, ...inputProps }) {
+function NativeField({ value, onChangeText, style, ref, ...inputProps }) {
     const { colors } = useTheme();
     const styles = useStyles();
     const inputRef = useRef(null);
@@ -52,6 +52,12 @@ export function UncontrolledInput({ value, onChangeText, style, ref, ...inputPro
             {...inputProps}
         />
     );
+}
+
+export function UncontrolledInput(props) {
+    const { colors } = useTheme();
+    // A change of text colour resets the native text to defaultValue. A remount starts from value.
+    return <NativeField key={colors.foreground} {...props} />;
 }
 
 const useStyles = createStyles(colors => ({

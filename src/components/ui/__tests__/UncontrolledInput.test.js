@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 import { UncontrolledInput } from '../UncontrolledInput';
 
 const buildInput = value => (
@@ -23,4 +24,14 @@ test('shows a value that was set from outside', () => {
     screen.rerender(buildInput('한서윤'));
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('한서윤');
+});
+
+test('starts from the typed text after a change of theme', () => {
+    render(buildInput('한'));
+    fireEvent.changeText(screen.getByLabelText('Name'), '한서윤');
+
+    useColorScheme.mockReturnValue('dark');
+    screen.rerender(buildInput('한서윤'));
+
+    expect(screen.getByLabelText('Name').props.defaultValue).toBe('한서윤');
 });
