@@ -2,6 +2,7 @@ import { JournalRuntime } from '../components/me/JournalRuntime';
 import { NotificationListener } from '../components/notifications/NotificationListener';
 import { ParseJobWatcher } from '../components/resume/ParseJobWatcher';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { PendingLinkOpener } from './PendingLinkOpener';
 import { adminHomeRoutes } from './routes/adminHomeRoutes';
 import { careerRoutes } from './routes/careerRoutes';
 import { ebookAdminRoutes, ebookRoutes } from './routes/ebookRoutes';
@@ -45,6 +46,7 @@ export function MainNavigator() {
         <StackNavigator routes={ROUTES_BY_ROLE[role]}>
             <JournalRuntime />
             <NotificationListener />
+            <PendingLinkOpener routes={ROUTES_BY_ROLE[role]} />
             {role !== 'recruiter' && <ParseJobWatcher />}
         </StackNavigator>
     );

@@ -4,6 +4,11 @@ export const links = {
     openUrl: async url => window.open(url, '_blank', 'noopener'),
     dialNumber: async phoneNumber => window.alert(`The phone dials ${phoneNumber}.`),
     openAppSettings: async () => window.alert("The phone opens the app's system settings."),
+    /** Reports the page's `link` query parameter as the URL that launched the app. */
+    subscribeToUrls(listener) {
+        new URLSearchParams(window.location.search).getAll('link').forEach(url => listener(url));
+        return () => {};
+    },
 };
 
 export const share = {

@@ -20,7 +20,7 @@ export function createTestAdapters({ credentials = null, ...overrides } = {}) {
         config: { apiUrl: 'http://api.test', deviceName: 'Test phone' },
         connectivity: { subscribeToReconnect: () => () => {} },
         DateTimePicker: props => <View testID="system-picker" {...props} />,
-        documentPicker: { pickDocument: jest.fn() },
+        documentPicker: { pickDocument: jest.fn(), deleteCopy: jest.fn(async () => {}) },
         files: {
             copyFile: jest.fn(async () => {}),
             createFormPart: jest.fn(async file => file.uri),
@@ -30,7 +30,12 @@ export function createTestAdapters({ credentials = null, ...overrides } = {}) {
             getFileSize: jest.fn(async () => 1000),
         },
         haptics: { playSuccess: jest.fn(), playTap: jest.fn() },
-        links: { openUrl: jest.fn(), dialNumber: jest.fn(), openAppSettings: jest.fn() },
+        links: {
+            openUrl: jest.fn(),
+            dialNumber: jest.fn(),
+            openAppSettings: jest.fn(),
+            subscribeToUrls: jest.fn(() => () => {}),
+        },
         locale: { getLanguageCode: () => 'en' },
         location: {
             hasPermission: jest.fn(async () => false),

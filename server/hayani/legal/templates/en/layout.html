@@ -16,4 +16,3 @@
   "business_number": "Business registration number",
   "job_board_report_number": "Job information business report number",
 } %}
-{% block language_link %}<a href="?language=ko" lang="ko">한국어</a>{% endblock %}

@@ -16,4 +16,3 @@
   "business_number": "사업자등록번호",
   "job_board_report_number": "직업정보제공사업 신고번호",
 } %}
-{% block language_link %}<a href="?language=en" lang="en">English</a>{% endblock %}

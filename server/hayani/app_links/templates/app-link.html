@@ -1,0 +1,10 @@
+{% extends "public-page.html" %}
+{% block title %}{{ titles[resource_name] }}{% endblock %}
+{% block body %}
+<main>
+  <h1>{{ titles[resource_name] }}</h1>
+  <p>{{ description }}</p>
+  <a class="button" href="{{ app_url }}">{{ open_label }}</a>
+  <small>{{ installation_hint }}</small>
+</main>
+{% endblock %}
