@@ -29,9 +29,13 @@ function parseCoordinate({ latitude, longitude }) {
  */
 function MapView({ viewport, circle, onViewportChange, onPress, children }) {
     const mapRef = useRef(null);
+    // Before onMapReady, Android drops a camera command and iOS fits it to a view without a size.
+    const [isReady, setIsReady] = useState(false);
     useEffect(() => {
-        mapRef.current.animateToRegion(buildRegion(viewport), CAMERA_ANIMATION_MS);
-    }, [viewport]);
+        if (isReady) {
+            mapRef.current.animateToRegion(buildRegion(viewport), CAMERA_ANIMATION_MS);
+        }
+    }, [isReady, viewport]);
 
     function handleRegionChange(region) {
         const spans = { latSpan: region.latitudeDelta, lngSpan: region.longitudeDelta };
@@ -55,6 +59,7 @@ function MapView({ viewport, circle, onViewportChange, onPress, children }) {
             pitchEnabled={false}
             rotateEnabled={false}
             toolbarEnabled={false}
+            onMapReady={() => setIsReady(true)}
             onRegionChangeComplete={handleRegionChange}
             onPress={handlePress}
         >
