@@ -28,6 +28,7 @@ module.exports = {
         curly: 'error',
         'no-console': 'error',
         'no-undef': 'error',
+        'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
     },
     overrides: [
         {
