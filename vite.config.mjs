@@ -1,4 +1,5 @@
 // Builds the browser preview. The .web.* extensions select files inside libraries only.
+import path from 'node:path';
 import { defineConfig } from 'vite';
 import { getPorts } from './scripts/ports.js';
 import { reactNativeSource } from './scripts/vite-react-native-plugin.mjs';
@@ -46,9 +47,9 @@ export default defineConfig(({ mode }) => ({
         emptyOutDir: true,
         minify: false,
         reportCompressedSize: false,
-        rolldownOptions: { moduleTypes, input: 'dev/preview/app.html' },
+        rolldownOptions: { moduleTypes, input: path.resolve('dev/preview/app.html') },
     },
-    server,
+    server: { ...server, warmup: { clientFiles: ['./main.js'] } },
     // Compressing the bundle for each loopback request would slow the tests down.
     preview: { ...server, headers: { 'Content-Encoding': 'identity' } },
 }));
