@@ -1,15 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useRegions } from '../../hooks/useRegions';
 import { useSkills } from '../../hooks/useSkills';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, spacing, textVariants } from '../../theme';
 import { joinDetails } from '../../utils/formatting';
 import { calculateDistanceKm } from '../../utils/geography';
 import { formatDistance, formatPay } from '../../utils/postingFormatting';
-import { AppIcon, AppText, Badge, HStack, Monogram, SkeletonRows, Touchable, VStack } from '../ui';
+import {
+    AppIcon,
+    AppText,
+    Badge,
+    HStack,
+    MAX_FONT_SCALE,
+    Monogram,
+    SkeletonRows,
+    Touchable,
+    VStack,
+} from '../ui';
 import { BookmarkButton } from './BookmarkButton';
 
 const MAX_TAG_BADGES = 2;
@@ -19,9 +29,14 @@ export const POSTING_ROWS_SKELETON = <SkeletonRows rowCount={4} lineCount={4} ha
 function PostingBadges({ posting }) {
     const { getSkillLabel } = useSkills();
     const styles = useStyles();
+    // Badges that wrap past the first line are clipped, which keeps the rows even.
+    const lineHeight =
+        textVariants.caption.lineHeight *
+            Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) +
+        10;
     const tagIds = [...new Set([...posting.matchedTags, ...posting.tags])].slice(0, MAX_TAG_BADGES);
     return (
-        <HStack isWrapping style={styles.badges}>
+        <HStack isWrapping style={[styles.badges, { height: lineHeight }]}>
             {[...tagIds, ...posting.benefits.slice(0, 1)].map(id => (
                 <Badge
                     key={id}
@@ -95,6 +110,6 @@ const useStyles = createStyles(() => ({
     body: { gap: 2 },
     clinicName: { flexShrink: 1 },
     score: { flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.xs },
-    badges: { gap: 6, minHeight: 21, marginTop: 6, marginRight: spacing.xl },
+    badges: { gap: 6, overflow: 'hidden', marginTop: 6, marginBottom: -6, marginRight: spacing.xl },
     bookmark: { position: 'absolute', right: 3, bottom: 3 },
 }));
