@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
 import { OFFLINE_CODE } from '../../services/apiError';
 import { selectJournalStatus } from '../../store/journalSlice';
-import { InlineBanner } from '../ui';
+import { FailureBanner } from '../ui';
 
 /** Appears while the latest sync has failed. */
 export function SyncBanner() {
@@ -13,25 +13,12 @@ export function SyncBanner() {
     if (!syncErrorCode) {
         return null;
     }
-    const message = t(isRestored ? 'sync.savedLocally' : 'sync.notRestored');
-    if (syncErrorCode === OFFLINE_CODE) {
-        return (
-            <InlineBanner
-                tone="inverse"
-                icon="wifi-off"
-                title={t('errors.offline')}
-                message={message}
-            />
-        );
-    }
     return (
-        <InlineBanner
-            tone="caution"
-            icon="alert-circle-outline"
+        <FailureBanner
+            isOffline={syncErrorCode === OFFLINE_CODE}
             title={t('sync.failed')}
-            message={message}
-            actionLabel={t('actions.retry')}
-            onAction={journal.syncRecords}
+            message={t(isRestored ? 'sync.savedLocally' : 'sync.notRestored')}
+            onRetry={journal.syncRecords}
         />
     );
 }

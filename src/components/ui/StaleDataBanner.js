@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isOfflineError } from '../../services/apiError';
 import { formatDateTime, formatTime } from '../../utils/formatting';
 import { getKstDate, getKstTime } from '../../utils/kstDate';
-import { InlineBanner } from './InlineBanner';
+import { FailureBanner } from './FailureBanner';
 
 /** Says when the shown result of query was loaded, if its latest refetch failed. */
 export function StaleDataBanner({ query }) {
@@ -14,24 +14,12 @@ export function StaleDataBanner({ query }) {
     const isToday = getKstDate(loadedAt) === getKstDate();
     const time = isToday ? formatTime(getKstTime(loadedAt)) : formatDateTime(loadedAt, 'monthDay');
     const message = t('states.savedAt', { time });
-    if (isOfflineError(error)) {
-        return (
-            <InlineBanner
-                tone="inverse"
-                icon="wifi-off"
-                title={t('errors.offline')}
-                message={message}
-            />
-        );
-    }
     return (
-        <InlineBanner
-            tone="caution"
-            icon="alert-circle-outline"
+        <FailureBanner
+            isOffline={isOfflineError(error)}
             title={t('states.refreshFailed')}
             message={message}
-            actionLabel={t('actions.retry')}
-            onAction={query.refetch}
+            onRetry={query.refetch}
         />
     );
 }

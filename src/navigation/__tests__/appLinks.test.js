@@ -65,6 +65,16 @@ test("keeps a link through sign-in and the provider's callback URL", async () =>
     expect(listRouteNames()).toEqual(['Tabs', 'JobDetail']);
 });
 
+test('offers no retry for a link to a deleted posting', async () => {
+    mockApi.onGet(`/postings/${ID}`).reply(404, { code: 'not_found' });
+    const { adapters } = await renderApp();
+
+    await emitUrl(adapters, POSTING_URL);
+
+    await screen.findByText('This is no longer available.');
+    expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+});
+
 test('explains a link to a screen that the role lacks', async () => {
     const { adapters } = await renderApp({ user: buildUser({ role: 'recruiter' }) });
 
