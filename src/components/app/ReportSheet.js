@@ -5,12 +5,12 @@ import { showToast } from '../../services/toast.service';
 import { ActionButton, BottomSheet, ChoiceRow, FormField, ListSection } from '../ui';
 
 /**
- * Asks for one of reasonOptions and an optional note, and closes when onSend({reason, note})
- * resolves. Other props go to BottomSheet.
+ * Asks for one of reasonOptions and a note, and closes when onSend(values) resolves.
+ * noteField holds the props of the note's FormField. Other props go to BottomSheet.
  */
-export function ReportSheet({ reasonOptions, noteConstraints, onSend, onClose, ...sheetProps }) {
-    const { t } = useTranslation('together');
-    const form = useForm({ defaultValues: { reason: null, note: '' } });
+export function ReportSheet({ reasonOptions, noteField, onSend, onClose, ...sheetProps }) {
+    const { t } = useTranslation();
+    const form = useForm({ defaultValues: { reason: null, [noteField.name]: '' } });
     const reason = useWatch({ control: form.control, name: 'reason' });
     const sendReport = useFormSubmit(form, async values => {
         await onSend(values);
@@ -36,12 +36,7 @@ export function ReportSheet({ reasonOptions, noteConstraints, onSend, onClose, .
                     />
                 ))}
             </ListSection>
-            <FormField
-                control={form.control}
-                name="note"
-                label={t('report.note')}
-                constraints={noteConstraints}
-            />
+            <FormField control={form.control} {...noteField} />
         </BottomSheet>
     );
 }

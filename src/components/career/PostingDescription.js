@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SkillBadges } from '../resume/SkillBadges';
+import { SkillBadges } from '../skills/SkillBadges';
 import { AppText, Card, VStack } from '../ui';
 
 function SkillGroup({ title, ids, matchedIds = [] }) {

@@ -3,8 +3,8 @@ import { useSkills } from '../../hooks/useSkills';
 import { joinDetails } from '../../utils/formatting';
 import { formatExperienceTitle, formatPeriod } from '../../utils/resumeFormatting';
 import { findTagId } from '../../utils/resumeSkills';
+import { SkillBadges } from '../skills/SkillBadges';
 import { AppText, Card, DetailRow, ListRow, ListSection, SectionHeader, VStack } from '../ui';
-import { SkillBadges } from './SkillBadges';
 
 const ICONS_BY_FIELD = {
     name: 'account-outline',

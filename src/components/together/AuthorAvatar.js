@@ -1,4 +1,4 @@
-import { IconCircle } from '../notifications/IconCircle';
+import { IconTile } from '../app/IconTile';
 import { Monogram } from '../ui';
 
 /** author is null for a deleted account. */
@@ -6,6 +6,6 @@ export function AuthorAvatar({ author, size = 40 }) {
     return author ? (
         <Monogram name={author.nickname} size={size} isRound />
     ) : (
-        <IconCircle icon="account-outline" size={size} />
+        <IconTile icon="account-outline" size={size} />
     );
 }

@@ -1,8 +1,8 @@
 // The admin's entry point: the review queues with their sizes, and every content editor.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../components/app/IconTile';
 import {
-    AppIcon,
     AppText,
     Badge,
     CharacterView,
@@ -15,7 +15,7 @@ import {
 } from '../../components/ui';
 import { useKstToday } from '../../hooks/useKstToday';
 import { useGetReviewQueueSizesQuery } from '../../services/generated/endpoints';
-import { createStyles, radii, spacing, useTheme } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatDate } from '../../utils/formatting';
 
@@ -85,19 +85,9 @@ const DESTINATIONS_BY_SECTION = {
 function DestinationRow({ destination: { name, routeName, params, icon, tone }, waitingCount }) {
     const { t } = useTranslation('admin');
     const navigation = useNavigation();
-    const { colors } = useTheme();
-    const styles = useStyles();
     return (
         <ListRow
-            leading={
-                <VStack
-                    align="center"
-                    justify="center"
-                    style={[styles.icon, { backgroundColor: colors[`${tone}Tint`] }]}
-                >
-                    <AppIcon name={icon} size={22} color={tone} />
-                </VStack>
-            }
+            leading={<IconTile icon={icon} tone={tone} radius={radii.input} />}
             title={t(`destinations.${name}.title`)}
             description={t(`destinations.${name}.description`)}
             trailing={
@@ -177,5 +167,4 @@ const useStyles = createStyles(colors => ({
         borderRadius: radii.card,
         backgroundColor: colors.brandTint,
     },
-    icon: { width: 40, height: 40, borderRadius: radii.input },
 }));

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconCircle } from '../../components/notifications/IconCircle';
+import { IconTile } from '../../components/app/IconTile';
 import { describeNotification } from '../../components/notifications/notificationKinds';
 import { useOpenNotification } from '../../components/notifications/useOpenNotification';
 import { AppText, ListRow } from '../../components/ui';
@@ -27,7 +27,7 @@ export const NotificationRow = memo(function NotificationRow({ notification }) {
             title={title}
             description={description}
             tone={isRead ? 'foregroundSecondary' : undefined}
-            leading={<IconCircle icon={icon} tone={isRead ? 'neutral' : tone} />}
+            leading={<IconTile icon={icon} tone={isRead ? 'neutral' : tone} />}
             trailing={<View style={[styles.dot, !isRead && styles.unreadDot]} />}
             hasChevron={false}
             onPress={() => openNotification(notification)}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { SkillsField } from '../../../components/skills/SkillsField';
 import { AppText, ChipField, FormField, Separator } from '../../../components/ui';
 import { useEnumOptions } from '../../../hooks/useEnumOptions';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
 import { DIGITS_CONSTRAINTS } from '../../../utils/numberFields';
-import { TaughtSkillsField } from './TaughtSkillsField';
 
 function GroupTitle({ title }) {
     return (
@@ -74,7 +74,8 @@ export function EbookFields({ control }) {
             <FormField {...bindField('isFree')} component={ChipField} options={priceOptions} />
             <FormField
                 {...bindField('skills')}
-                component={TaughtSkillsField}
+                component={SkillsField}
+                maxCount={CONSTRAINTS.EbookRequest.skills.maxItems}
                 hint={t('editor.hints.skills')}
             />
             <FormField {...bindField('keywords')} hint={t('editor.hints.keywords')} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconCircle } from '../../../components/notifications/IconCircle';
+import { IconTile } from '../../../components/app/IconTile';
 import { AppText, ListRow } from '../../../components/ui';
 import { formatDateTime, joinDetails } from '../../../utils/formatting';
 
@@ -17,7 +17,7 @@ export function ModerationRecordRow({ record }) {
     return (
         <ListRow
             title={t(`ModerationAction.${record.action}`)}
-            leading={<IconCircle {...ICONS_BY_ACTION[record.action]} />}
+            leading={<IconTile {...ICONS_BY_ACTION[record.action]} />}
         >
             <AppText variant="secondary" numberOfLines={2}>
                 {joinDetails(record.authorNickname ?? t('deletedUser'), record.excerpt)}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SkillBadges } from '../../../components/resume/SkillBadges';
+import { SkillBadges } from '../../../components/skills/SkillBadges';
 import { AppText, IconButton, Touchable, VStack } from '../../../components/ui';
 import { useSkills } from '../../../hooks/useSkills';
 import { createStyles, spacing } from '../../../theme';

@@ -1,5 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SkillsField } from '../../../components/skills/SkillsField';
 import { ChipField, DateTimeField, FormField, InlineBanner } from '../../../components/ui';
 import { useEnumOptions } from '../../../hooks/useEnumOptions';
 import { useKstToday } from '../../../hooks/useKstToday';
@@ -9,7 +10,6 @@ import { parseAmount } from '../../../utils/numberFields';
 import { formatPay } from '../../../utils/postingFormatting';
 import { FormSection } from '../FormSection';
 import { findDiscriminatoryPhrases } from './discriminatoryWording';
-import { SkillsField } from './SkillsField';
 
 const EXPERIENCE_YEAR_OPTIONS = [0, 1, 2, 3, 5, 7, 10];
 const AMOUNT_CONSTRAINTS = { pattern: '^[0-9][0-9,]*$' };
@@ -117,7 +117,12 @@ export function PostingFields() {
             </FormSection>
             <FormSection title={t('editor.sections.details')}>
                 <WordingField name="description" multiline />
-                <PostingField name="tags" component={SkillsField} hint={t('editor.hints.tags')} />
+                <PostingField
+                    name="tags"
+                    component={SkillsField}
+                    maxCount={CONSTRAINTS.PostingRequest.tags.maxItems}
+                    hint={t('editor.hints.tags')}
+                />
                 <PostingField
                     name="benefits"
                     component={ChipField}

@@ -16,7 +16,11 @@ export function ContentReportSheet({ reference, isOpen, onClose }) {
             title={t(`report.titles.${reference.targetType}`)}
             description={t('report.description')}
             reasonOptions={useEnumOptions('ContentReportReason')}
-            noteConstraints={CONSTRAINTS.ContentReportRequest.note}
+            noteField={{
+                name: 'note',
+                label: t('report.note'),
+                constraints: CONSTRAINTS.ContentReportRequest.note,
+            }}
             onSend={sendReport}
             onClose={onClose}
         />

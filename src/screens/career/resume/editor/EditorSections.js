@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { SkillBadges } from '../../../../components/resume/SkillBadges';
+import { SkillBadges } from '../../../../components/skills/SkillBadges';
 import { AppText, ListRow, ListSection, SwitchRow, VStack } from '../../../../components/ui';
 import { selectReview } from '../../../../store/resumeDraft';
 import { editItem } from '../../../../utils/resumeDraft';

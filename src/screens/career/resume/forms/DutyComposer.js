@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { SkillChoices } from '../../../../components/skills/SkillChoices';
 import { ActionButton, BottomSheet } from '../../../../components/ui';
 import { useSkills } from '../../../../hooks/useSkills';
 import { appendDutyLines } from '../../../../utils/resumeDuties';
 import { DUTY_SKILL_KINDS } from '../../../../utils/resumeSkills';
-import { SkillChoices } from './SkillChoices';
 
 /** Drafts duties from ticked skills. For empty duties, the ticks start as resumeSkills. */
 export function DutyComposer({ duties, resumeSkills, onChange }) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { SkillChoices } from '../../../../components/skills/SkillChoices';
 import {
     AppText,
     FormInput,
@@ -12,7 +13,6 @@ import { useState } from 'react';
 import { toggleItem } from '../../../../utils/collections';
 import { addSkills, RESUME_SKILL_KINDS } from '../../../../utils/resumeSkills';
 import { DraftField, DraftForm } from './DraftForm';
-import { SkillChoices } from './SkillChoices';
 
 const NO_TYPING = { text: '', addedSkills: [] };
 

@@ -1,12 +1,13 @@
 import { radii, useTheme } from '../../theme';
 import { AppIcon, VStack } from '../ui';
 
-export function IconCircle({ icon, tone = 'neutral', size = 40 }) {
+/** An icon on the tint of tone. It is a circle unless radius is given. */
+export function IconTile({ icon, tone = 'neutral', size = 40, radius = radii.pill }) {
     const { colors } = useTheme();
     const shape = {
         width: size,
         height: size,
-        borderRadius: radii.pill,
+        borderRadius: radius,
         backgroundColor: colors[`${tone}Tint`],
     };
     return (

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ChipField } from '../../../../components/ui';
-import { useSkills } from '../../../../hooks/useSkills';
+import { ChipField } from '../ui';
+import { useSkills } from '../../hooks/useSkills';
 
 /** One group of chips per skill kind. value lists the ticked ids, and its other entries are kept. */
 export function SkillChoices({ kinds, value, onChange }) {
-    const { t } = useTranslation('resume');
+    const { t } = useTranslation();
     const { listSkillOptions } = useSkills();
     return kinds.map(kind => (
         <ChipField
