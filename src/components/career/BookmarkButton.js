@@ -12,10 +12,7 @@ export function BookmarkButton({ postingId, size, style }) {
             label={t(isSaved ? 'saved.remove' : 'saved.add')}
             size={size}
             style={style}
-            // The update is optimistic, so the button does not wait for the request.
-            onPress={() => {
-                toggleSaved();
-            }}
+            onPress={toggleSaved}
         />
     );
 }

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { generatedApi } from '../../services/generated/endpoints';
-import { showErrorToast } from '../../services/toast.service';
+import { sendOptimisticMutation } from '../../store/optimisticMutation';
 import { toggleItem } from '../../utils/collections';
 
 const { getSavedPostingIds, savePosting, unsavePosting } = generatedApi.endpoints;
@@ -13,18 +13,15 @@ export function useBookmark(postingId) {
         state => selectSavedIdsQuery(state).data?.postingIds.includes(postingId) ?? false,
     );
 
-    async function toggleSaved() {
-        const optimisticUpdate = dispatch(
-            generatedApi.util.updateQueryData(getSavedPostingIds.name, undefined, saved => {
-                saved.postingIds = toggleItem(saved.postingIds, postingId);
+    function toggleSaved() {
+        dispatch(
+            sendOptimisticMutation({
+                query: getSavedPostingIds,
+                updateData: ({ postingIds }) => ({ postingIds: toggleItem(postingIds, postingId) }),
+                mutation: isSaved ? unsavePosting : savePosting,
+                mutationArguments: { postingId },
             }),
         );
-        const endpoint = isSaved ? unsavePosting : savePosting;
-        const { error } = await dispatch(endpoint.initiate({ postingId }, { track: false }));
-        if (error) {
-            optimisticUpdate.undo();
-            showErrorToast(error);
-        }
     }
 
     return [isSaved, toggleSaved];

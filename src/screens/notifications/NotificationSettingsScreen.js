@@ -2,30 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ListRow, ListSection, QueryContent, ScreenLayout, SwitchRow } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import {
-    generatedApi,
-    useGetNotificationTogglesQuery,
-    useUpdateNotificationTogglesMutation,
-} from '../../services/generated/endpoints';
-import { showErrorToast } from '../../services/toast.service';
+import { generatedApi, useGetNotificationTogglesQuery } from '../../services/generated/endpoints';
+import { sendOptimisticMutation } from '../../store/optimisticMutation';
 
 function ToggleRow({ name, icon, toggles }) {
     const { t } = useTranslation('notifications');
     const dispatch = useDispatch();
     const { role } = useCurrentUser();
-    const [updateToggles] = useUpdateNotificationTogglesMutation();
 
-    async function saveToggle(value) {
-        const optimisticUpdate = dispatch(
-            generatedApi.util.updateQueryData('getNotificationToggles', undefined, cached => {
-                cached[name] = value;
+    function saveToggle(value) {
+        dispatch(
+            sendOptimisticMutation({
+                query: generatedApi.endpoints.getNotificationToggles,
+                updateData: cached => ({ ...cached, [name]: value }),
+                mutation: generatedApi.endpoints.updateNotificationToggles,
+                mutationArguments: { notificationTogglesRequest: { [name]: value } },
             }),
         );
-        const { error } = await updateToggles({ notificationTogglesRequest: { [name]: value } });
-        if (error) {
-            optimisticUpdate.undo();
-            showErrorToast(error);
-        }
     }
 
     return (

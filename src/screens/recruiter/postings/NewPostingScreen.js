@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, InlineBanner } from '../../../components/ui';
+import { useFormChange } from '../../../hooks/useFormChange';
 import { useStoredValue } from '../../../hooks/useStoredValue';
 import { PostingFormLayout } from './PostingFormLayout';
 import { buildDefaultValues, POSTING_DRAFT_KEY } from './postingFormValues';
@@ -16,11 +17,8 @@ export function NewPostingScreen() {
     const form = useForm({ defaultValues: draft ?? addIdempotencyKey(buildDefaultValues()) });
     const publishPosting = usePublishPosting(form);
 
-    useEffect(() => {
-        // The store freezes its state, so it receives a copy of the form's values.
-        const subscription = form.watch(values => setDraft(JSON.parse(JSON.stringify(values))));
-        return subscription.unsubscribe;
-    }, [form, setDraft]);
+    // The store freezes its state, so it receives a copy of the form's values.
+    useFormChange(form, values => setDraft(JSON.parse(JSON.stringify(values))));
 
     async function publishDraft(values) {
         await publishPosting(values);

@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDraft } from '../../../components/together/useDraft';
 import { AppIcon, AppText, ConfirmSheet, HStack, TextButton, VStack } from '../../../components/ui';
+import { useFormChange } from '../../../hooks/useFormChange';
 import { useCreatePostMutation } from '../../../services/generated/endpoints';
 import { showToast } from '../../../services/toast.service';
 import { PostForm } from './PostForm';
@@ -33,14 +34,7 @@ export function NewPostScreen({ navigation, route }) {
     const hasDraftText = Boolean(draft?.values.title || draft?.values.body);
     const emptyValues = { category: route.params?.category ?? '', title: '', body: '' };
     const form = useForm({ defaultValues: hasDraftText ? draft.values : emptyValues });
-    useEffect(
-        () =>
-            form.subscribe({
-                formState: { values: true },
-                callback: ({ values }) => saveDraft(values),
-            }),
-        [form, saveDraft],
-    );
+    useFormChange(form, saveDraft);
 
     async function publishPost(values) {
         const newPostRequest = { ...values, clientId: draft.clientId };

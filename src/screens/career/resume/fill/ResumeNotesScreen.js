@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import {
     ActionButton,
@@ -11,6 +10,7 @@ import {
     ScreenLayout,
     VStack,
 } from '../../../../components/ui';
+import { useFormChange } from '../../../../hooks/useFormChange';
 import { useFormSubmit } from '../../../../hooks/useFormSubmit';
 import { useStoredValue } from '../../../../hooks/useStoredValue';
 import { CONSTRAINTS } from '../../../../services/generated/schemas';
@@ -23,11 +23,7 @@ export function ResumeNotesScreen({ navigation }) {
     const styles = useStyles();
     const [storedNotes = '', setStoredNotes] = useStoredValue(NOTES_KEY);
     const form = useForm({ defaultValues: { text: storedNotes } });
-    const { watch } = form;
-    useEffect(
-        () => watch(({ text }) => setStoredNotes(text || undefined)).unsubscribe,
-        [setStoredNotes, watch],
-    );
+    useFormChange(form, ({ text }) => setStoredNotes(text || undefined));
 
     const submitNotes = useFormSubmit(form, async ({ text }) => {
         await dispatch(startFill({ text }));
