@@ -47,7 +47,7 @@ export function isEmptyDraft(draft) {
 }
 
 /** Returns the paths of all items in the editor's order. */
-export function listItemPaths(draft) {
+function listItemPaths(draft) {
     const rowPaths = ROW_LISTS.flatMap(name => draft[name].map(row => `${name}.${row.id}`));
     return [...TEXT_FIELDS, 'newGraduate', ...rowPaths, 'skills'];
 }

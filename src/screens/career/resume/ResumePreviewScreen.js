@@ -12,7 +12,9 @@ import {
 } from '../../../components/ui';
 import { useGetResumeQuery } from '../../../services/generated/endpoints';
 import { isEmptyDraft } from '../../../utils/resumeDraft';
-import { useExperienceMonthCount, useResumeDraft, useResumeStatus } from './useResumeDraft';
+import { useExperienceMonthCount } from './useExperienceMonthCount';
+import { useResumeDraft } from './useResumeDraft';
+import { useResumeStatus } from './useResumeStatus';
 import { useShareResumePdf } from './useShareResumePdf';
 
 function PreviewBody({ savedResume }) {

@@ -7,7 +7,8 @@ import { showToast } from '../../../../services/toast.service';
 import { saveDraft } from '../../../../store/resumeDraft';
 import { createStyles } from '../../../../theme';
 import { findNextMarkedPath, getItemPath } from '../../../../utils/resumeDraft';
-import { useResumeDraft, useResumeStatus } from '../useResumeDraft';
+import { useResumeDraft } from '../useResumeDraft';
+import { useResumeStatus } from '../useResumeStatus';
 
 export function EditorFooter({ savedResume, onScrollTo }) {
     const { t } = useTranslation('resume');

@@ -10,7 +10,8 @@ import { formatExperienceTitle, formatPeriod } from '../../../../utils/resumeFor
 import { getFieldConstraints } from '../../../../utils/resumeValidation';
 import { ScrollTarget } from '../ScrollTarget';
 import { SkillSuggestions } from '../SkillSuggestions';
-import { useExperienceMonthCount, useResumeDraft } from '../useResumeDraft';
+import { useExperienceMonthCount } from '../useExperienceMonthCount';
+import { useResumeDraft } from '../useResumeDraft';
 import { EditorItem, FieldErrorText } from './EditorItem';
 
 function TextItem({ field, screenName, isNeeded }) {

@@ -13,7 +13,9 @@ import { useCurrentUser } from '../../../../hooks/useCurrentUser';
 import { createStyles } from '../../../../theme';
 import { joinDetails } from '../../../../utils/formatting';
 import { formatExperienceLength } from '../../../../utils/resumeFormatting';
-import { useExperienceMonthCount, useResumeDraft, useResumeStatus } from '../useResumeDraft';
+import { useExperienceMonthCount } from '../useExperienceMonthCount';
+import { useResumeDraft } from '../useResumeDraft';
+import { useResumeStatus } from '../useResumeStatus';
 
 export function ResumeStatusCard({ savedResume }) {
     const { t } = useTranslation('resume');
