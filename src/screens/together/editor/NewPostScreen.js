@@ -55,7 +55,7 @@ export function NewPostScreen({ navigation, route }) {
             <ConfirmSheet
                 isOpen={isDiscarding}
                 title={t('editor.discardTitle')}
-                confirmLabel={t('editor.discardConfirm')}
+                confirmLabel={t('actions.discard')}
                 cancelLabel={t('discard.cancel')}
                 isDestructive
                 onConfirm={() => form.reset(emptyValues)}

@@ -25,7 +25,7 @@ export function DiscardDraftButton() {
                 isOpen={isConfirming}
                 title={t('discard.title')}
                 description={t('editor.discardDescription')}
-                confirmLabel={t('discard.confirm')}
+                confirmLabel={t('actions.discard')}
                 cancelLabel={t('discard.cancel')}
                 isDestructive
                 onConfirm={() => dispatch(discardDraft())}
