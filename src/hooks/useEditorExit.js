@@ -1,18 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { showToast } from '../services/toast.service';
-
-/** Returns [isExiting, exitScreen]. Going back waits for the render that lifts DiscardGuard. */
-export function useScreenExit() {
-    const navigation = useNavigation();
-    const [isExiting, setIsExiting] = useState(false);
-    useEffect(() => {
-        if (isExiting) {
-            navigation.goBack();
-        }
-    }, [isExiting, navigation]);
-    return [isExiting, () => setIsExiting(true)];
-}
+import { useScreenExit } from './useScreenExit';
 
 /**
  * Returns hasChanges for the DiscardGuard of form, and exitEditor(message), which lifts the guard

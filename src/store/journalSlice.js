@@ -13,7 +13,7 @@ import { getMonth } from '../utils/calendarMonth';
 export const PROJECTS_PARTITION_KEY = 'projects';
 
 /** Records are partitioned by month, so that a save copies one month instead of the history. */
-export function getPartitionKey(content) {
+function getPartitionKey(content) {
     return content.kind === 'project' ? PROJECTS_PARTITION_KEY : getMonth(content.date);
 }
 

@@ -3,7 +3,7 @@ import { CONSTRAINTS } from '../services/generated/schemas';
 
 export const MAX_ENTRY_LENGTH = 200;
 export const MAX_PHOTO_COUNT = CONSTRAINTS.EntryContent.photoKeys.maxItems;
-export const MAX_STICKER_COUNT = CONSTRAINTS.EntryContent.stickers.maxItems;
+const MAX_STICKER_COUNT = CONSTRAINTS.EntryContent.stickers.maxItems;
 
 /** Returns the field error that makes an entry's body invalid, or null. */
 export function findEntryViolation({ text, stickers }) {

@@ -10,7 +10,7 @@ export function buildQuestion(number, overrides = {}) {
     };
 }
 
-export function buildAnswerResult(selectedIndex) {
+function buildAnswerResult(selectedIndex) {
     return {
         selectedIndex,
         answerIndex: 3,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { LegalPageRow } from '../../components/auth/LegalPageRow';
 import { AppText, ListRow, ListSection, Monogram, ScreenLayout, VStack } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { usePublicPages } from '../../hooks/usePublicPages';
 import { useRegions } from '../../hooks/useRegions';
 import { joinDetails } from '../../utils/formatting';
 import { LanguageRow } from './LanguageRow';
@@ -12,7 +12,6 @@ export function SettingsScreen({ navigation }) {
     const { t } = useTranslation('settings');
     const user = useCurrentUser();
     const { getFullRegionName } = useRegions();
-    const { openLegalPage } = usePublicPages();
     const isJobSeeker = user.role !== 'recruiter';
 
     const renderLink = (routeName, icon, titleKey) => (
@@ -53,16 +52,8 @@ export function SettingsScreen({ navigation }) {
                 {renderLink('SignedInDevices', 'cellphone-link', 'devices.title')}
             </ListSection>
             <ListSection title={t('sections.about')}>
-                <ListRow
-                    icon="file-document-outline"
-                    title={t('legal.terms')}
-                    onPress={() => openLegalPage('terms')}
-                />
-                <ListRow
-                    icon="shield-lock-outline"
-                    title={t('legal.privacy')}
-                    onPress={() => openLegalPage('privacy')}
-                />
+                <LegalPageRow pageName="terms" />
+                <LegalPageRow pageName="privacy" />
                 {renderLink('Credits', 'heart-outline', 'credits.title')}
             </ListSection>
             <ListSection>

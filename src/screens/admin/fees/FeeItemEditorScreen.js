@@ -25,6 +25,7 @@ import {
 import { CONSTRAINTS } from '../../../services/generated/schemas';
 import { getProcedureNames } from '../../../utils/feeRates';
 import { joinDetails } from '../../../utils/formatting';
+import { parseAmount } from '../../../utils/numberFields';
 
 // The amount is typed as text, with or without thousands separators.
 const AMOUNT_CONSTRAINTS = { minLength: 1, pattern: '^(\\d+|\\d{1,3}(,\\d{3})+)$' };
@@ -55,7 +56,7 @@ function FeeItemForm({ title, procedure, item }) {
     });
 
     const submitItem = useFormSubmit(form, async values => {
-        const body = { ...values, amountKrw: Number(values.amountKrw.replace(/,/g, '')) };
+        const body = { ...values, amountKrw: parseAmount(values.amountKrw) };
         const request = item
             ? updateItem({ itemId: item.id, feeItemRequest: body })
             : createItem({ feeRow: body });

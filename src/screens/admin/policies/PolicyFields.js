@@ -1,21 +1,8 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField, FormField, ListSection, SwitchRow } from '../../../components/ui';
+import { SwitchField } from '../../../components/app/SwitchField';
+import { DateTimeField, FormField, ListSection } from '../../../components/ui';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
 import { createStyles } from '../../../theme';
-
-function SwitchField({ control, name }) {
-    const { t } = useTranslation('policies');
-    const { field } = useController({ control, name });
-    return (
-        <SwitchRow
-            title={t(`fields.${name}`)}
-            description={t(`hints.${name}`)}
-            value={field.value}
-            onChange={field.onChange}
-        />
-    );
-}
 
 export function PolicyFields({ control }) {
     const { t } = useTranslation('policies');
@@ -37,8 +24,18 @@ export function PolicyFields({ control }) {
             />
             <FormField {...bindField('effectiveFrom')} component={DateTimeField} />
             <ListSection>
-                <SwitchField control={control} name="isMonthOnly" />
-                <SwitchField control={control} name="isAnnouncedOnly" />
+                <SwitchField
+                    control={control}
+                    name="isMonthOnly"
+                    title={t('fields.isMonthOnly')}
+                    description={t('hints.isMonthOnly')}
+                />
+                <SwitchField
+                    control={control}
+                    name="isAnnouncedOnly"
+                    title={t('fields.isAnnouncedOnly')}
+                    description={t('hints.isAnnouncedOnly')}
+                />
             </ListSection>
             <FormField {...bindField('sourceName')} />
             <FormField

@@ -1,5 +1,5 @@
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SwitchField } from '../../../components/app/SwitchField';
 import {
     AppText,
     Card,
@@ -7,7 +7,6 @@ import {
     FormField,
     InlineBanner,
     ListSection,
-    SwitchRow,
 } from '../../../components/ui';
 import { useEnumOptions } from '../../../hooks/useEnumOptions';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
@@ -71,14 +70,6 @@ export function AnswerFields({ control }) {
         value: index,
         label: t('editor.option', { number }),
     }));
-    const renderPublishedSwitch = ({ field }) => (
-        <SwitchRow
-            title={t('bank.published')}
-            description={t('editor.publishedHint')}
-            value={field.value}
-            onChange={field.onChange}
-        />
-    );
     return (
         <>
             <FormField
@@ -105,7 +96,12 @@ export function AnswerFields({ control }) {
                 isRequired
             />
             <ListSection>
-                <Controller control={control} name="isPublished" render={renderPublishedSwitch} />
+                <SwitchField
+                    control={control}
+                    name="isPublished"
+                    title={t('bank.published')}
+                    description={t('editor.publishedHint')}
+                />
             </ListSection>
         </>
     );

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ChoiceRow, InlineBanner, ListRow, ListSection } from '../../../components/ui';
-import { usePublicPages } from '../../../hooks/usePublicPages';
+import { LegalPageRow } from '../../../components/auth/LegalPageRow';
+import { ChoiceRow, InlineBanner, ListSection } from '../../../components/ui';
 
 export function ConsentStep({ answers, onChange }) {
     const { t } = useTranslation('onboarding');
-    const { openLegalPage } = usePublicPages();
     return (
         <>
             <ListSection>
@@ -20,16 +19,8 @@ export function ConsentStep({ answers, onChange }) {
                 ))}
             </ListSection>
             <ListSection title={t('consent.documents')}>
-                <ListRow
-                    icon="file-document-outline"
-                    title={t('legal.terms')}
-                    onPress={() => openLegalPage('terms')}
-                />
-                <ListRow
-                    icon="shield-lock-outline"
-                    title={t('legal.privacy')}
-                    onPress={() => openLegalPage('privacy')}
-                />
+                <LegalPageRow pageName="terms" />
+                <LegalPageRow pageName="privacy" />
             </ListSection>
             <InlineBanner
                 tone="brand"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { IconButton } from '../../../components/ui';
 import { generatedApi } from '../../../services/generated/endpoints';
-import { showErrorToast } from '../../../services/toast.service';
+import { sendOptimisticMutation } from '../../../store/optimisticMutation';
 import { toggleItem } from '../../../utils/collections';
 
 const { addFavoriteFee, getFavoriteFees, removeFavoriteFee } = generatedApi.endpoints;
@@ -14,19 +14,16 @@ export function FavoriteButton({ procedureCode, style }) {
     const isFavorite = getFavoriteFees.useQueryState().data?.procedureCodes.includes(procedureCode);
 
     function toggleFavorite() {
-        const toggleCode = ({ procedureCodes }) => ({
-            procedureCodes: toggleItem(procedureCodes, procedureCode),
-        });
-        const { undo } = dispatch(
-            generatedApi.util.updateQueryData(getFavoriteFees.name, undefined, toggleCode),
+        dispatch(
+            sendOptimisticMutation({
+                query: getFavoriteFees,
+                updateData: ({ procedureCodes }) => ({
+                    procedureCodes: toggleItem(procedureCodes, procedureCode),
+                }),
+                mutation: isFavorite ? removeFavoriteFee : addFavoriteFee,
+                mutationArguments: { procedureCode },
+            }),
         );
-        const endpoint = isFavorite ? removeFavoriteFee : addFavoriteFee;
-        dispatch(endpoint.initiate({ procedureCode }, { track: false }))
-            .unwrap()
-            .catch(error => {
-                undo();
-                showErrorToast(error);
-            });
     }
 
     return (

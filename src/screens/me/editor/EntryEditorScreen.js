@@ -13,8 +13,8 @@ import {
 } from '../../../components/ui';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useScreenExit } from '../../../hooks/useEditorExit';
 import { useKstToday } from '../../../hooks/useKstToday';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { showSpeech } from '../../../store/speechSlice';
 import { createStyles, spacing } from '../../../theme';
 import { findEntryViolation, MAX_PHOTO_COUNT } from '../../../utils/entryValidation';

@@ -11,9 +11,9 @@ import {
     Separator,
     VStack,
 } from '../../../components/ui';
-import { useScreenExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useKstToday } from '../../../hooks/useKstToday';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { useServices } from '../../../hooks/useServices';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
 import { showToast } from '../../../services/toast.service';
