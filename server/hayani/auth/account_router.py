@@ -25,7 +25,8 @@ async def list_identities(user: CurrentUser, session: DatabaseSession) -> list[I
     return await service.list_identities(session, user.id)
 
 
-@router.put("/identities/{provider}", status_code=204)
+# Linking can give the user a verified email address.
+@router.put("/identities/{provider}", status_code=204, tags=["user"])
 async def link_identity(
     provider: Provider, credential: ProviderCredential, user: CurrentUser, session: DatabaseSession
 ) -> None:
