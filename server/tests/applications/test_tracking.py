@@ -6,15 +6,13 @@ from hayani.applications.models import Application
 from hayani.resumes.models import Resume
 from tests.support.career import create_application, create_posting, create_seeker_with_resume
 from tests.support.database import fetch_rows, update_row
-from tests.support.users import build_auth_headers
+from tests.support.users import sign_in_client
 
 
 @pytest.fixture
 async def seeker(client):
     """A seeker as whom client sends every request."""
-    user = await create_seeker_with_resume()
-    client.headers.update(build_auth_headers(user))
-    return user
+    return sign_in_client(client, await create_seeker_with_resume())
 
 
 def build_reply(application, reply="accepted", age=timedelta()):

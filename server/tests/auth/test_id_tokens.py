@@ -10,7 +10,7 @@ from jwt.utils import base64url_encode
 
 from dev.mock_providers.token_issuer import TokenIssuer
 from hayani.auth.models import Identity
-from hayani.core.clock import get_current_time
+from tests.support.clock import advance_clock
 from tests.support.database import fetch_rows
 from tests.support.providers import (
     MOCK_PROVIDERS,
@@ -210,7 +210,7 @@ async def test_unknown_nonce_is_rejected(client, provider):
 async def test_nonce_expires_after_10_minutes(client, provider):
     credential = await obtain_credential(client, provider)
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=10, seconds=1)):
+    with advance_clock(timedelta(minutes=10, seconds=1)):
         response = await post_credential(client, provider, credential)
 
     await assert_rejected(response, code="invalid_nonce")

@@ -9,6 +9,7 @@ from hayani.auth.models import PendingRevocation
 from hayani.auth.tasks import revoke_due_grants
 from hayani.auth.token_encryption import decrypt_token
 from hayani.core.clock import get_current_time
+from tests.support.clock import advance_clock
 from tests.support.database import fetch_rows
 from tests.support.providers import (
     MOCK_PROVIDERS,
@@ -85,7 +86,7 @@ async def test_failed_revocation_is_retried(client, provider_transport, stub):
     await revoke_due_grants()
     provider_transport.stubs.clear()
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=3)):
+    with advance_clock(timedelta(minutes=3)):
         await revoke_due_grants()
 
     assert provider_transport.requested_paths.count(KAKAO_UNLINK_PATH) == 2

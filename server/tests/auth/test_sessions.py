@@ -1,11 +1,10 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 
 from hayani.auth.sessions import start_session
-from hayani.core.clock import get_current_time
 from hayani.core.database import open_transaction
+from tests.support.clock import advance_clock
 from tests.support.users import create_user
 
 
@@ -47,12 +46,12 @@ async def test_retired_refresh_token_revokes_the_session(client, tokens):
 
 
 async def test_access_token_expires_after_15_minutes(client, tokens):
-    with time_machine.travel(get_current_time() + timedelta(minutes=16)):
+    with advance_clock(timedelta(minutes=16)):
         assert (await fetch_user(client, tokens)).status_code == 401
 
 
 async def test_session_expires_after_60_idle_days(client, tokens):
-    with time_machine.travel(get_current_time() + timedelta(days=61)):
+    with advance_clock(timedelta(days=61)):
         assert (await refresh_tokens(client, tokens)).status_code == 401
 
 

@@ -7,12 +7,12 @@ from hayani.postings.models import Posting
 from tests.support.career import create_application, create_clinic, create_posting
 from tests.support.database import fetch_rows
 from tests.support.recruiting import POSTING_BODY, authenticate_as_clinic, get_field_error_codes
-from tests.support.users import build_auth_headers, create_admin, create_recruiter
+from tests.support.users import build_auth_headers, create_admin, create_recruiter, sign_in_client
 
 
 @pytest.fixture
 async def admin_client(client):
-    client.headers.update(build_auth_headers(await create_admin()))
+    sign_in_client(client, await create_admin())
     return client
 
 

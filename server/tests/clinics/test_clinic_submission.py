@@ -9,7 +9,7 @@ from tests.support.career import MAPO, create_clinic, create_posting
 from tests.support.database import fetch_rows
 from tests.support.media import encode_image, upload_file
 from tests.support.recruiting import get_field_error_codes
-from tests.support.users import build_auth_headers, create_recruiter, create_user
+from tests.support.users import build_auth_headers, create_recruiter, create_user, sign_in_client
 
 CONTACT_BODY = {
     "phone": "02-0123-4567",
@@ -21,9 +21,7 @@ CONTACT_BODY = {
 
 @pytest.fixture
 async def recruiter(client):
-    recruiter = await create_recruiter()
-    client.headers.update(build_auth_headers(recruiter))
-    return recruiter
+    return sign_in_client(client, await create_recruiter())
 
 
 async def submit_clinic(client, certificate_owner, **overrides):

@@ -4,8 +4,7 @@ from hayani.core.database import open_transaction
 from hayani.fees.models import FeeItem
 from hayani.fees.starter_content import import_content
 from tests.support.database import fetch_rows
-from tests.support.signed_in import sign_in_client
-from tests.support.users import create_admin, create_user
+from tests.support.users import create_admin, create_user, sign_in_client
 
 SCALING_ROW = {
     "code": "U2233",

@@ -1,11 +1,11 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 
 from hayani.core.clock import get_current_time
 from hayani.journal.tasks import purge_unused_photos
 from hayani.media.models import MediaFile
+from tests.support.clock import advance_clock
 from tests.support.database import fetch_rows, update_row
 from tests.support.journal import (
     build_entry,
@@ -30,7 +30,7 @@ async def entry(client, user, sync_journal):
 
 
 async def purge_photos_after(day_count):
-    with time_machine.travel(get_current_time() + timedelta(days=day_count)):
+    with advance_clock(timedelta(days=day_count)):
         await purge_unused_photos()
 
 

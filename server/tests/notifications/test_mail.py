@@ -3,11 +3,9 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
-import time_machine
 from sqlalchemy import delete
 
 from dev.mail_sink import get_message_text
-from hayani.core.clock import get_current_time
 from hayani.core.database import open_transaction
 from hayani.core.task_queue import celery_app, get_task_name
 from hayani.notifications import tasks
@@ -15,6 +13,7 @@ from hayani.notifications.mail_queue import DEFAULT_RETRY_PERIOD, queue_deletion
 from hayani.notifications.mail_rendering import render_message
 from hayani.notifications.models import MailTemplate, OutgoingMail
 from hayani.users.models import User
+from tests.support.clock import advance_clock
 from tests.support.database import fetch_rows
 from tests.support.notifications import (
     PARAMETERS,
@@ -25,10 +24,6 @@ from tests.support.notifications import (
 from tests.support.users import create_user
 
 ADDRESS = "chaewon@example.com"
-
-
-def advance_clock(duration):
-    return time_machine.travel(get_current_time() + duration)
 
 
 async def queue_status_mail(**user_overrides):

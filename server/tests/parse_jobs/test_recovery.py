@@ -2,13 +2,12 @@
 
 from datetime import timedelta
 
-import time_machine
-
 from hayani.core.clock import get_current_time
 from hayani.media.models import MediaFile
 from hayani.media.storage import get_file_path
 from hayani.resume_parsing import lifecycle, tasks
 from hayani.resume_parsing.models import ParseJob
+from tests.support.clock import advance_clock
 from tests.support.database import fetch_rows, update_row
 from tests.support.media import encode_image, upload_file
 from tests.support.parse_jobs import (
@@ -20,10 +19,6 @@ from tests.support.parse_jobs import (
     poll_job,
     upload_pdf,
 )
-
-
-def advance_clock(duration):
-    return time_machine.travel(get_current_time() + duration)
 
 
 async def create_job_without_message(client, seeker):

@@ -4,8 +4,7 @@ from hayani.core.database import open_transaction
 from hayani.policies.models import PolicyNote
 from hayani.policies.starter_content import import_content
 from tests.support.database import fetch_rows
-from tests.support.signed_in import sign_in_client
-from tests.support.users import create_admin
+from tests.support.users import create_admin, sign_in_client
 
 NOTE_BODY = {
     "title": "종별가산율 개편",

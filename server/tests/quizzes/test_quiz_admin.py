@@ -16,8 +16,7 @@ from tests.support.quizzes import (
     create_questions,
     create_quiz,
 )
-from tests.support.signed_in import sign_in_client
-from tests.support.users import create_admin
+from tests.support.users import create_admin, sign_in_client
 
 
 @pytest.fixture(autouse=True)

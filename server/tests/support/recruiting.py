@@ -3,7 +3,7 @@
 from hayani.notifications.models import Notification
 from tests.support.career import create_clinic
 from tests.support.database import fetch_rows
-from tests.support.users import build_auth_headers, create_recruiter
+from tests.support.users import create_recruiter, sign_in_client
 
 POSTING_BODY = {
     "idempotencyKey": "draft-1",
@@ -25,7 +25,7 @@ POSTING_BODY = {
 async def authenticate_as_clinic(client, **clinic_overrides):
     """Create a clinic whose recruiter sends every request of client."""
     recruiter = await create_recruiter()
-    client.headers.update(build_auth_headers(recruiter))
+    sign_in_client(client, recruiter)
     return await create_clinic(recruiter, **clinic_overrides)
 
 

@@ -28,3 +28,9 @@ def build_access_token(user):
 
 def build_auth_headers(user):
     return {"Authorization": f"Bearer {build_access_token(user)}"}
+
+
+def sign_in_client(client, user):
+    """Send every later request of client as user, and return user."""
+    client.headers.update(build_auth_headers(user))
+    return user

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef, openTabSection } from '../../navigation/navigationRef';
 import { createJournalServer } from './journalServer';
 import { mockApi, renderApp } from './renderApp';
@@ -15,10 +15,6 @@ export async function renderMeTab({ section = 'home', contents = [], ...options 
     const { adapters } = await renderApp(options);
     await act(async () => openTabSection('Me', section));
     return { adapters, server };
-}
-
-export async function pressControl(name, role = 'button') {
-    await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export async function openFeed() {

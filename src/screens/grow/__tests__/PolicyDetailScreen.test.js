@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildPolicyNote } from '../../../__tests__/support/growData';
+import { pressControl } from '../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../__tests__/support/renderApp';
 import { getKstDate, shiftDate } from '../../../utils/kstDate';
 import { PolicyDetailScreen } from '../policies/PolicyDetailScreen';
@@ -51,7 +52,7 @@ test.each([
 test('shares the title, date and source', async () => {
     const { adapters } = await renderNote();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+    await pressControl('Share');
 
     expect(adapters.share.shareText).toHaveBeenCalledWith(
         'Dental fees rise\nFrom 1 Jan 2025\nhttps://example.com/release',

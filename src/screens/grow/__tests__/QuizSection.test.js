@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildDailyQuiz } from '../../../__tests__/support/growData';
+import { pressControl } from '../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../__tests__/support/renderApp';
 import { QuizSection } from '../quiz/QuizSection';
 
@@ -54,7 +55,7 @@ test('shows the results after the feedback of the last question', async () => {
     await renderScreen(QuizSection);
     await checkOption('Gracey 13/14');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'See results' }));
+    await pressControl('See results');
 
     expect(await screen.findByText('4 of 5 correct')).toBeOnTheScreen();
 });

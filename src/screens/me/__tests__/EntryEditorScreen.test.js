@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildEntry } from '../../../__tests__/support/journalData';
-import { openFeed, pressControl, renderMeTab } from '../../../__tests__/support/renderJournal';
+import { pressControl } from '../../../__tests__/support/pressControl';
+import { openFeed, renderMeTab } from '../../../__tests__/support/renderJournal';
 
 jest.mock('../../../utils/logger');
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildDailyGoal, buildProject } from '../../../__tests__/support/journalData';
-import { pressControl, renderMeTab } from '../../../__tests__/support/renderJournal';
+import { pressControl } from '../../../__tests__/support/pressControl';
+import { renderMeTab } from '../../../__tests__/support/renderJournal';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { getKstDate, shiftDate } from '../../../utils/kstDate';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../__tests__/support/pressControl';
 import { mockApi } from '../../../__tests__/support/renderApp';
-import { CHARACTER, pressControl, renderMeTab } from '../../../__tests__/support/renderJournal';
+import { CHARACTER, renderMeTab } from '../../../__tests__/support/renderJournal';
 import { OUTFITS_BY_OCCUPATION } from '../../../assets/character/outfits';
 import { ENUMS } from '../../../services/generated/schemas';
 import { buildKstInstant } from '../../../utils/kstDate';

@@ -26,7 +26,7 @@ test.each(ENUMS.NotificationKind)('%s has a title and opens a registered screen'
     expect(routeNames.filter(name => name !== 'Inbox')).toContain(routeName);
 });
 
-test('a pressed item opens its screen and is marked as read', async () => {
+test('a pressed item opens its screen', async () => {
     mockApi.onGet('/notifications').reply(200, buildPage([notification]));
     const { onNavigate } = await renderScreen(InboxScreen);
 
@@ -35,6 +35,14 @@ test('a pressed item opens its screen and is marked as read', async () => {
     expect(onNavigate).toHaveBeenCalledWith('ApplicationDetail', {
         applicationId: 'application-1',
     });
+});
+
+test('a pressed item is marked as read', async () => {
+    mockApi.onGet('/notifications').reply(200, buildPage([notification]));
+    await renderScreen(InboxScreen);
+
+    await userEvent.press(await screen.findByText("You're invited to an interview"));
+
     expect(mockApi.history.post[0].url).toBe('/notifications/notification-1/read');
 });
 

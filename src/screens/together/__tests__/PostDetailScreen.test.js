@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildComment, buildPost } from '../../../__tests__/support/communityData';
+import { pressControl } from '../../../__tests__/support/pressControl';
 import { buildUser } from '../../../__tests__/support/referenceData';
 import { buildPage, mockApi, renderScreen } from '../../../__tests__/support/renderApp';
 import * as authorFormatting from '../../../components/together/authorFormatting';
@@ -18,7 +19,6 @@ async function renderPost(options) {
     return result;
 }
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const enterComment = text => fireEvent.changeText(screen.getByLabelText('Add a comment'), text);
 
 /** Keeps the like request pending until the returned function is called with its response. */
@@ -35,11 +35,20 @@ beforeEach(() => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-test('a like shows before the response and rolls back on failure', async () => {
+test('a like shows before the response', async () => {
+    deferLikeResponse();
+    await renderPost();
+
+    await pressControl('Like, 4 likes');
+
+    expect(await screen.findByRole('button', { name: 'Remove like, 5 likes' })).toBeOnTheScreen();
+});
+
+test('a like rolls back on failure', async () => {
     const sendResponse = deferLikeResponse();
     await renderPost();
 
-    await pressButton('Like, 4 likes');
+    await pressControl('Like, 4 likes');
     await screen.findByRole('button', { name: 'Remove like, 5 likes' });
     await sendResponse(503, { code: 'service_unavailable' });
 
@@ -51,8 +60,8 @@ test('a second tap is sent only after the first request has settled', async () =
     mockApi.onDelete(`${POST_PATH}/like`).reply(200, { isLiked: false, likeCount: 7 });
     await renderPost();
 
-    await pressButton('Like, 4 likes');
-    await pressButton('Remove like, 5 likes');
+    await pressControl('Like, 4 likes');
+    await pressControl('Remove like, 5 likes');
     expect(mockApi.history.delete).toHaveLength(0);
     await sendResponse(200, { isLiked: true, likeCount: 8 });
 
@@ -85,11 +94,11 @@ test.each([
     mockApi.onPost(`${POST_PATH}/comments`).networkError();
     await renderPost();
     enterComment('Hello');
-    await pressButton('Send comment');
+    await pressControl('Send comment');
     await screen.findByRole('button', { name: 'Send comment', busy: false });
 
     enterComment(text);
-    await pressButton('Send comment');
+    await pressControl('Send comment');
 
     const clientIds = mockApi.history.post.map(request => JSON.parse(request.data).clientId);
     expect([clientIds.length, new Set(clientIds).size]).toEqual([2, keyCount]);
@@ -118,10 +127,10 @@ test('reports a comment with the chosen reason', async () => {
     mockApi.onPost('/reports').reply(204, '');
     await renderPost();
 
-    await pressButton("Options for mintfloss's comment");
-    await pressButton('Report');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Insults or harassment' }));
-    await pressButton('Send report');
+    await pressControl("Options for mintfloss's comment");
+    await pressControl('Report');
+    await pressControl('Insults or harassment', 'radio');
+    await pressControl('Send report');
 
     await waitFor(() => expect(mockApi.history.post).toHaveLength(1));
     expect(JSON.parse(mockApi.history.post[0].data)).toEqual({
@@ -135,7 +144,7 @@ test('reports a comment with the chosen reason', async () => {
 test('shares the title and a link to the post', async () => {
     const { adapters } = await renderPost();
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(adapters.share.shareText).toHaveBeenCalledWith(
         `${post.title}\nhttp://api.test/open/posts/${post.id}`,

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildPost } from '../../../__tests__/support/communityData';
+import { pressControl } from '../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../__tests__/support/renderApp';
 import { EditPostScreen } from '../editor/EditPostScreen';
 import { NewPostScreen } from '../editor/NewPostScreen';
@@ -11,8 +12,6 @@ async function enterText(label, text) {
     await act(async () => fireEvent.changeText(input, text));
 }
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
-
 async function restartComposer({ storage }) {
     screen.unmount();
     await renderScreen(NewPostScreen, { adapters: { storage } });
@@ -21,7 +20,7 @@ async function restartComposer({ storage }) {
 test('an empty post marks its three fields and sends nothing', async () => {
     await renderScreen(NewPostScreen);
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(await screen.findAllByText('This is required.')).toHaveLength(3);
     expect(mockApi.history.post).toHaveLength(0);
@@ -33,7 +32,7 @@ test('posting offline says so and keeps the draft', async () => {
     await enterText('Title', post.title);
     await enterText('Text', post.body);
 
-    await pressButton('Publish');
+    await pressControl('Publish');
     await screen.findByText("You're offline.");
     await restartComposer(adapters);
 
@@ -45,8 +44,8 @@ test('a discarded draft does not return', async () => {
     const { adapters } = await renderScreen(NewPostScreen);
     await enterText('Title', post.title);
 
-    await pressButton('Discard draft');
-    await pressButton('Discard');
+    await pressControl('Discard draft');
+    await pressControl('Discard');
     await restartComposer(adapters);
 
     expect(screen.queryByDisplayValue(post.title)).toBeNull();
@@ -58,7 +57,7 @@ test('an edit sends the changed text with the unchanged fields', async () => {
     await renderScreen(EditPostScreen, { params: { postId: post.id } });
 
     await enterText('Text', 'Solved.');
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(JSON.parse(mockApi.history.put[0].data)).toEqual({
         category: post.category,

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildEbook } from '../../../../__tests__/support/ebookData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { CollectionEditorScreen } from '../CollectionEditorScreen';
 import { CurationScreen } from '../CurationScreen';
@@ -10,7 +11,6 @@ const pick = { ebook, openCount: 0, saveCount: 0, reportCount: 1 };
 const ebooks = [ebook, buildEbook({ id: 'ebook-2', title: 'Microbiology' })];
 const collections = ['A', 'B'].map(id => ({ id, title: id, description: '', ebooks }));
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 const getSentBody = () => JSON.parse(mockApi.history.put[0].data);
 const renderEbookEditor = () => renderScreen(EbookEditorScreen, { params: { ebookId: ebook.id } });
@@ -25,7 +25,7 @@ beforeEach(() => {
 test('Unpublish saves the pick as not published', async () => {
     await renderEbookEditor();
 
-    await pressButton('Unpublish');
+    await pressControl('Unpublish');
 
     expect(getSentBody()).toMatchObject({ title: ebook.title, year: 2024, isPublished: false });
 });
@@ -34,7 +34,7 @@ test('sends each non-empty line as a learning point', async () => {
     await renderEbookEditor();
     await fillField('What readers will learn (optional)', 'Probing \n\nCharting');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(getSentBody().learningPoints).toEqual(['Probing', 'Charting']);
 });
@@ -43,7 +43,7 @@ test('refuses a link that is not http or https before sending it', async () => {
     await renderEbookEditor();
     await fillField('Link', 'ftp://books.example');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(/starts with http/)).toBeOnTheScreen();
     expect(mockApi.history.put).toEqual([]);
@@ -55,10 +55,10 @@ test('dismissing the link reports keeps typed text', async () => {
     mockApi
         .onGet(`/admin/ebooks/${ebook.id}`)
         .reply(200, { ...pick, openCount: 77, reportCount: 0 });
-    await pressButton('It works');
+    await pressControl('It works');
     await screen.findByText('77');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(getSentBody().title).toBe('Typed title');
 });
@@ -66,16 +66,16 @@ test('dismissing the link reports keeps typed text', async () => {
 test('moving a collection down saves the new order', async () => {
     await renderScreen(CurationScreen);
 
-    await pressButton('Move A down');
+    await pressControl('Move A down');
 
     expect(getSentBody()).toEqual({ collectionIds: ['B', 'A'] });
 });
 
 test("saves a collection's books in their edited order", async () => {
     await renderScreen(CollectionEditorScreen, { params: { collectionId: 'A' } });
-    await pressButton('Move Microbiology up');
+    await pressControl('Move Microbiology up');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(getSentBody()).toEqual({ title: 'A', description: '', ebookIds: ['ebook-2', ebook.id] });
 });

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPolicyNote } from '../../../../__tests__/support/growData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { PolicyEditorScreen } from '../PolicyEditorScreen';
 
@@ -20,7 +21,7 @@ test.each([
     ['Save draft', false],
     ['Publish', true],
 ])('%s sends isPublished=%s', async (name, isPublished) => {
-    await userEvent.press(await screen.findByRole('button', { name }));
+    await pressControl(name);
 
     await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
     expect(JSON.parse(mockApi.history.put[0].data)).toMatchObject({ isPublished });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { buildPage, mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { AdminReportsScreen } from '../AdminReportsScreen';
 
@@ -18,7 +18,7 @@ const reportedPost = {
 
 async function pressButtons(names) {
     for (const name of names) {
-        await userEvent.press(await screen.findByRole('button', { name }));
+        await pressControl(name);
     }
 }
 

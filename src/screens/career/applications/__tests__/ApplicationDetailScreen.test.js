@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildApplication, buildPosting } from '../../../../__tests__/support/careerData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { ApplicationDetailScreen } from '../ApplicationDetailScreen';
 
@@ -23,7 +24,7 @@ test('sends an updated résumé', async () => {
     mockApi.onPost('/applications/application-1/resume').reply(200, buildApplication());
     await renderApplicationDetail({ canUpdateResume: true });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Send update' }));
+    await pressControl('Send update');
 
     expect(await screen.findByText('The clinic now has your latest résumé.')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildApplication } from '../../../../__tests__/support/careerData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { buildPage, mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { ApplicationsSection } from '../ApplicationsSection';
 
@@ -35,7 +36,7 @@ test('sends the updatedAt of the invitation that the seeker accepts', async () =
     mockApi.onPost('/applications/application-1/reply').reply(200, buildApplication());
     await renderScreen(ApplicationsSection);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Accept interview' }));
+    await pressControl('Accept interview');
 
     await screen.findByText('The clinic has your reply.');
     expect(JSON.parse(mockApi.history.post[0].data)).toEqual({ reply: 'accepted', updatedAt });

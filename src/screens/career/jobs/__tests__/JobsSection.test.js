@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPosting } from '../../../../__tests__/support/careerData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { buildPage, mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { JobsSection } from '../JobsSection';
 
@@ -33,7 +34,7 @@ test('sends the chosen job type as a filter', async () => {
     await renderScreen(JobsSection);
 
     await userEvent.press(screen.getByRole('button', { name: 'Job type' }));
-    await userEvent.press(await screen.findByRole('radio', { name: 'Part-time' }));
+    await pressControl('Part-time', 'radio');
 
     await waitFor(() =>
         expect(mockApi.history.get.at(-1).params).toMatchObject({ jobType: 'parttime' }),

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { buildPosting } from '../../../../__tests__/support/careerData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { MapSection } from '../MapSection';
 
@@ -24,7 +25,7 @@ test('shows every posting of a marker whose postings share a coordinate', async 
     mockNearbyPostings(['a', 'b', 'c'].map(id => buildPosting({ id, title: `Posting ${id}` })));
     await renderScreen(MapSection);
 
-    await userEvent.press(await screen.findByRole('button', { name: '3 postings here' }));
+    await pressControl('3 postings here');
 
     expect(screen.getAllByText(/^Posting /)).toHaveLength(3);
 });
@@ -53,7 +54,7 @@ test('offers the next radius when the area is empty', async () => {
     mockNearbyPostings([]);
     await renderScreen(MapSection);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Search 5 km' }));
+    await pressControl('Search 5 km');
 
     expect(screen.getByRole('radio', { name: '5 km' })).toBeChecked();
 });

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi } from '../../../../__tests__/support/renderApp';
 import { buildCompleteResume } from '../../../../__tests__/support/resumeData';
 import {
     findApplyButton,
     findButton,
     openScreen,
-    pressButton,
     renderResume,
     waitUntilStored,
 } from './renderResume';
@@ -13,7 +13,7 @@ import {
 async function editProfileField(label, text) {
     openScreen('ResumeProfile');
     fireEvent.changeText(await screen.findByLabelText(label), text);
-    await pressButton('Done');
+    await pressControl('Done');
 }
 
 test('flags the sections that an empty résumé needs', async () => {
@@ -48,7 +48,7 @@ test('keeps a typed skill that was not submitted, without its partial syllables'
     const input = await screen.findByLabelText('Type a skill, or pick below');
 
     ['ㅅ', '수', '숭', '수어'].forEach(text => fireEvent.changeText(input, text));
-    await pressButton('Done');
+    await pressControl('Done');
 
     expect(await findButton('수어')).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ test('keeps a typed skill that was not submitted, without its partial syllables'
 test('deletes an experience after confirmation', async () => {
     await renderResume(buildCompleteResume());
     openScreen('ResumeExperience', { rowId: 'job' });
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     fireEvent.press(await screen.findByText('Delete'));
 
@@ -76,15 +76,15 @@ describe('with an unsaved change to a complete résumé', () => {
     });
 
     test('enables Apply after saving', async () => {
-        await pressButton('Save');
+        await pressControl('Save');
         await screen.findByText('Ready to apply');
 
         expect(await findApplyButton()).toBeEnabled();
     });
 
     test('restores the saved value on discarding', async () => {
-        await pressButton('Discard unsaved changes');
-        await pressButton('Discard');
+        await pressControl('Discard unsaved changes');
+        await pressControl('Discard');
 
         expect(await screen.findByText('Han Seoyun')).toBeOnTheScreen();
     });
@@ -92,7 +92,7 @@ describe('with an unsaved change to a complete résumé', () => {
     test('keeps the change when saving fails offline', async () => {
         mockApi.onPut('/resume').networkError();
 
-        await pressButton('Save');
+        await pressControl('Save');
 
         await screen.findByText("You're offline.");
         expect(screen.getByText('Han Seo')).toBeOnTheScreen();
@@ -101,7 +101,7 @@ describe('with an unsaved change to a complete résumé', () => {
     test('keeps an edit made while the save is in flight', async () => {
         let sendResponse;
         mockApi.onPut('/resume').reply(() => new Promise(resolve => (sendResponse = resolve)));
-        await pressButton('Save');
+        await pressControl('Save');
         await editProfileField('Name', 'Han Seoyeon');
 
         sendResponse([200, buildCompleteResume({ name: 'Han Seo' })]);
@@ -114,7 +114,7 @@ describe('with an unsaved change to a complete résumé', () => {
         const fields = { 'experiences.0.end': { code: 'end_before_start' } };
         mockApi.onPut('/resume').reply(422, { code: 'validation_failed', fields });
 
-        await pressButton('Save');
+        await pressControl('Save');
 
         expect(await findButton(/The end can't be before the start/)).toHaveTextContent(
             /Pureun Dental/,
@@ -122,7 +122,7 @@ describe('with an unsaved change to a complete résumé', () => {
     });
 
     test('labels the preview as a draft and offers no PDF', async () => {
-        await pressButton('Preview');
+        await pressControl('Preview');
 
         expect(await screen.findByText('Not ready to send.')).toBeOnTheScreen();
         expect(screen.queryByText('Share as PDF')).toBeNull();
@@ -131,9 +131,9 @@ describe('with an unsaved change to a complete résumé', () => {
 
 test('shares the saved résumé as a PDF named after the user', async () => {
     const { adapters } = await renderResume(buildCompleteResume({ name: '한/서윤' }));
-    await pressButton('Preview');
+    await pressControl('Preview');
 
-    await pressButton('Share as PDF');
+    await pressControl('Share as PDF');
 
     await waitFor(() =>
         expect(adapters.share.shareFile).toHaveBeenCalledWith({
@@ -146,9 +146,9 @@ test('shares the saved résumé as a PDF named after the user', async () => {
 test('explains a refused export', async () => {
     const { adapters } = await renderResume(buildCompleteResume());
     adapters.files.downloadFile.mockResolvedValue(422);
-    await pressButton('Preview');
+    await pressControl('Preview');
 
-    await pressButton('Share as PDF');
+    await pressControl('Share as PDF');
 
     expect(await screen.findByText(/The PDF can't show emoji/)).toBeOnTheScreen();
 });

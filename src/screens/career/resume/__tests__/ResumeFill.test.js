@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi } from '../../../../__tests__/support/renderApp';
 import {
     buildCompleteResume,
@@ -9,7 +10,6 @@ import {
     findApplyButton,
     findButton,
     openScreen,
-    pressButton,
     renderResume,
     waitUntilStored,
 } from './renderResume';
@@ -33,7 +33,7 @@ async function renderWithFile({ resume, name = '이력서.pdf', byteCount = MAX_
 
 async function uploadFile(options) {
     const adapters = await renderWithFile(options);
-    await pressButton('Upload PDF');
+    await pressControl('Upload PDF');
     return adapters;
 }
 
@@ -55,7 +55,7 @@ test('counts a confirmed field as checked', async () => {
     mockResult({ name: '한서윤', phone: '010-0123-4567' });
     await uploadFile();
 
-    await pressButton('Confirm Phone');
+    await pressControl('Confirm Phone');
 
     expect(screen.getByText('1 of 2 checked')).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test("Remove takes only the filled values out of the user's own row", async () =
     mockResult({ experiences: [buildExperience({ duties: 'Night shifts' })] });
     await uploadFile({ resume: buildCompleteResume() });
 
-    await pressButton('Remove Pureun Dental');
+    await pressControl('Remove Pureun Dental');
 
     expect(screen.getByText('Pureun Dental')).toBeOnTheScreen();
     expect(screen.queryByText('Night shifts')).toBeNull();
@@ -89,25 +89,32 @@ test("Remove takes only the filled values out of the user's own row", async () =
 
 test('lists a parsed value as unused if the user typed that field meanwhile', async () => {
     await uploadFile();
-    await pressButton('Keep writing meanwhile');
+    await pressControl('Keep writing meanwhile');
     openScreen('ResumeProfile');
     fireEvent.changeText(await screen.findByLabelText('Name'), '한서');
-    await pressButton('Done');
+    await pressControl('Done');
 
     mockResult({ name: '한서윤' });
     await screen.findByText('1 value was found but not used.');
-    await pressButton('View');
+    await pressControl('View');
 
     expect(await screen.findByText('한서윤')).toBeOnTheScreen();
 });
 
-test('erases the picked copy and the collected job', async () => {
+test('erases the collected job', async () => {
+    mockResult({ name: '한서윤' });
+
+    await uploadFile();
+
+    await waitFor(() => expect(listRequestUrls('delete')).toContain('/parse-jobs/job-1'));
+});
+
+test('erases the picked copy', async () => {
     mockResult({ name: '한서윤' });
 
     const { documentPicker } = await uploadFile();
 
-    await waitFor(() => expect(listRequestUrls('delete')).toContain('/parse-jobs/job-1'));
-    expect(documentPicker.deleteCopy).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(documentPicker.deleteCopy).toHaveBeenCalledTimes(1));
 });
 
 test.each([
@@ -125,7 +132,7 @@ test('aborts the upload on Cancel', async () => {
     await uploadFile();
     await waitFor(() => expect(listRequestUrls('post')).toContain('/media'));
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(mockApi.history.post.at(-1).signal.aborted).toBe(true);
 });
@@ -134,7 +141,7 @@ test('deletes the job on Cancel while parsing', async () => {
     await uploadFile();
     await screen.findByText('Reading your résumé');
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     await waitFor(() => expect(listRequestUrls('delete')).toContain('/parse-jobs/job-1'));
 });
@@ -178,11 +185,11 @@ test('keeps the notes when nothing was found in them', async () => {
     mockApi.onPost('/parse-jobs').reply(201, { ...JOB, source: 'text' });
     mockJob({ source: 'text', status: 'failed', error: 'no_resume_content' });
     await renderResume();
-    await pressButton('AI fill from notes');
+    await pressControl('AI fill from notes');
     fireEvent.changeText(await screen.findByLabelText('Your notes'), 'Hello there');
 
-    await pressButton('Fill my résumé');
-    await pressButton('Back to my notes');
+    await pressControl('Fill my résumé');
+    await pressControl('Back to my notes');
 
     expect(await screen.findByLabelText('Your notes')).toHaveDisplayValue('Hello there');
 });

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildPosting } from '../../../../__tests__/support/careerData';
 import { mockApi, renderApp } from '../../../../__tests__/support/renderApp';
 import { buildEmptyResume } from '../../../../__tests__/support/resumeData';
@@ -22,8 +22,6 @@ export async function renderResume(initialResume = buildEmptyResume(), adapters 
 export const openScreen = (name, params) => act(() => navigationRef.navigate(name, params));
 
 export const findButton = name => screen.findByRole('button', { name });
-
-export const pressButton = async name => userEvent.press(await findButton(name));
 
 export function findApplyButton() {
     openScreen('JobDetail', { postingId: 'posting-1' });

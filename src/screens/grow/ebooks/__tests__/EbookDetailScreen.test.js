@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildEbook, buildEntry } from '../../../../__tests__/support/ebookData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { EbookDetailScreen } from '../detail/EbookDetailScreen';
 
@@ -12,10 +13,6 @@ function renderDetail(entries = []) {
     mockApi.onGet('/reading-list').reply(200, { items: entries });
     mockApi.onPut().reply(204, '');
     return renderScreen(EbookDetailScreen, { params });
-}
-
-async function pressControl(name, role = 'button') {
-    await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 function emitAppState(appState) {

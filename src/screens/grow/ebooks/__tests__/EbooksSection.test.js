@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildEbook } from '../../../../__tests__/support/ebookData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { buildPage, mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { EbooksSection } from '../EbooksSection';
 
@@ -53,7 +54,7 @@ test('opens a pressed pick with its reason', async () => {
 test('combines the topic with another filter', async () => {
     await renderLibrary();
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Periodontics' }));
+    await pressControl('Periodontics', 'radio');
     await userEvent.press(screen.getByRole('checkbox', { name: 'Free only' }));
 
     await waitFor(() =>
