@@ -1,6 +1,7 @@
 const { test: appTest } = require('../support/fixtures');
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const CACHE_WRITE_INTERVAL_MS = 1000;
 const SETTLE_INTERVAL_MS = 450;
 
 /** Returns a function that resolves once page has had no request activity for one interval. */
@@ -70,6 +71,7 @@ function buildRequestStates({ requestPath, emptyResponse }) {
         offline: {
             async act({ app, reopen }) {
                 await app.setControls({ network: 'offline' });
+                await app.page.waitForTimeout(CACHE_WRITE_INTERVAL_MS);
                 await app.restart();
                 await reopen();
             },

@@ -20,28 +20,20 @@ function serializeValue(value) {
     return JSON.stringify(value).replace(/[\ud800-\udfff]/g, escapeCodeUnit);
 }
 
+const listChunkKeys = (storageKey, length) =>
+    Array.from({ length: countChunks(length) }, (_, index) => getChunkKey(storageKey, index));
+
+/** Returns the newest of entries, a list of [key, length] from oldest to newest, that fit the cache. */
+function dropOldestEntries(entries) {
+    const totalLength = entries.reduce((sum, [, length]) => sum + length, 0);
+    return totalLength > MAX_TOTAL_LENGTH ? dropOldestEntries(entries.slice(1)) : entries;
+}
+
 export function createDiskCache(storage) {
-    let lengthsByKey = null;
-    let pendingUpdates = Promise.resolve();
-
-    async function removeChunks(storageKey, firstIndex = 0) {
-        const chunkCount = countChunks(lengthsByKey.get(storageKey) ?? 0);
-        lengthsByKey.delete(storageKey);
-        for (let index = firstIndex; index < chunkCount; index++) {
-            await storage.removeItem(getChunkKey(storageKey, index));
-        }
-    }
-
-    // An interrupted write never leaves a mixed value: one chunk replaces the previous value in
-    // place, and the first of several chunks is removed first and written last.
-    async function writeChunks(storageKey, text) {
-        await removeChunks(storageKey, countChunks(text.length) === 1 ? 1 : 0);
-        lengthsByKey.set(storageKey, text.length);
-        for (let index = countChunks(text.length) - 1; index >= 0; index--) {
-            const chunk = text.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
-            await storage.setItem(getChunkKey(storageKey, index), chunk);
-        }
-    }
+    // Updates that arrive during a write form the next batch. A null text deletes its key.
+    let pendingTextsByKey = new Map();
+    let latestWrite = Promise.resolve();
+    let storedEntries = null;
 
     async function readChunks(storageKey, index = 0) {
         const chunk = await storage.getItem(getChunkKey(storageKey, index));
@@ -49,31 +41,49 @@ export function createDiskCache(storage) {
         return hasNextChunk ? chunk + (await readChunks(storageKey, index + 1)) : chunk;
     }
 
-    async function applyUpdate(storageKey, text) {
-        lengthsByKey ??= new Map(JSON.parse(await storage.getItem(INDEX_KEY)));
-        if (text === null || text.length > MAX_VALUE_LENGTH) {
-            await removeChunks(storageKey);
-        } else {
-            await writeChunks(storageKey, text);
+    async function writePendingTexts() {
+        storedEntries ??= JSON.parse(await storage.getItem(INDEX_KEY)) ?? [];
+        const textsByKey = pendingTextsByKey;
+        if (textsByKey.size === 0) {
+            return;
         }
+        pendingTextsByKey = new Map();
 
-        let totalLength = [...lengthsByKey.values()].reduce((sum, length) => sum + length, 0);
-        for (const [oldestKey, length] of lengthsByKey) {
-            if (totalLength <= MAX_TOTAL_LENGTH) {
-                break;
-            }
-            totalLength -= length;
-            await removeChunks(oldestKey);
+        const texts = [...textsByKey].filter(([, text]) => text && text.length <= MAX_VALUE_LENGTH);
+        const newEntries = texts.map(([key, text]) => [key, text.length]);
+        const unchangedEntries = storedEntries.filter(([key]) => !textsByKey.has(key));
+        const entries = dropOldestEntries([...unchangedEntries, ...newEntries]);
+        const retainedKeys = new Set(entries.flatMap(entry => listChunkKeys(...entry)));
+        const obsoleteKeys = storedEntries
+            .flatMap(entry => listChunkKeys(...entry))
+            .filter(chunkKey => !retainedKeys.has(chunkKey));
+        const chunks = texts
+            .flatMap(([key, text]) =>
+                listChunkKeys(key, text.length).map((chunkKey, index) => [
+                    chunkKey,
+                    text.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
+                ]),
+            )
+            .filter(([chunkKey]) => retainedKeys.has(chunkKey));
+
+        // setMany is one transaction, so an interrupted write keeps the previous values.
+        await storage.setMany({
+            ...Object.fromEntries(chunks),
+            [INDEX_KEY]: JSON.stringify(entries),
+        });
+        storedEntries = entries;
+        if (obsoleteKeys.length > 0) {
+            await storage.removeMany(obsoleteKeys);
         }
-        await storage.setItem(INDEX_KEY, JSON.stringify([...lengthsByKey]));
     }
 
     // The server holds the original, so a storage failure is only logged.
     function enqueueUpdate(key, text) {
-        pendingUpdates = pendingUpdates
-            .then(() => applyUpdate(KEY_PREFIX + key, text))
+        pendingTextsByKey.set(KEY_PREFIX + key, text);
+        latestWrite = latestWrite
+            .then(writePendingTexts)
             .catch(error => logError('Writing the disk cache failed', error));
-        return pendingUpdates;
+        return latestWrite;
     }
 
     return {

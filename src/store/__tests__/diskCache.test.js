@@ -48,8 +48,8 @@ test('keeps the previous value when a write is interrupted', async () => {
     await createDiskCache(storage).writeValue('key', 'previous');
 
     await new Promise(onWriteStart => {
-        const setItem = () => new Promise(() => onWriteStart());
-        createDiskCache({ ...storage, setItem }).writeValue('key', 'next');
+        const setMany = () => new Promise(() => onWriteStart());
+        createDiskCache({ ...storage, setMany }).writeValue('key', 'next');
     });
 
     expect(await createDiskCache(storage).readValue('key')).toBe('previous');
