@@ -3,6 +3,7 @@
 import ctypes
 import re
 import unicodedata
+from collections.abc import Iterator
 from contextlib import closing
 from itertools import pairwise
 
@@ -17,6 +18,7 @@ MAX_PAGE_COUNT = 30
 MIN_READABLE_RATIO = 0.75
 # Horizontal gap that ends a word, as a fraction of the font size.
 WORD_GAP_RATIO = 0.15
+MIN_TEXT_WIDTH = 0.01
 MAX_RULE_THICKNESS = 3
 MAX_BULLET_SIZE = 6
 REPLACEMENT_CHARACTER = "\ufffd"
@@ -36,6 +38,7 @@ def extract_document(content: bytes) -> Document:
                 left, bottom, right, top = pdf_page.get_bbox()
                 y_origin = page_top + top
                 box = Box(left, page_top, right, y_origin - bottom)
+                restore_empty_glyphs(pdf_page)
                 document.pages.append(Page(box, read_words(pdf_page.get_textpage(), y_origin)))
                 read_graphics(pdf_page, y_origin, document.graphics)
                 page_top = box.bottom
@@ -44,6 +47,27 @@ def extract_document(content: bytes) -> Document:
     validate_readability(document)
     document.graphics.horizontal_rules = join_touching_rules(document.graphics.horizontal_rules)
     return document
+
+
+def restore_empty_glyphs(pdf_page: pdfium.PdfPage) -> None:
+    """Give a width to each text object that has none, because PDFium omits it from the text.
+
+    Such an object holds one space, or one character of a font that is not embedded. A stroke
+    widens its bounds, which the identity transform recalculates.
+    """
+    left, bottom, right, top = (ctypes.c_float() for _ in range(4))
+    for text in iterate_objects(pdf_page, pdfium_c.FPDF_PAGEOBJ_TEXT):
+        pdfium_c.FPDFPageObj_GetBounds(text, left, bottom, right, top)
+        if right.value - left.value < MIN_TEXT_WIDTH:
+            pdfium_c.FPDFTextObj_SetTextRenderMode(text, pdfium_c.FPDF_TEXTRENDERMODE_STROKE)
+            pdfium_c.FPDFPageObj_Transform(text, 1, 0, 0, 1, 0, 0)
+
+
+def iterate_objects(pdf_page: pdfium.PdfPage, object_type: int) -> Iterator[object]:
+    for index in range(pdfium_c.FPDFPage_CountObjects(pdf_page.raw)):
+        page_object = pdfium_c.FPDFPage_GetObject(pdf_page.raw, index)
+        if pdfium_c.FPDFPageObj_GetType(page_object) == object_type:
+            yield page_object
 
 
 def join_touching_rules(rules: list[Box]) -> list[Box]:
@@ -133,10 +157,7 @@ def read_graphics(pdf_page: pdfium.PdfPage, y_origin: float, graphics: Graphics)
     """Add the ruled lines, box edges and drawn list markers of pdf_page to graphics."""
     left, bottom, right, top = (ctypes.c_float() for _ in range(4))
     fill_mode, is_stroked = ctypes.c_int(), ctypes.c_int()
-    for index in range(pdfium_c.FPDFPage_CountObjects(pdf_page.raw)):
-        path = pdfium_c.FPDFPage_GetObject(pdf_page.raw, index)
-        if pdfium_c.FPDFPageObj_GetType(path) != pdfium_c.FPDF_PAGEOBJ_PATH:
-            continue
+    for path in iterate_objects(pdf_page, pdfium_c.FPDF_PAGEOBJ_PATH):
         pdfium_c.FPDFPageObj_GetBounds(path, left, bottom, right, top)
         pdfium_c.FPDFPath_GetDrawMode(path, fill_mode, is_stroked)
         box = Box(left.value, y_origin - top.value, right.value, y_origin - bottom.value)

@@ -7,7 +7,7 @@ import regex
 
 INVISIBLE_CHARACTER = regex.compile(r"(?![\n\t])[\p{Cc}\p{Cf}\p{Cs}\ufe0f\ufffe\uffff]")
 BULLET_CHARACTER = regex.compile(r"[\p{Co}①-⑳]")
-PUNCTUATION_VARIANTS = str.maketrans("∼〜ㆍ・･∙‧⋅−‐‑‒―│┃ㅣ’‘", "~~······----—|||''")
+PUNCTUATION_VARIANTS = str.maketrans("∼〜ㆍ・･∙‧⋅−‐‑‒―│┃ㅣ’‘〈〉「」", "~~······----—|||''<>[]")
 EDGE_PUNCTUATION = " \t\n,;:|/·•-–—~"
 BRACKET_PAIRS = (("(", ")"), ("[", "]"))
 

@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from hayani.resume_parsing.engine.assembly.profile import build_finding, iterate_own_cells
 from hayani.resume_parsing.engine.findings import Finding
 from hayani.resume_parsing.engine.geometry import SOFT_BREAK, Fragment
+from hayani.resume_parsing.engine.identifiers import PHONE
 from hayani.resume_parsing.engine.layout.headings import find_body_style
 from hayani.resume_parsing.engine.layout.sections import Section
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
@@ -20,7 +21,8 @@ from hayani.resume_parsing.engine.vocabulary.terms import classify_word
 SEPARATOR = re.compile(r"[|/·•,()\[\]:_]|\s[-–—]\s")
 KOREAN_SUFFIX = re.compile(r"(?:입니다|이에요|예요|이?라고|님의|님)[.!]?$|(?<=[가-힣]{2})의$")
 KOREAN_NEIGHBOR = re.compile(
-    r"이력서|경력기술서|지원자|성명|이름|한글|[남여][자성]?|신입|경력|님|입니다\.?|[^가-힣].*"
+    r"이력서?|경력기술서|(?:자기)?소개서|(?:입사)?지원서|프로필|포트폴리오"
+    r"|선생님|작성자|지원자|성명|이름|한글|[남여][자성]?|신입|경력|님|입니다\.?|[^가-힣].*"
 )
 ENGLISH_PREFIX = re.compile(
     r"\b(?:r[eé]sum[eé]|curriculum vitae|cv)\b(?: of)?|^(?:hi|hello|dr\.|m[rs]s?\.)(?!\w)"
@@ -28,6 +30,7 @@ ENGLISH_PREFIX = re.compile(
     re.IGNORECASE,
 )
 SIGNATURE_MARK = re.compile(r"\((?:인|서명)")
+AGE_OR_SEX = re.compile(r"^[가-힣]{2,4}\W+(?:[남여][자성]?\b|(?:만 ?)?\d+ ?(?:세|년생))")
 MIN_STACKED_NAME_SIZE = 16
 MIN_TITLE_SIZE_RATIO = 1.4
 # In points from the first text: the distance over which a candidate loses its position bonus.
@@ -46,10 +49,11 @@ def find_name(sections: list[Section]) -> Finding | None:
         is_captioned = cell.field_kind == FieldKind.NAME
         is_signature = bool(SIGNATURE_MARK.search(cell.text))
         is_in_header = not cell.field_kind and (
-            section.kind == SectionKind.PROFILE or position_bonus > 0.9
+            section.kind == SectionKind.PROFILE or position_bonus > 0.9 or PHONE.search(cell.text)
         )
         if is_captioned or is_signature or is_in_header or size_ratio > MIN_TITLE_SIZE_RATIO:
             context_score = size_ratio + position_bonus + 4 * is_captioned + 1.5 * is_signature
+            context_score += 2 * bool(AGE_OR_SEX.search(cell.text))
             for part in [*SEPARATOR.split(cell.text), join_stacked_words(cell, cells)]:
                 for name, shape_score in (
                     *find_korean_names(part, is_captioned),

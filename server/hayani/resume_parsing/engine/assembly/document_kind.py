@@ -40,8 +40,12 @@ def is_resume(sections: list[Section], findings: Findings) -> bool:
 
 def find_new_graduate_source(sections: list[Section], entries: list[Entry]) -> str | None:
     """Return 신입 or the latest education entry's text if the résumé lists no employment."""
+    schools = [entry.organization for entry in entries if entry.organization]
     has_unread_job = any(
-        any(has_date_range(row.text) for row in section.rows)
+        any(
+            has_date_range(row.text) and not any(school in row.text for school in schools)
+            for row in section.rows
+        )
         and not any(PRACTICUM.search(row.text) for row in section.rows)
         for section in sections
         if section.kind == SectionKind.EXPERIENCE

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable
 from datetime import date
+from itertools import dropwhile
 
 from hayani.resume_parsing.engine.assembly.entry_fields import build_entry
 from hayani.resume_parsing.engine.assembly.grouping import (
@@ -50,8 +51,17 @@ def find_entries(sections: list[Section], labeller: Labeller, reference_date: da
         tokens = tokenize_rows(section.rows, reference_date)
         labels = correct_labels(tokens, labeller(tokens, section), section.kind)
         rows = build_labelled_rows(section.rows, tokens, labels)
+        if section.kind not in ENTRY_KINDS:
+            rows = remove_preamble(rows)
         entries += build_section_entries(group_rows(rows), section.kind)
     return merge_repeated_entries(entries)
+
+
+def remove_preamble(rows: list[LabelledRow]) -> list[LabelledRow]:
+    """Remove a date of birth or of submission that stands above entries with date ranges."""
+    if not any(row.has_range for row in rows):
+        return rows
+    return list(dropwhile(lambda row: row.slots <= {"date"} and not row.has_range, rows))
 
 
 def is_narrative(section: Section) -> bool:

@@ -11,7 +11,8 @@ from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 
 ONGOING = re.compile(
-    r"재\s?[직학](?!\s?기간)|근무\s?중|현재|\b(?:present|current|since|till date)\b", re.IGNORECASE
+    r"재\s?[직학](?!\s?기간)|근무\s?중|현재|\b(?:present|current|now|since|till date)\b",
+    re.IGNORECASE,
 )
 ROLE_WITH_EMPLOYER = re.compile(r"(.+?)(?:,| [-–—|·@]| at) (.+)")
 TRAILING_CITY = re.compile(
@@ -27,6 +28,7 @@ LOCATION = re.compile(
     r"[A-Z][A-Za-z. ]+, "
     rf"(?:[A-Z]{{2}}|[A-Za-z ]*(?i:{join_alternatives(terms.WORD_CLASSES['region'])}))$"
 )
+SENIORITY = re.compile(r" ?\d+년차 ?")
 PHRASE_SEPARATOR = re.compile(r"[|/·•,;()\[\]]|(?:^| )(?:[-–—@]|at) ")
 # The faculty in a degree name such as Bachelor of Engineering.
 FACULTIES = ("engineering", "science", "arts", "commerce", "technology", "business administration")
@@ -48,6 +50,9 @@ def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
     is_announced = kind == SectionKind.EXPERIENCE or re.search("입사|퇴[사직]", remarks)
     if (entry.start or entry.end) and (is_announced or entry.organization or entry.is_education):
         fill_missing_fields(entry, list_unlabelled_phrases(group))
+    rank = re.search(terms.CONTRACT_RANK, remarks)
+    if rank and entry.organization and not entry.is_education:
+        entry.title = entry.title or rank[0]
     return entry
 
 
@@ -65,7 +70,7 @@ def build_job(employers: list[str], roles: list[str], duties: list[str]) -> Entr
     employer, roles = next(iter(employers), ""), list(dict.fromkeys(roles))
     # A Korean entry can state an occupation and a rank separately, as in 치과위생사 (팀장).
     has_rank = len(roles) > 1 and re.fullmatch("[가-힣]+", roles[1])
-    role = re.sub(r" ?\d+년차 ?", "", " ".join(roles[: 2 if has_rank else 1]))
+    role = SENIORITY.sub("", " ".join(roles[: 2 if has_rank else 1]))
     if not employer and (parts := ROLE_WITH_EMPLOYER.fullmatch(role)):
         role, employer = parts.groups()
     employer = TRAILING_CITY.sub("", employer)
@@ -114,7 +119,7 @@ def list_unlabelled_phrases(group: list[LabelledRow]) -> list[str]:
     ]
     phrases = []
     for span in spans:
-        for phrase in PHRASE_SEPARATOR.split(LOCATION.sub("", span.text)):
+        for phrase in PHRASE_SEPARATOR.split(SENIORITY.sub("", LOCATION.sub("", span.text))):
             words = [word for word in phrase.split() if terms.classify_word(word) != "status"]
             is_remark = REMARK_CLASSES & set(map(terms.classify_word, words)) or re.search(
                 r"[\d:]", phrase

@@ -36,6 +36,10 @@ class LabelledRow:
     spans: list[Span]
 
     @property
+    def has_range(self) -> bool:
+        return any(span.period and span.period.is_range for span in self.spans)
+
+    @property
     def slots(self) -> set[str]:
         return {
             "end" if span.period and span.cell.field_kind == FieldKind.END else SLOTS[span.label]
@@ -56,7 +60,20 @@ def build_labelled_rows(
             spans += [Span(label, token.text, cell, token.period) for token in run if token.period]
         elif text := trim_value(cell.text[run[0].start_index : run[-1].end_index]):
             spans.append(Span(label, text, cell))
+    remove_year_markers(labelled_rows)
     return labelled_rows
+
+
+def remove_year_markers(rows: list[LabelledRow]) -> None:
+    """Remove each year on a timeline's axis that a date range beside it repeats."""
+    for index, row in enumerate(rows):
+        years = {
+            span.period.start[:4]
+            for neighbor in rows[index : index + 3]
+            for span in neighbor.spans
+            if span.period and span.period.is_range
+        }
+        row.spans = [span for span in row.spans if span.cell.text not in years]
 
 
 def group_rows(rows: list[LabelledRow]) -> list[list[LabelledRow]]:

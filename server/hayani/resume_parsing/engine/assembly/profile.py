@@ -57,8 +57,10 @@ def find_phone(sections: list[Section]) -> Finding | None:
 
 
 def find_email(sections: list[Section]) -> Finding | None:
-    for _, cell in iterate_own_cells(sections):
-        if "@" in cell.text and (email := identifiers.find_email(cell.text)):
+    """Return the first address, preferring one with a caption such as 이메일."""
+    cells = [cell for _, cell in iterate_own_cells(sections) if "@" in cell.text]
+    for cell in sorted(cells, key=lambda cell: cell.field_kind != FieldKind.CONTACT):
+        if email := identifiers.find_email(cell.text):
             return build_finding(email, email, cell)
     return None
 
@@ -73,7 +75,7 @@ def find_licence(sections: list[Section]) -> Finding | None:
         # The occupation goes first, because a table can put the number in an earlier column.
         occupation = "".join(identifiers.LICENSED_OCCUPATION.findall(first_row.text)[:1])
         text = " ".join(row.text for row in rows)
-        if match := identifiers.find_licence_number(f"{occupation} {text}"):
+        if match := identifiers.find_licence_number(f"{occupation or section.heading} {text}"):
             source = text if section.kind == SectionKind.CERTIFICATES else match[0]
             return Finding(identifiers.get_licence_digits(match), source)
     return None
@@ -84,5 +86,7 @@ def names_own_licence(section: Section, row: Row) -> bool:
     text = row.text
     if identifiers.LICENSED_OCCUPATION.search(text):
         return section.kind == SectionKind.CERTIFICATES or bool(CREDENTIAL_MARK.search(text))
+    if identifiers.LICENCE_NUMBER.fullmatch(text.removesuffix("호")) and row is section.rows[0]:
+        text = section.heading
     is_table_row = sum(cell.field_kind == FieldKind.CERTIFICATE for cell in row.cells) > 1
     return not is_table_row and bool(UNQUALIFIED_LICENCE.search(text))

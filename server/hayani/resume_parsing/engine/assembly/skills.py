@@ -1,6 +1,7 @@
 """Reads skills from skill sections and from cells with a skill caption."""
 
 import re
+from dataclasses import replace
 from itertools import pairwise, takewhile
 
 from hayani.resume_parsing.engine.dates import has_date_range
@@ -22,7 +23,12 @@ CATEGORY = re.compile(
 CERTIFICATE = re.compile(
     "면허|자격|청구사|위생사|조무사|기공사|certifi|licen[cs]|BLS", re.IGNORECASE
 )
-CLOSING_TEXT = re.compile("사실과|사실임|귀하|upon request")
+MASTERY = re.compile("[^,]*(?:[가-힣]하게|실무|단독|독립적|혼자|수준)[^,]*")
+TICKED_BOX = re.compile(r"(?<![■□])[☑☒■▣✅](?= ?[^\W\d])")
+UNTICKED_OPTION = re.compile("(?<![■□])[☐□][^☑☒■▣✅]*")
+CLOSING_TEXT = re.compile(
+    "사실과|사실임|틀림 ?없|귀하|[드올]림$|감사합니다|(?i:thank you)|upon request"
+)
 OTHER_CATEGORY = re.compile(
     r"interests|hobbies|certific|licen[cs]|awards|취미|어학|자격|면허", re.IGNORECASE
 )
@@ -33,13 +39,25 @@ def find_skills(sections: list[Section]) -> list[Finding]:
     for section in sections:
         rows = takewhile(lambda row: not CLOSING_TEXT.search(row.text), section.rows)
         cells = [cell for row in rows for cell in select_skill_cells(row, section.kind)]
-        for cell in remove_structure_cells(cells):
+        for cell in remove_structure_cells(remove_unticked_options(cells)):
             skills += [
                 Finding(skill, cell.text)
                 for skill in read_skills(cell.text)
                 if not (CERTIFICATE.search(section.heading) and CERTIFICATE.search(skill))
             ]
     return skills
+
+
+def remove_unticked_options(cells: list[Fragment]) -> list[Fragment]:
+    """Remove the options with an empty box from a checklist in which others are ticked."""
+    if not any(TICKED_BOX.search(cell.marker + cell.text) for cell in cells):
+        return cells
+    texts = [UNTICKED_OPTION.sub("", cell.marker + cell.text) for cell in cells]
+    return [
+        replace(cell, text=TICKED_BOX.sub("☑", text))
+        for cell, text in zip(cells, texts, strict=True)
+        if text
+    ]
 
 
 def remove_structure_cells(cells: list[Fragment]) -> list[Fragment]:
@@ -69,14 +87,16 @@ def select_skill_cells(row: Row, kind: SectionKind) -> list[Fragment]:
     captioned_cells = [cell for cell in row.cells if cell.field_kind == FieldKind.SKILLS]
     if captioned_cells or kind != SectionKind.SKILLS:
         return captioned_cells
-    if has_date_range(row.text) or OTHER_CATEGORY.match(row.text):
+    is_scale = {"상", "중", "하"} <= {cell.text for cell in row.cells[:4]}
+    if is_scale or has_date_range(row.text) or OTHER_CATEGORY.match(row.text):
         return []
     cells = [
         cell for cell in row.cells if cell.field_kind in (None, FieldKind.MIXED, FieldKind.DUTIES)
     ]
     if len(cells) < 2:
         return cells
-    if len(row.cells) == 3 and LEVEL.fullmatch(row.cells[1].text):
+    has_level_column = len(row.cells) == 3 and LEVEL.fullmatch(row.cells[1].text)
+    if has_level_column or (len(cells) == 2 and is_description(cells[1].text)):
         return cells[:1]
     is_category = CATEGORY.fullmatch(cells[0].text) or (
         len(cells) == 2
@@ -87,13 +107,16 @@ def select_skill_cells(row: Row, kind: SectionKind) -> list[Fragment]:
     return cells[1:] if is_category else cells
 
 
+def is_description(text: str) -> bool:
+    """Recognise text that says how well a skill is mastered and names no skill itself."""
+    return bool(SENTENCE_ENDING.search(text) or MASTERY.fullmatch(text))
+
+
 def read_skills(text: str) -> list[str]:
     """Read "category: a, b", "skill: level or description" or a plain list."""
     if prefix := CATEGORY_PREFIX.fullmatch(text):
-        is_description = (
-            LEVEL.match(prefix[2]) and not INTRODUCTION.match(prefix[2])
-        ) or SENTENCE_ENDING.search(prefix[2])
-        text = prefix[1] if is_description else prefix[2]
+        is_level = LEVEL.match(prefix[2]) and not INTRODUCTION.match(prefix[2])
+        text = prefix[1] if is_level or is_description(prefix[2]) else prefix[2]
     if SENTENCE_ENDING.search(text):
         return []
     return [skill for skill in split_skill_list(text) if is_skill(skill)]

@@ -3,22 +3,35 @@
 import re
 from itertools import groupby
 
+from hayani.resume_parsing.engine.dates import CURRENT
 from hayani.resume_parsing.engine.geometry import Fragment
 from hayani.resume_parsing.engine.labelling.rules import LABELS_BY_FIELD_KIND
 from hayani.resume_parsing.engine.labelling.tokens import Label, Token, split_phrases
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
-from hayani.resume_parsing.engine.vocabulary.terms import FORM_TEXT
+from hayani.resume_parsing.engine.vocabulary.terms import (
+    CLINIC_SUFFIX,
+    ENGLISH_EMPLOYER_SUFFIX,
+    FORM_TEXT,
+    LEGAL_FORM,
+)
 
 ORGANIZATION_LABELS = (Label.EMPLOYER, Label.SCHOOL)
 HEADER_LABELS = (*ORGANIZATION_LABELS, Label.ROLE, Label.MAJOR)
 NEUTRAL_WORD_CLASSES = ("", "company", "function", "separator", "task")
 MIN_TOKENS_PER_STRAY_LABEL = 8
 WORK_ARRANGEMENTS = ("remote", "hybrid", "on-site", "full-time", "정규직")
+PLACEHOLDER = re.compile(f"{CURRENT}|(?:해당 ?(?:사항 ?)?)?없음|n/a", re.IGNORECASE)
 NAMED_ORGANIZATIONS = {
     Label.EMPLOYER: re.compile(r"(?!소아|교정|예방|일반|종합|대학)\w{2,}(?:치과|의원|병원|보건소)"),
     Label.SCHOOL: re.compile(r"\w{2,}(?:대|고등)학교"),
 }
+COMPANY_NAME = re.compile(
+    rf"{LEGAL_FORM} ?\w+|[A-Z]\w+, [A-Z]\w+ & [A-Z]\w+(?: (?i:{ENGLISH_EMPLOYER_SUFFIX})\b)?"
+)
+LONE_EMPLOYER = re.compile(
+    rf"((?:\w+ )?{NAMED_ORGANIZATIONS[Label.EMPLOYER].pattern}(?: \w+점)?)(?: ?\(\w+\))?"
+)
 
 
 def correct_labels(tokens: list[Token], labels: list[Label], kind: SectionKind) -> list[Label]:
@@ -33,10 +46,13 @@ def correct_labels(tokens: list[Token], labels: list[Label], kind: SectionKind) 
             labels_by_token |= dict.fromkeys(cell_labels, Label.OTHER)
         elif label := find_ignored_caption(cell, cell_labels):
             labels_by_token |= dict.fromkeys(cell_labels, label)
+        elif name_labels := label_lone_employer(cell, cell_labels):
+            labels_by_token |= name_labels
         elif is_body_text(cell, cell_labels, first_header):
             labels_by_token |= dict.fromkeys(cell_labels, body_label)
         else:
             labels_by_token |= find_missed_organizations(cell_labels)
+            labels_by_token |= complete_company_name(cell, cell_labels)
     for first, *others in split_phrases(tokens):
         is_arrangement = not others and first.text.lower() in WORK_ARRANGEMENTS
         if is_arrangement and labels_by_token[first] in HEADER_LABELS:
@@ -49,16 +65,16 @@ def has_date_range(cell_labels: dict[Token, Label]) -> bool:
 
 
 def is_remark(cell: Fragment, cell_labels: dict[Token, Label]) -> bool:
-    """Recognise a form's instruction, or the value of a caption such as 성명 or 퇴사사유."""
+    """Recognise a form's instruction, a placeholder, or the value of a caption such as 퇴사사유."""
     has_header = any(
         label in HEADER_LABELS and token.word_class in ("clinic", "school", "role", "major")
         for token, label in cell_labels.items()
-        if not token.text.isascii()
+        if not token.text.isascii() and not re.fullmatch(f"{CLINIC_SUFFIX}+", token.text)
     )
     is_unused = cell.field_kind in (FieldKind.UNUSED, FieldKind.NAME, FieldKind.CONTACT)
     if is_unused and not has_header and not has_date_range(cell_labels):
         return True
-    return bool(FORM_TEXT.search(cell.text))
+    return bool(FORM_TEXT.search(cell.text) or PLACEHOLDER.fullmatch(cell.text))
 
 
 def find_ignored_caption(cell: Fragment, cell_labels: dict[Token, Label]) -> Label | None:
@@ -66,6 +82,17 @@ def find_ignored_caption(cell: Fragment, cell_labels: dict[Token, Label]) -> Lab
     label = LABELS_BY_FIELD_KIND.get(cell.field_kind)
     is_contradicted = any(token.word_class not in NEUTRAL_WORD_CLASSES for token in cell_labels)
     return None if label in (Label.OTHER, *cell_labels.values()) or is_contradicted else label
+
+
+def label_lone_employer(cell: Fragment, cell_labels: dict[Token, Label]) -> dict[Token, Label]:
+    """Label a cell that holds only an employer's name, even if it is a list item."""
+    name = LONE_EMPLOYER.fullmatch(cell.text)
+    if not name or cell.field_kind or Label.ROLE in cell_labels.values():
+        return {}
+    return {
+        token: Label.EMPLOYER if token.end_index <= name.end(1) else Label.OTHER
+        for token in cell_labels
+    }
 
 
 def is_body_text(
@@ -99,6 +126,14 @@ def is_body_text(
     return is_sub_item and not (
         is_only_title or starts_with_degree or is_only_date or set(labels) == {Label.OTHER}
     )
+
+
+def complete_company_name(cell: Fragment, cell_labels: dict[Token, Label]) -> dict[Token, Label]:
+    """Label all of a name such as (주)한빛 or Hale, Roe & Lane, unless part of it is a title."""
+    name = COMPANY_NAME.match(cell.text)
+    tokens = [token for token in cell_labels if name and token.start_index < name.end()]
+    is_free = all(cell_labels[token] in (Label.EMPLOYER, Label.OTHER) for token in tokens)
+    return dict.fromkeys(tokens, Label.EMPLOYER) if is_free else {}
 
 
 def find_missed_organizations(cell_labels: dict[Token, Label]) -> dict[Token, Label]:

@@ -5,12 +5,15 @@ from dataclasses import replace
 from itertools import pairwise
 
 from hayani.resume_parsing.engine.dates import has_date
-from hayani.resume_parsing.engine.geometry import Fragment, Row
+from hayani.resume_parsing.engine.geometry import Fragment, Graphics, Row
 from hayani.resume_parsing.engine.text import EDGE_PUNCTUATION
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
 
 CAPTION_END = re.compile(
-    r"(?P<colon>\s*[:\]]\s*)|\s+[|-]\s+|\s{2}|(?<=담당업무|주요업무|퇴사사유|이직사유) "
+    r"(?P<colon>\s*[:\]]\s*)|\s+[|-]\s+|\s{2}|(?<=담당업무|주요업무|주요직무|퇴사사유|이직사유) "
+)
+JOB_STATEMENT = re.compile(
+    r"(?P<employer>.+?) *에서 +(?P<role>.{2,14}?) *(?:\(으\)|으)?로 (?:근무|재직) ?[중함]?\.?"
 )
 # 입사 and 졸업 are captions before a date, and otherwise state what happened on a date.
 EVENT_KINDS = (FieldKind.START, FieldKind.END)
@@ -31,7 +34,7 @@ def is_header_row(cells: list[Fragment]) -> bool:
     return has_adjacent_captions and not has_name_value and kinds.count(None) < len(kinds) / 2
 
 
-def attach_captions(rows: list[Row]) -> list[Row]:
+def attach_captions(rows: list[Row], graphics: Graphics) -> list[Row]:
     """Return rows without their captions, which move into the cells that hold the values."""
     headers: list[Fragment] = []
     pending_caption: Fragment | None = None
@@ -48,13 +51,13 @@ def attach_captions(rows: list[Row]) -> list[Row]:
             pending_caption = row.cells[0]
             continue
         if headers and len(row.cells) > max(1, len(headers) * MIN_FILLED_COLUMN_RATIO):
-            for cell in row.cells:
-                set_caption(cell, find_header(cell, headers).text)
+            attach_headers(row.cells, headers, graphics)
         elif pending_caption and not has_date(row.cells[0].text):
             set_caption(row.cells[0], pending_caption.text)
         elif value_rows:
             continue_list(row.cells[0], value_rows[-1])
         cells = [part for cell in attach_left_captions(row.cells) for part in split_inline(cell)]
+        cells = [part for cell in cells for part in split_job_statement(cell)]
         if cells:
             value_rows.append(Row(cells, pending_gap))
         pending_caption, pending_gap = None, 0
@@ -68,16 +71,29 @@ def set_caption(cell: Fragment, caption: str) -> None:
     )
 
 
-def find_header(cell: Fragment, headers: list[Fragment]) -> Fragment:
-    """Return the header that cell is aligned with on the left, in the centre or on the right."""
-    return min(
-        headers,
-        key=lambda header: min(
+def attach_headers(cells: list[Fragment], headers: list[Fragment], graphics: Graphics) -> None:
+    """Pair cells and headers in order if every column is filled, and otherwise by position."""
+    is_full_row = len(cells) == len(headers) and all(
+        left.right < right.left for left, right in (*pairwise(cells), *pairwise(headers))
+    )
+    for index, cell in enumerate(cells):
+        header = headers[index] if is_full_row else find_header(cell, headers, graphics)
+        set_caption(cell, header.text)
+
+
+def find_header(cell: Fragment, headers: list[Fragment], graphics: Graphics) -> Fragment:
+    """Return the best aligned of the headers that the fewest ruled lines divide from cell."""
+    rule_positions = graphics.list_vertical_rule_positions(cell.center_y)
+
+    def measure_distance(header: Fragment) -> tuple[int, float]:
+        rule_count = sum((x < cell.center_x) != (x < header.center_x) for x in rule_positions)
+        return rule_count, min(
             abs(header.left - cell.left),
             abs(header.center_x - cell.center_x),
             abs(header.right - cell.right),
-        ),
-    )
+        )
+
+    return min(headers, key=measure_distance)
 
 
 def continue_list(cell: Fragment, previous_row: Row) -> None:
@@ -115,6 +131,17 @@ def split_inline(cell: Fragment) -> list[Fragment]:
             set_caption(parts[-1], cell.text[caption_start : mark.start()])
             value_start = mark.end()
     return [part for part in parts if part.text.strip(EDGE_PUNCTUATION)]
+
+
+def split_job_statement(cell: Fragment) -> list[Fragment]:
+    """Split text such as "한빛치과에서 팀장으로 근무", whose particles serve as captions."""
+    statement = JOB_STATEMENT.fullmatch(cell.text)
+    if not statement or cell.field_kind in LIST_KINDS:
+        return [cell]
+    return [
+        replace(cell, text=statement["employer"]),
+        replace(cell, text=statement["role"], marker="", field_kind=FieldKind.ROLE),
+    ]
 
 
 def find_caption_start(text: str, start: int, mark: re.Match[str]) -> int | None:

@@ -140,7 +140,9 @@ def find_columns_top(split: Split, headings: Collection[Fragment]) -> float:
     has_peer = any(item in headings and item.shares_line(first_heading) for item in split.left)
     if not leading:
         return first_heading.top if has_peer else -inf
-    is_dated = any(has_date(fragment.text) for fragment in leading)
+    is_dated = any(has_date(fragment.text) for fragment in leading) or any(
+        has_date_range(item.text) and any(map(item.shares_line, leading)) for item in split.left
+    )
     return (
         first_heading.top if are_row_ends(leading, split.left) or (has_peer and is_dated) else -inf
     )

@@ -7,11 +7,16 @@ from dataclasses import dataclass, replace
 from hayani.resume_parsing.engine.dates import has_date
 from hayani.resume_parsing.engine.geometry import Fragment, Graphics, Style, group_lines
 from hayani.resume_parsing.engine.layout.captions import is_header_row
-from hayani.resume_parsing.engine.layout.merged_cells import join_stacked_captions, move_to_cell_top
+from hayani.resume_parsing.engine.layout.merged_cells import (
+    join_stacked_captions,
+    move_to_cell_top,
+    remove_caption_translations,
+)
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
 from hayani.resume_parsing.engine.vocabulary.headings import (
     SectionKind,
     classify_heading,
+    ends_with_topic,
     guess_section_kind,
 )
 from hayani.resume_parsing.engine.vocabulary.names import is_typical_korean_name
@@ -19,9 +24,13 @@ from hayani.resume_parsing.engine.vocabulary.terms import classify_word
 
 ENTRY_KINDS = (SectionKind.EXPERIENCE, SectionKind.EDUCATION, SectionKind.HISTORY)
 INLINE_HEADING = re.compile(r"(.{2,30}?)(?:\s*[:\]】|]\s*|\s{2})(.+)")
+ROMAN_NUMBER = re.compile(r"[IVX]{1,4}\. ")
 SECTION_MARKERS = frozenset([*"□■▣◆◈▶◎", "1."])
+VALUE_WORD_CLASSES = ("clinic", "company", "school", "role", "branch")
 MIN_PROMINENT_SIZE_RATIO = 1.12
 MAX_HEADING_WORD_COUNT = 5
+# In points, between the headings of two sections that stand side by side.
+MIN_COLUMN_PITCH = 120
 
 
 @dataclass(slots=True)
@@ -36,6 +45,7 @@ class Heading:
 def find_headings(fragments: list[Fragment], graphics: Graphics) -> dict[Fragment, Heading]:
     """Return the headings. Stacked and inline headings are rearranged within fragments."""
     join_stacked_captions(fragments, graphics)
+    remove_caption_translations(fragments, graphics)
     body_style = find_body_style(fragments)
     lines = group_lines(fragments)
     headings = find_known_headings(lines, body_style)
@@ -154,10 +164,14 @@ def find_unknown_headings(
             and guess_section_kind(fragment.text) in ENTRY_KINDS
         ]
     markers = {item.marker for item, heading in headings.items() if heading.kind in ENTRY_KINDS}
+    has_roman_numbering = any(ROMAN_NUMBER.match(item.text) for item in headings)
+    block_titles = find_block_titles(lines)
     return [
         item
         for item in candidates
         if any(is_set_like(item, model) for model in models)
+        or (item in block_titles and ends_with_topic(item.text))
+        or (has_roman_numbering and ROMAN_NUMBER.match(item.text))
         or (
             item.marker in markers & SECTION_MARKERS
             and guess_section_kind(item.text) != SectionKind.UNKNOWN
@@ -165,24 +179,36 @@ def find_unknown_headings(
     ]
 
 
+def find_block_titles(lines: list[list[Fragment]]) -> set[Fragment]:
+    """Return each fragment that fills a line and has much more space above it than below."""
+    titles = set()
+    for above, (title, *others), below in zip(lines, lines[1:], lines[2:], strict=False):
+        gap_above, gap_below = title.top - above[0].bottom, below[0].top - title.bottom
+        if not others and gap_above > gap_below + title.style.size / 2:
+            titles.add(title)
+    return titles
+
+
 def can_be_heading(fragment: Fragment, line: list[Fragment]) -> bool:
-    words = fragment.text.split()
+    words, caption_kind = fragment.text.split(), classify_caption(fragment.text)
+    is_label = caption_kind is not None or ends_with_topic(fragment.text)
     return (
         0 < len(words) <= MAX_HEADING_WORD_COUNT
-        and classify_word(words[-1]) not in ("clinic", "company", "school", "role", "branch")
-        and not re.search(r"\d", fragment.text)
-        and classify_caption(fragment.text) in (None, FieldKind.SCHOOL)
+        and (is_label or classify_word(words[-1]) not in VALUE_WORD_CLASSES)
+        and not re.search(r"\d|^(?!ETC)[A-Z]{2,3}$", fragment.text)
+        and caption_kind in (None, FieldKind.SCHOOL, FieldKind.SKILLS)
         and not is_typical_korean_name(fragment.text)
         and not any(has_date(other.text) for other in line if other.left > fragment.left)
     )
 
 
 def is_set_like(fragment: Fragment, model: Fragment) -> bool:
+    offset = min(abs(fragment.left - model.left), abs(fragment.center_x - model.center_x))
     return (
         fragment.style == model.style
         and fragment.text.isupper() == model.text.isupper()
         and fragment.is_bulleted == model.is_bulleted
-        and min(abs(fragment.left - model.left), abs(fragment.center_x - model.center_x)) < 3
+        and (offset < 3 or (fragment.shares_line(model) and offset > MIN_COLUMN_PITCH))
     )
 
 

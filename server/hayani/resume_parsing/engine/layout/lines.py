@@ -14,6 +14,7 @@ from hayani.resume_parsing.engine.geometry import (
 from hayani.resume_parsing.engine.layout.letter_spacing import join_spaced_letters
 from hayani.resume_parsing.engine.layout.page_margins import find_running_fragments
 from hayani.resume_parsing.engine.text import has_hangul
+from hayani.resume_parsing.engine.vocabulary.hanja import translate_form_words
 
 # Gaps are fractions of the font size.
 MAX_KERNING_GAP = 0.1
@@ -24,8 +25,10 @@ MAX_UNSPACED_GAP = 0.62
 MAX_JUSTIFIED_GAP = 1.8
 MAX_BULLET_GAP = 3
 LEADING_SYMBOLS = re.compile(
-    r"^(?:[^\w\s(\[<【+~'\"$.&]\s*|[oᄋᄂᄆ]\s+|[가나다라마바사][.)]\s+|\d[.)]\s+(?!\d\d?\b))+"
+    r"^(?:[^\w\s(\[<【+~'\"$.&]\s*|[oᄋᄂᄆ]\s+|[가나다라마바사][.)]\s+|\d[.)]\s+(?!\d\d?\b)"
+    r"|(?:경력|학력) ?\d[.):]\s+|\(?[현전前]\)\s*)+"
 )
+DOT_LEADER = re.compile(r" ?(?:[.·_] ?){4,}")
 RANGE_CONTINUATION = re.compile(
     r"[-–—]\s*(?:\d{4}[\d./년월 -]*|[A-Za-z]+\.? \d{4}|현재|재직\s?중|[Pp]resent)?$"
 )
@@ -49,6 +52,7 @@ def join_words(words: list[Fragment], graphics: Graphics) -> list[Fragment]:
         for cell_words in split_at_rules(line, rule_positions):
             fragments += join_adjacent_words(join_spaced_letters(cell_words), has_space_glyphs)
     for fragment in fragments:
+        fragment.text = translate_form_words(DOT_LEADER.sub(SOFT_BREAK, fragment.text))
         mark_bullet(fragment, graphics)
     return [fragment for fragment in fragments if fragment.text]
 

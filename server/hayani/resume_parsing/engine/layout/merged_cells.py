@@ -1,6 +1,7 @@
 """Headings and captions in the narrow, row-spanning cells of ruled forms."""
 
 import re
+from itertools import product
 
 from hayani.resume_parsing.engine.geometry import Fragment, Graphics
 from hayani.resume_parsing.engine.vocabulary.captions import classify_caption
@@ -9,7 +10,7 @@ from hayani.resume_parsing.engine.vocabulary.headings import classify_heading
 # Vertical gaps, as fractions of the font size.
 MAX_WORD_GAP = 0.6
 MAX_SYLLABLE_GAP = 1.5
-STACKED_LINE = re.compile("[가-힣]{1,4}|[A-Z][A-Za-z]+(?: &)?")
+STACKED_LINE = re.compile("[가-힣]{1,4}(?: 및)?|[A-Z][A-Za-z]+(?: &)?")
 
 
 def join_stacked_captions(fragments: list[Fragment], graphics: Graphics) -> None:
@@ -31,9 +32,11 @@ def join_stacked_captions(fragments: list[Fragment], graphics: Graphics) -> None
                 stack.append(lower)
         text = "".join(fragment.text for fragment in stack)
         is_enclosed = len(graphics.list_vertical_rule_positions(stack[0].center_y)) > 1
-        reads_as_one = stack[0].style.is_bold or (
-            text.isascii() and not classify_heading(stack[0].text)
+        are_headings = [classify_heading(fragment.text) for fragment in stack]
+        is_incomplete = stack[0].text.endswith("및") or not (
+            are_headings[0] or classify_caption(stack[0].text)
         )
+        reads_as_one = is_incomplete or (stack[0].style.is_bold and not all(are_headings))
         are_separate = not (is_enclosed or reads_as_one) and all(
             len(fragment.text) > 1 for fragment in stack
         )
@@ -47,8 +50,30 @@ def join_stacked_captions(fragments: list[Fragment], graphics: Graphics) -> None
                 short_fragments.remove(lower)
                 fragments.remove(lower)
             size = stack[0].style.size
-            center_y = stack[0].top + size / 2 if text.isascii() else stack[0].center_y
+            is_centered = is_enclosed and not text.isascii()
+            center_y = stack[0].center_y if is_centered else stack[0].top + size / 2
             stack[0].top, stack[0].bottom = center_y - size / 2, center_y + size / 2
+
+
+def remove_caption_translations(fragments: list[Fragment], graphics: Graphics) -> None:
+    """Remove the English line below a Korean caption, and centre the caption on both lines."""
+    captions = [
+        item for item in fragments if not item.text.isascii() and classify_caption(item.text)
+    ]
+    translations = [
+        item for item in fragments if item.text.isascii() and classify_caption(item.text)
+    ]
+    for upper, lower in product(captions, translations):
+        is_below = 0 < lower.top - upper.bottom < upper.style.size and lower.overlaps_horizontally(
+            upper
+        )
+        is_translation = is_below and (
+            lower.style.size < upper.style.size or abs(lower.center_x - upper.center_x) < 1
+        )
+        if is_translation and lower in fragments and not graphics.has_rule_between(upper, lower):
+            shift = (lower.bottom - upper.bottom) / 2
+            upper.top, upper.bottom = upper.top + shift, upper.bottom + shift
+            fragments.remove(lower)
 
 
 def move_to_cell_top(heading: Fragment, fragments: list[Fragment], graphics: Graphics) -> None:

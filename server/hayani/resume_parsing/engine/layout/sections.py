@@ -3,12 +3,14 @@
 import re
 from dataclasses import dataclass
 
+from hayani.resume_parsing.engine.dates import has_date_range
 from hayani.resume_parsing.engine.geometry import Document, Fragment, Graphics, Row, group_lines
 from hayani.resume_parsing.engine.layout.captions import attach_captions
 from hayani.resume_parsing.engine.layout.columns import Column, split_cards, split_columns
 from hayani.resume_parsing.engine.layout.headings import Heading, find_headings
 from hayani.resume_parsing.engine.layout.lines import build_fragments
 from hayani.resume_parsing.engine.layout.wrapping import join_wrapped_lines
+from hayani.resume_parsing.engine.skill_lists import is_skill_list
 from hayani.resume_parsing.engine.text import build_key
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 
@@ -16,6 +18,12 @@ from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 RULE_GAP_BONUS = 8
 FIRST_ROW_GAP = 100
 PAGE_BREAK_GAP = 7
+SKILL_CATEGORY_KINDS = (
+    SectionKind.SKILLS,
+    SectionKind.EXTRAS,
+    SectionKind.UNKNOWN,
+    SectionKind.ACTIVITIES,
+)
 SCHOOLING = re.compile("학과|치위생과|고등학교|졸업")
 
 
@@ -37,21 +45,33 @@ def build_sections(document: Document) -> list[Section]:
     sections = [Section(SectionKind.PROFILE, "", [])]
     prominent = {fragment for fragment, heading in headings.items() if heading.is_prominent}
     for column in split_columns(Column(fragments, text_right), prominent, document):
-        if column.is_beside_previous:
+        if column.is_beside_previous and not continues_entry(column, sections[-1], headings):
             sections.append(Section(SectionKind.PROFILE, "", []))
         for heading, content in split_at_headings(column.fragments, headings):
             if heading:
-                sections.append(Section(headings[heading].kind, heading.text, []))
+                kind = refine_kind(headings[heading].kind, heading.text, content)
+                sections.append(Section(kind, heading.text, []))
             for card in split_cards(Column(content, column.right)):
                 is_list = sections[-1].kind in (SectionKind.SKILLS, SectionKind.CERTIFICATES)
                 cells = join_wrapped_lines(card, document.graphics, is_list=is_list)
-                sections[-1].rows += attach_captions(build_rows(cells, document))
-    for section in sections:
-        # 교육 alone heads either schooling or continuing education.
-        is_ambiguous = build_key(section.heading) in ("교육", "교육사항")
-        if is_ambiguous and any(SCHOOLING.search(row.text) for row in section.rows):
-            section.kind = SectionKind.EDUCATION
+                sections[-1].rows += attach_captions(build_rows(cells, document), document.graphics)
     return sections
+
+
+def continues_entry(column: Column, section: Section, headings: dict[Fragment, Heading]) -> bool:
+    """Recognise a column that starts inside an entry, which flows in from the previous column."""
+    first = min(column.fragments, key=lambda fragment: fragment.top)
+    is_entry_text = first.marker in ("•", "-", "·") or has_date_range(first.text)
+    return section.kind == SectionKind.EXPERIENCE and is_entry_text and first not in headings
+
+
+def refine_kind(kind: SectionKind, heading: str, content: list[Fragment]) -> SectionKind:
+    """Classify a section by its content if its heading is ambiguous or unknown."""
+    texts = [fragment.text for fragment in content]
+    # 교육 alone heads either schooling or continuing education.
+    if build_key(heading) in ("교육", "교육사항") and any(map(SCHOOLING.search, texts)):
+        return SectionKind.EDUCATION
+    return SectionKind.SKILLS if kind == SectionKind.UNKNOWN and is_skill_list(texts) else kind
 
 
 def split_at_headings(
@@ -77,7 +97,7 @@ def is_subheading(heading: Heading, parent: Heading) -> bool:
     if heading.is_major or not parent.is_major:
         return False
     if parent.kind == SectionKind.SKILLS:
-        return heading.kind in (SectionKind.EXTRAS, SectionKind.UNKNOWN, SectionKind.ACTIVITIES)
+        return heading.kind in SKILL_CATEGORY_KINDS
     return parent.kind in (SectionKind.EXPERIENCE, SectionKind.EDUCATION) and heading.kind not in (
         SectionKind.EXPERIENCE,
         SectionKind.EDUCATION,

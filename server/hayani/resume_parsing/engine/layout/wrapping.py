@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from itertools import pairwise
 from math import inf
 
 from hayani.resume_parsing.engine.dates import CURRENT, MONTH_NAME, completes_period, has_date
@@ -15,14 +16,17 @@ from hayani.resume_parsing.engine.vocabulary.captions import classify_caption
 # Distances are fractions of the font size.
 MAX_LINE_GAP = 0.95
 CELL_PADDING = 1.2
+PARAGRAPH_GAP = 0.35
 KNOWN_TERM = re.compile(
     f"치과의원|치과병원|어시스트|치위생학?과|{terms.KOREAN_OCCUPATION}|{terms.KOREAN_SCHOOL_SUFFIX}"
     f"|임플란트|{terms.CLINIC_SUFFIX}|{terms.KOREAN_RANK}|{terms.KOREAN_TASK}"
 )
 ONE_SYLLABLE_WORDS = "및등월시후전내외중수각총주일약본새"
 RANGE_PART = re.compile(
-    rf"(?:[-–—~\s\d./년월일]|to|{CURRENT}|{MONTH_NAME})+(?:\(.*)?", re.IGNORECASE
+    rf"(?:[-–—~→\s\d./년월일]|to|부터|{CURRENT}|{MONTH_NAME})+(?:\(.*)?", re.IGNORECASE
 )
+DEGREE_OR_SCHOOL = re.compile(r"[ABM]\.(?:[A-Z][a-z]?\.)+ |(?:Bachelor|Master|University) of ")
+LIST_SEPARATOR = re.compile("[,·|]|(?<![A-Z])/|/(?![A-Z])")
 CAPTIONED_LINE = re.compile(r"[^:,]{1,28}:\s|\d{1,2}[.)]\s")
 
 
@@ -48,13 +52,16 @@ def join_wrapped_lines(column: Column, graphics: Graphics, *, is_list: bool) -> 
         ]
         is_wrapped = False
         if len(uppers) == 1 and can_continue(upper := uppers[0], lower, graphics):
-            are_items = is_list and not re.search("[,·|/]", open_cells[upper].text + lower.text)
+            are_items = is_list and not LIST_SEPARATOR.search(open_cells[upper].text + lower.text)
             are_rows = all(
                 any(abs(dated.center_y - line.center_y) < 2 for dated in dated_lines)
                 for line in (upper, lower)
             )
             is_wrapped = reads_as_continuation(upper, lower) or (
-                not are_items and not are_rows and is_line_full(upper, lower, column, graphics)
+                not are_items
+                and not are_rows
+                and is_line_full(upper, lower, column, graphics)
+                and not has_paragraph_gap(upper, lower, lines)
             )
         if is_wrapped:
             open_cells[lower] = cell = open_cells.pop(uppers[0])
@@ -81,7 +88,8 @@ def join_stacked_dates(fragments: list[Fragment], graphics: Graphics) -> list[Fr
             )
             is_beside = first.shares_line(second) and 0 < second.left - first.right < 60
             is_adjacent = second not in joined_parts and (is_below or is_beside)
-            if is_adjacent and completes_period(first.text, second.text):
+            is_particle = is_beside and second.text == "부터"
+            if is_adjacent and (is_particle or completes_period(first.text, second.text)):
                 first.append_fragment(second, " ")
                 joined_parts.add(second)
     return [fragment for fragment in fragments if fragment not in joined_parts]
@@ -94,8 +102,8 @@ def can_continue(upper: Fragment, lower: Fragment, graphics: Graphics) -> bool:
     is_centered = abs(upper.center_x - lower.center_x) < 0.4 * size
     max_indent = (12 if ":" in upper.text else 3) * size
     min_indent = -2 if upper.is_bulleted and not lower.text[0].islower() else -inf
-    starts_value = (
-        CAPTIONED_LINE.match(lower.text) or EMAIL.match(lower.text) or PHONE.match(lower.text)
+    starts_value = any(
+        pattern.match(lower.text) for pattern in (CAPTIONED_LINE, DEGREE_OR_SCHOOL, EMAIL, PHONE)
     )
     return (
         not (lower.is_bulleted or starts_value)
@@ -106,6 +114,16 @@ def can_continue(upper: Fragment, lower: Fragment, graphics: Graphics) -> bool:
         and not classify_caption(upper.text)
         and not (len(lower.text) > 2 and classify_caption(lower.text))
     )
+
+
+def has_paragraph_gap(upper: Fragment, lower: Fragment, lines: list[Fragment]) -> bool:
+    """Return whether other lines of the same style and column stand clearly closer together."""
+    peers = [
+        line for line in lines if line.style == upper.style and abs(line.left - upper.left) < 1
+    ]
+    gaps = [second.top - first.bottom for first, second in pairwise(peers)]
+    max_gap = min((gap for gap in gaps if gap > 0), default=inf) + PARAGRAPH_GAP * upper.style.size
+    return lower.top - upper.bottom > max_gap
 
 
 def reads_as_continuation(upper: Fragment, lower: Fragment) -> bool:

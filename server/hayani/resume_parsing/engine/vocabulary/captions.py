@@ -51,14 +51,15 @@ CAPTIONS = {
         "(?:최종)?(?:직위|직급|직책|직함) 직종 역할 포지션 position (?:job)?title role designation"
     ),
     FieldKind.DUTIES: """(?:담당|주요|수행|세부|상세|주)*업무(?:내용|내역)?
-        (?:담당|주요)?직무내용 (?:근무|활동)내용 (?:주요|업무)?성과
+        (?:담당|주요)?직무내용 주요직무 (?:근무|활동)내용 (?:주요|업무)?성과
+        (?:주로)?(?:맡은|한|했던|하는)(?:일|업무)
         (?:key|main)?(?:duties|responsibilities|achievements)""",
-    FieldKind.SCHOOL: (
-        "(?:출신|최종)?학교(?:명|이름)? 출신교 school(?:name)? institution university college"
-    ),
+    FieldKind.SCHOOL: """(?:출신|최종)?학교(?:명|이름)? 출신교 수여기관 school(?:name)?
+        institution university college""",
     FieldKind.MAJOR: "주?전공(?:명|학과|분야|계열)? 학과명? major fieldofstudy subject",
     FieldKind.SKILLS: """(?:보유|핵심|주요|전문)?(?:기술|스킬|역량|능력)명?
-        가능(?:업무|진료|술식) 특기 (?:사용|활용)(?:가능)?(?:프로그램|장비|툴)
+        가능(?:업무|진료|술식) 특기 (?:업무|직무)상?강점
+        (?:사용|활용)(?:가능)?(?:프로그램|장비|툴)
         (?:컴퓨터|oa|pc)(?:활용)?능력 skills?""",
     FieldKind.CERTIFICATE: """(?:면허|자격)증?(?:번호|명|종류|종목)? (?:등록|발급)?번호 종류 명칭
         licen[cs]e(?:no|number)""",
@@ -67,13 +68,15 @@ CAPTIONS = {
         "qualification"
     ),
     FieldKind.UNUSED: f"""현?주소 거주지 생년월일 생일 나이 연령 성별 주민(?:등록)?번호 사진
-        국적 신장 체중 혈액형 (?:영문|한자|한문)(?:성명|이름|명)? 취미 종교 결혼여부
+        국적 신장 체중 혈액형 (?:영문|한자|한문)(?:성명|이름|명)? 취미 종교
+        [가-힣]{{2,4}}(?:여부|유무) 보훈(?:대상|사항)? 장애(?:등급|사항)? 군별 계급 시력
         동거(?:여부)? 직업 (?:희망|최종)?(?:연봉|급여) (?:퇴사|퇴직|이직)사유 소재지
         (?:근무)?지역 위치 학점 평점 성적 비고 구분 상태 학위 주야간? 업종 규모
         졸업(?:여부|구분|상태) (?:근무|소속)?부서명? (?:고용|근무)형태 근속(?:기간|연수)
         근무(?:연수|개월|시간) (?:발행|발급|발령|시행)(?:처|기관|청)
         (?:취득|발급){DATE_SUFFIX} 합격(?:여부|구분) (?:활용)?수준 숙련도
-        (?:병원|회사|치과)(?:소개|규모) 접수번호 지원구분 등급 점수
+        (?:병원|회사|치과|기관|기업|근무처)(?:소개|규모|정보|개요|특징) (?:배운|느낀)점
+        (?:직원|사원|체어)수 진료과목 매출액? 접수번호 지원구분 등급 점수
         (?:지원|희망|응시)(?:분야|부문|직무|직종|병원|기관|근무지|지역) 부전공 address
         location gpa grade salary reasonforleaving dateofbirth dob nationality level
         proficiency department minor (?:relevant)?coursework honou?rs thesis advisor
@@ -90,7 +93,7 @@ def classify_caption(text: str) -> FieldKind | None:
         return None
     if match := CAPTION_PATTERN.fullmatch(build_key(text)):
         return FieldKind(str(match.lastgroup))
-    parts = re.split(r"[/·,(&]|및|(?<=[가-힣]) (?=[A-Za-z])", text)
+    parts = re.split(r"[/·,(&|]|및|(?<=[가-힣]) (?=[A-Za-z])", text.strip(" |"))
     matches = [CAPTION_PATTERN.fullmatch(build_key(part)) for part in parts]
     if not all(matches):
         return None

@@ -27,13 +27,12 @@ class SectionKind(StrEnum):
 
 
 TOPICS = {
-    SectionKind.OTHER_PEOPLE: (
-        "가족 추천인 추천자 평판조회 보증인 비상연락[처망] references? referees? emergency"
-    ),
+    SectionKind.OTHER_PEOPLE: """가족 추천인 추천자 평판(?:조회)? 레퍼런스 참고인 보증인
+        (?:비상|긴급)연락[처망] references? referees? emergency""",
     SectionKind.ACTIVITIES: """실습 자원봉사 봉사 동아리 프로젝트 병역 희망 volunteer(?:ing)?
         voluntary projects? practicums? rotations? externships? placements extracurriculars?
-        leadership community""",
-    SectionKind.EXPERIENCE: """경력(?:기술서)?
+        leadership community 근무조건""",
+    SectionKind.EXPERIENCE: """경력(?:기술서)? 커리어
         (?:근무|재직|업무|직장|임상|실무|직무|일)(?:이력|경험|내역) 일한곳 일해온곳 근무한곳
         experiences? employment careers? work(?!shop)(?:history)? positions
         professional(?:background|history) internships appointments""",
@@ -41,9 +40,10 @@ TOPICS = {
         "학력 학업 학적 출신학교 배운곳 공부한곳 education(?:al)? academics? schooling studies"
     ),
     SectionKind.SKILLS: """기술 스킬 역량 능력 술기 스택
-        (?:가능한?|할수있는|자신있는)(?:업무|진료|술식|일|것) 잘하는[일것] 전문분야 프로그램 장비 툴
+        (?:가능한?|할수있는|할줄아는|자신있는)(?:업무|진료|술식|일|것) 잘하는[일것]
+        (?:전문|주력)분야 프로그램 장비 툴
         도구 특기 skills? skillset competenc(?:ies|e|es|y) expertise technologies tools
-        proficiencies stack software strengths abilities specialties""",
+        proficiencies stack software strengths? abilit(?:y|ies) speciali?t(?:y|ies)""",
     SectionKind.CERTIFICATES: """자격증? 면허증? licen[cs]es? licensure certifications?
         certificates? credentials registrations?""",
     SectionKind.EXTRAS: """활동 교육 연수 훈련 세미나 수상 (?:어학|외국어|언어)(?:능력)? 취미
@@ -51,12 +51,13 @@ TOPICS = {
         interests hobbies publications trainings? courses coursework affiliations memberships
         development achievements accomplishments involvement presentations seminars? talks
         patents workshops conferences 학회 학술 portfolio""",
-    SectionKind.PROFILE: "인적 신상 기본 개인 프로필 연락처 링크 profile contacts? personal links",
+    SectionKind.PROFILE: """인적 신상 기본 개인 프로필 연락처 링크 profile contacts? personal
+        links ^info(?:rmation)?$""",
     SectionKind.ESSAY: """자기소개서? 소개글? 지원동기 성장과정 성격의?장단점 (?:입사후)?포부
         하고싶은말 요약 summary about (?:career)?objective careersummary intro(?:duction)?
         introduce declaration coverletter statement""",
     SectionKind.HISTORY: (
-        "이력 약력 연혁 걸어온길 발자취 타임라인 경험 timeline history journey background"
+        "이력(?!서) 약력 연혁 걸어온길 발자취 타임라인 경험 timeline history journey background"
     ),
     SectionKind.UNKNOWN: "기타 추가 additional others? miscellaneous qualifications",
 }
@@ -76,15 +77,20 @@ HEADING_PATTERN = regex.compile(
 # Verb stems of conversational headings, such as 이런 곳에서 일했어요.
 CONVERSATIONAL_TOPICS = {
     SectionKind.EXPERIENCE: "일[했한해] 근무 직장",
-    SectionKind.EDUCATION: "공부 배[웠운움] 학교 studied",
-    SectionKind.SKILLS: "잘[해하] 자신 할수있 다[루룰뤄] 강점 goodat icando toolbox toolkit",
+    SectionKind.EDUCATION: "공부 배[웠운움] 학교 school studied",
+    SectionKind.SKILLS: """잘[해하] 자신 할수있 다[루룰뤄] 강점 goodat icando whatido toolbox
+        toolkit""",
 }
 TOPIC_PATTERNS = {
     kind: re.compile(join_alternatives(f"{words} {CONVERSATIONAL_TOPICS.get(kind, '')}"))
     for kind, words in TOPICS.items()
 }
-NUMBERING = re.compile(r"^\W*(?:\d{1,2}|[IVX]{1,4}(?=[. ])|[가나다라마바사](?=[.)]))[.)]?\s*")
+NUMBERING = re.compile(
+    r"^\W*(?i:part |step |chapter |section )?"
+    r"(?:\d{1,2}|[IVX]{1,4}(?=[. ])|[가나다라마바사](?=[.)]))[.)]?\s*"
+)
 ANNOTATION = re.compile(r"(?<=\S)\s*(?:\(.*\)|총\s*\d.*|\d+\s*(?:년|개월|건|개).{0,6}|\s\d\d?)$")
+TOPIC_PHRASE = re.compile("[가-힣 ]{1,12}(?:경력|학력|역량|능력|스킬|강점)(?: ?사항)?")
 # Headings whose kind differs from that of their highest-precedence topic.
 EXCEPTIONS = (
     (re.compile("수상경력|활동경력|continuingeducation"), SectionKind.EXTRAS),
@@ -109,6 +115,11 @@ def classify_heading(text: str) -> SectionKind | None:
         if pattern.search(key):
             return kind
     return next((kind for kind in SectionKind if match.group(kind.value)), None)
+
+
+def ends_with_topic(text: str) -> bool:
+    """Recognise a Korean phrase whose head noun names a section, such as 입사 전 경력."""
+    return bool(TOPIC_PHRASE.fullmatch(text.strip("[]<>: ")))
 
 
 def guess_section_kind(text: str) -> SectionKind:

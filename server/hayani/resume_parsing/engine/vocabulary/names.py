@@ -22,7 +22,7 @@ COMMON_WORD = re.compile(
         오늘 어제 하루 모두 제가 제일 나중 우선 사실 정말 진짜 원래 최근 전화 문자 연락
         안녕 감사 고졸 국시 국가고시 육아 공백 마지막 한국어? 강남 강북 강서 강동 송파
         서초 노원 성남 안양 용인 천안 전주 구직 주로 동네 지방 전에 전에는 이름은 연차
-        소개 방금 한번 신규 장점 성격 성실 추가 경험 인증"""
+        소개 방금 한번 신규 장점 성격 성실 추가 경험 인증 선생"""
     )
     + (
         r"|.+(?:니다|해요|어요|세요|에요|예요|구요|네요|고요|하고|했고|이고|에서|부터|까지|으로"
@@ -39,6 +39,7 @@ def is_korean_name(text: str) -> bool:
         (COMMON_WORD.fullmatch(text) and not re.fullmatch(".(?:[가노]을|[정순혜]임)", text))
         or classify_word(text)
         or classify_caption(text)
+        or (len(text) > 3 and classify_caption(text.removesuffix("은")))
         or classify_heading(text)
     )
 

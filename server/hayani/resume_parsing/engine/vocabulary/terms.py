@@ -23,6 +23,8 @@ KOREAN_RANK = join_alternatives(
     판매원 상담원 상담사 사무원 안내원 바리스타 캐셔 기사 주무관 비서 경리 디자이너 개발자
     엔지니어 마케터 리셉셔니스트 치프 헤드 리더 크루 소장 치료사 복지사 보호사"""
 )
+# A kind of contract that serves as the title of a job that has no other.
+CONTRACT_RANK = join_alternatives("기간제 (?:무기)?계약직 공무직 프리랜서")
 KOREAN_ROLE_MODIFIER = join_alternatives(
     "수석 선임 책임 총괄 [주시]니어 주임 상담 진료실? 데스크 교정 수술 예방 보험 경영 교육 "
     "영업 부 헤드"
@@ -102,6 +104,7 @@ END_EVENT = re.compile(
 # Instructions and closing declarations of a printed form.
 FORM_TEXT = re.compile(
     r"십시오|[주하]세요|바랍니다|기재(?!료)|사실과|사실임|이하 ?여백|귀하|\((?:인|서명)\)"
+    r"|틀림 ?없|(?:지원|응시원|이력)서$"
 )
 SENTENCE_ENDING = re.compile(r"(?:니다|[어아해에예]요|[했였었한된이]다)(?:[.!\s]|$)")
 
