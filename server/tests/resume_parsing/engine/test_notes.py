@@ -123,3 +123,33 @@ def test_excerpt_quotes_the_job_without_private_details():
 def test_note_without_resume_content_is_rejected(text):
     with pytest.raises(NoResumeContentError):
         parse_text(text)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_skills"),
+    [
+        ("스킬: 아이테로, 덴트웹", ["아이테로", "덴트웹"]),
+        ("스케일링은 실습 때 많이 해봐서 자신있어요", ["스케일링"]),
+        ("임시치아도 만들 줄 알아요", ["임시치아 제작"]),
+        ("보험청구 가능/토요일 근무 불가", ["보험청구"]),
+        ("교정 와이어 교체도 가능해요", ["교정 와이어 교체"]),
+    ],
+)
+def test_spoken_wording_around_a_skill_is_removed(text, expected_skills):
+    assert parse_text(text).skills == expected_skills
+
+
+def test_task_that_ends_like_a_job_search_is_a_duty():
+    resume = parse_text("봄빛치과 다녔고 보험청구하고 상담 맡았어요")
+
+    assert resume.experiences[0].duties == "보험청구, 상담"
+
+
+def test_following_month_resolves_against_the_previous_date():
+    resume = parse_text("마산대 2019년 12월에 졸업하고 바로 다음 달부터 봄빛치과에서 일했어요")
+
+    assert resume.experiences[0].start == "2020-01"
+
+
+def test_contract_is_the_role_of_a_job_without_a_title():
+    assert parse_text("가람구보건소에서 공무직으로 일했어요").experiences[0].role == "공무직"

@@ -83,7 +83,8 @@ def resolve_short_year(match: re.Match[str], reference_date: date) -> str:
 
 RELATIVE_FORMATS: dict[str, Callable[[re.Match[str], date], str]] = {
     (
-        r"(?:지?지난|저?저번|이번|다음) ?달|(?<![가-힣])[이담]달|\b(?:last|this|next) month"
+        r"(?:지?지난|저?저번|이번|(?<!그)(?<!그 )(?<!바로 )다음) ?달|(?<![가-힣])[이담]달"
+        r"|\b(?:last|this|next) month"
     ): resolve_named_month,
     (
         r"(?P<year>[재제]?작년|지난 ?해|올 ?해|금년|내후?년|이번 ?년도"
@@ -107,6 +108,7 @@ SHORT_YEAR = re.compile(
 )
 # Each month without a year searches all earlier dates, so their number is bounded.
 MAX_BARE_MONTH_COUNT = 100
+FOLLOWING_MONTH = re.compile("(?:그|바로) ?다음 ?달")
 BARE_MONTH = (
     re.compile(MONTH),
     re.compile(
@@ -128,12 +130,26 @@ def claim_dates(note: Note, reference_date: date) -> dict[Mention, Period]:
         claim_period(period)
     for match in SHORT_YEAR.finditer(note.unclaimed_text):
         claim_period(Period(*match.span(), resolve_short_year(match, reference_date)))
+    for match in islice(FOLLOWING_MONTH.finditer(note.unclaimed_text), MAX_BARE_MONTH_COUNT):
+        year, month = find_previous_date(list(periods.values()), 0, match.start())
+        if month:
+            claim_period(Period(*match.span(), add_months(date(year, month, 1), 1)))
     for month_pattern in BARE_MONTH:
         for match in islice(month_pattern.finditer(note.unclaimed_text), MAX_BARE_MONTH_COUNT):
             value = resolve_bare_month(match, note, list(periods.values()), reference_date)
             claim_period(Period(match.start("month"), match.end(), value))
     note.claim_matches(MentionKind.IGNORED, re.compile(f"({DURATION.pattern})"))
     return dict(sorted(periods.items(), key=lambda item: item[0].start))
+
+
+def find_previous_date(periods: list[Period], start: int, end: int) -> tuple[int, int]:
+    """Return the year and month of the last date in text[start:end], with 0 for a missing part."""
+    earlier = [period for period in periods if start <= period.start_index < end]
+    if not earlier:
+        return 0, 0
+    previous = max(earlier, key=lambda period: period.start_index)
+    year, _, month = (previous.end or previous.start).partition("-")
+    return int(year), int(month or 0)
 
 
 def resolve_bare_month(
@@ -144,11 +160,9 @@ def resolve_bare_month(
     sentence_start, sentence_end = note.find_unit(match.start(), Boundary.SENTENCE)
     if re.search(r"(?:같은|그) ?해 ?$", note.text[: match.start()][-8:]):
         sentence_start = 0
-    earlier = [period for period in periods if sentence_start <= period.start_index < match.start()]
-    if earlier:
-        previous = max(earlier, key=lambda period: period.start_index)
-        year, _, previous_month = (previous.end or previous.start).partition("-")
-        return format_date(int(year) + (month < int(previous_month or 0)), month)
+    year, previous_month = find_previous_date(periods, sentence_start, match.start())
+    if year:
+        return format_date(year + (month < previous_month), month)
     if re.search(
         "예정|졸업(?:[해합]|이에|입니)|graduating|will", note.text[match.end() : sentence_end]
     ):

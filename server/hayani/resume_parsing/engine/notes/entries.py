@@ -10,14 +10,14 @@ from hayani.resume_parsing.engine.notes.mentions import Boundary, Mention, Menti
 from hayani.resume_parsing.engine.vocabulary.terms import PRACTICUM
 
 INTENTION = re.compile(
-    r"지원(?:[하해합했할드중]|\s?예정|\s*$)|면접|싶|희망|구[하해합함]|찾[고아습]|원[해합]|되려"
-    r"|준비 ?중"
+    r"지원(?:[하해합했할드중]|\s?예정|\s*$)|면접|싶|희망|찾[고아습]|원[해합]|되려"
+    r"|준비 ?중|(?<![청연기])구[하해합함]"
     r"|\bapply|\binterview|looking for|want to|would like|hoping",
     re.IGNORECASE,
 )
 # A wish, such as 희망연봉 or 이직 희망, that does not concern the employer named beside it.
 UNRELATED_INTENTION = re.compile(
-    r"희망 ?(?:연봉|급여|지역|근무)|(?:이직|파트|타임|[일직]) ?(?:희망|준비)|재직|퇴사"
+    r"희망 ?(?:연봉|급여|지역|근무)|(?:복귀|취업|파트|타임|[일직]) ?(?:희망|준비)|재직|퇴사"
 )
 NOT_OWN_JOB = re.compile(
     r"견학|치료 ?받|환자로|(?:엄마|아빠|어머니|아버지|언니|동생|남편|친구)[가는이도]"

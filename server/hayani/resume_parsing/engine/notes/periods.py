@@ -19,7 +19,8 @@ EVENT = re.compile(
     r"|(?P<departure>퇴사|퇴직|그만|관[뒀두둠]|나[왔오와옴]|폐업|끝[났나]|만료|left|quit"
     r"|resigned|finished)"
     r"|(?P<credential>면허(?! ?(?:번호|[:\x00]))|취득|합격|국시|licensed)"
-    r"|(?P<other>결혼|출산|육아|이사[했를 와왔]|휴직|공백|승진|쉬[고었는다]|쉼|워홀|promoted)",
+    r"|(?P<other>결혼|출산|육아|이사[했를 와왔]|휴직|공백|승진|진급"
+    r"|달[았고]|쉬[고었는다]|쉼|워홀|promoted)",
     re.IGNORECASE,
 )
 SIDES_BY_EVENT: dict[str, Side] = {
@@ -34,7 +35,7 @@ SIDE_MARKERS: dict[Side, tuple[str, str]] = {
     "start": (r"(?i)\b(?:since|from|between) $", rf"{QUALIFIER}(?:부터|~)"),
     "end": (r"(?i)(?:\b(?:to|until|till|through) |~ ?)$", rf"{QUALIFIER}까지"),
 }
-AVAILABILITY = re.compile(r"\S* ?(?:바로 ?)?(?:(?:출근|근무|입사|일) ?)?(?:가능|할 ?수)")
+AVAILABILITY = re.compile(r"[\w~]* ?(?:바로 ?)?(?:(?:출근|근무|입사|일) ?)?(?:가능|할 ?수)")
 # In characters, between a date and a word or date that belongs directly to it.
 MAX_ADJACENT_DISTANCE = 5
 

@@ -6,9 +6,9 @@ from hayani.resume_parsing.engine.notes.mentions import MASK
 from hayani.resume_parsing.engine.text import has_hangul, join_alternatives
 from hayani.resume_parsing.engine.vocabulary.terms import KOREAN_TASK
 
-VERB_TAIL = r"[가-힣]*(?: (?:거|것|일)[도을은]?(?![가-힣]))?"
+VERB_TAIL = r"[가-힣]*(?: (?:거|건|것|일)[도을은]?(?![가-힣])| 줄 ?[알압아][가-힣]*)?"
 SPOKEN_VERBS = {
-    rf"본 ?[뜨떠떴뜰](?!기){VERB_TAIL}": "인상채득,",
+    rf"(?:본|인상)[을도]? ?[뜨떠떴뜰](?!기){VERB_TAIL}": "인상채득,",
     rf"[을를도]? ?(?:만[들드]|깎){VERB_TAIL}": " 제작,",
     rf"[을를도]? ?찍{VERB_TAIL}": " 촬영,",
     rf"(?<=전화)[를도]? ?받{VERB_TAIL}": " 응대,",
@@ -22,8 +22,8 @@ ITEM_SEPARATOR = re.compile(
     r"|이?나(?=\s)"
 )
 PREDICATE = re.compile(
-    r"(?:(?<![가-힣])(?:[다좀잘등쪽]|전부|모두|많이|주로|같은 ?[거것]|정도|제일|혼자|조금"
-    r"|둘 ?다|직접|중)[은는도을]?(?![가-힣])"
+    r"(?:(?<![가-힣])(?:[다좀잘등쪽]|전부|모두|많이|주로|같은 ?[거것]|정도|제일|혼자서?|조금"
+    r"|둘 ?다|직접|기본$|중)[은는도을]?(?![가-힣])"
     r"|했|하[고구는다였며면]|해[요봤봄왔서본]|합니|함$|할 ?[줄수]|담당|전담|맡|봤|봐|봅니"
     r"|[보쓰][고구](?!서)|가능|능숙|숙련|자신|익숙"
     r"|다[루룹뤄룸룰]|씁니|써[요봤봄]|썼|쓸 ?[줄수]|사용|위주|잘[해하합함]|경험|입니|이에요"
@@ -31,7 +31,7 @@ PREDICATE = re.compile(
     r"|근무|재직|다[녔니닙녀]|배[웠우]|들어[가갔]|섰|특기|강점|메인|등등|등을).*"
 )
 TRAILING_PARTICLE = re.compile(
-    r"(?<=\w\w)(?:까지|부터|에서|(?<!하나|세팔)으?로|[을를은는만]|(?<!엔|지)도|(?<!레)이"
+    r"(?<=\w\w)(?:까지|부터|에서|으?로|[을를은는만]|(?<!엔|지)도|(?<!레)이"
     r"|(?<!평)가|이?요)$"
 )
 LEADING_FILLER = re.compile(
@@ -43,7 +43,7 @@ LEADING_FILLER = re.compile(
             특기는? 스킬은? 기술은? 보유 프로그램은 차트는 장비는 사용
             잘\s?하는\s?[건거것]은? 할\s?(?:줄\s?아는|수\s?있는)\s?[건거것][은는]?
             자신\s?있는\s?[건거] 요즘은? 근무 재직\s?중? 입사 퇴사 있으면서 일하면서 동안
-            계속 쭉 때 아 참"""
+            계속 쭉 때 아 참 (?:파트|풀타임|정규직|신입)으?로"""
         )
     )
     + "|^(?:에서|으로|까지|부터)"
@@ -79,14 +79,18 @@ LIST_MARKER = re.compile(
     r"|responsible|handl|doing|\b(?:did|know|use)\b",
     re.IGNORECASE,
 )
-DEPARTMENT = re.compile(r"진료부|(?:진료|수술|상담)실|\w+팀|(?:교정|보철|보존|치주|\w*외)과")
+DEPARTMENT = re.compile(
+    r"(?:진료부|(?:진료|수술|상담)실|\w+팀|(?:교정|보철|보존|치주|\w*외)과)에?|.* 경력"
+)
+CAREER_PLAN = re.compile("(?:복[귀직]|이직|취업|국시|시험|결혼) ?준비")
 MAX_TASK_WORD_COUNT = 6
 # Nouns that complete the task before them, as in 파노라마 촬영.
 HEAD_NOUN = (
     "스캔|촬영|제작|채득|도포|교육|상담|청구|응대|소독|수술|진료|치료|교체|디자인|세팅|발주"
     "|작성|준비"
-    "|안내"
+    "|안내|스캐너"
 )
+COMPOUND_NOUN = re.compile("교정(?:와이어|장치|브라켓)|임플란트보철")
 DEPENDENT_NOUN = re.compile("어시|보조|협조|관리$|업무|프로그램")
 
 
@@ -103,7 +107,7 @@ def extract_tasks(clause: str, *, is_list: bool) -> list[str]:
             item
             for item in items
             if len(item.split()) <= MAX_TASK_WORD_COUNT
-            and not DEPARTMENT.fullmatch(item)
+            and not (DEPARTMENT.fullmatch(item) or CAREER_PLAN.search(item))
             and (TASK.search(item) or (accepts_unknown and not NOT_A_TASK.search(item)))
         ]
     return tasks
@@ -115,8 +119,16 @@ def tidy_item(text: str) -> str:
         text = ENGLISH_FILLER.sub("", text)
     else:
         text = PREDICATE.sub("", LEADING_FILLER.sub("", text)).strip()
-        text = TRAILING_PARTICLE.sub("", text)
+        text = remove_particle(text)
     return text if len(text) > 1 and not text.isdigit() else ""
+
+
+def remove_particle(text: str) -> str:
+    """Remove the particle after the last task, and any comment that follows a topic particle."""
+    task_end = max((match.end() for match in TASK.finditer(text)), default=0)
+    if task_end and re.match("$|[은는] ", text[task_end:]):
+        return text[:task_end]
+    return TRAILING_PARTICLE.sub("", text)
 
 
 def split_adjacent_skills(text: str) -> list[str]:
@@ -130,7 +142,8 @@ def split_adjacent_skills(text: str) -> list[str]:
         is_head = re.fullmatch(HEAD_NOUN, word) and not re.search(
             f".(?:{HEAD_NOUN})$|링$", previous
         )
-        if skills and (not is_complete or is_head or DEPENDENT_NOUN.match(word)):
+        is_dependent = DEPENDENT_NOUN.match(word) or COMPOUND_NOUN.match(previous + word)
+        if skills and (not is_complete or is_head or is_dependent):
             skills[-1] += f" {word}"
         else:
             skills.append(word)

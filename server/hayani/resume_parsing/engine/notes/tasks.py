@@ -26,8 +26,11 @@ ACTIVITY = re.compile(
 )
 NEGATION = re.compile(
     r"못 ?[해하합함써]|안 ?[해했써]|몰라|모[르릅름]|없[어습고는음]|배우고|배울|서툴"
+    r"|어려[워운]|어렵|힘들|불가"
     r"|\b(?:never|not|no)\b|n't|cannot"
 )
+# A closing remark on working hours, whose negation does not apply to the tasks before it.
+UNAVAILABILITY = re.compile(r"[,/] ?(?:야간|주말|.요일)[^,/]*(?:불가|어려|어렵|힘들|못)[^,/]*$")
 HEADING_LINE = re.compile(
     r"\W*(?:보유 ?)?(?:스킬|기술|특기|가능한? ?업무|할 ?(?:수 ?있는|줄 ?아는) ?[것거일]|skills)\W*",
     re.IGNORECASE,
@@ -40,7 +43,7 @@ def attach_tasks(entry_list: EntryList) -> list[Finding]:
     skills = []
     is_under_skill_heading = False
     for start, end in list_task_units(entry_list):
-        text = note.unclaimed_text[start:end]
+        text = UNAVAILABILITY.sub("", note.unclaimed_text[start:end])
         is_under_skill_heading = MASK not in text and (
             is_under_skill_heading or bool(HEADING_LINE.fullmatch(text))
         )
@@ -82,7 +85,9 @@ def list_task_units(entry_list: EntryList) -> list[tuple[int, int]]:
     indexes |= {
         match.start()
         for match in re.finditer(
-            r"특기(?=[는:\s])|(?<![가-힣 ])스킬| 스킬[은:]|[Ss]kills:|희망", note.text
+            r"특기(?=[는:\s])|(?<![가-힣 ])스킬| 스킬[은:]|[Ss]kills:|희망"
+            r"|(?<=[,/] )(?:사용 ?)?(?:프로그램|장비)[은는:]",
+            note.text,
         )
     }
     index = 0

@@ -10,7 +10,7 @@ from hayani.resume_parsing.engine.notes.entries import (
     EntryList,
 )
 from hayani.resume_parsing.engine.notes.mentions import Boundary, Mention, MentionKind
-from hayani.resume_parsing.engine.vocabulary.terms import KOREAN_OCCUPATION
+from hayani.resume_parsing.engine.vocabulary.terms import CONTRACT_RANK, KOREAN_OCCUPATION
 
 OCCUPATION = re.compile(
     rf"{KOREAN_OCCUPATION}|(?:registered )?(?:dental )?(?:hygienist|assistant|technician)|rdh",
@@ -64,6 +64,14 @@ def attach_roles(entry_list: EntryList) -> None:
             set_title(entry_list, entry, mention)
     if occupations:
         apply_occupations(entry_list, occupations)
+    apply_contracts(entry_list)
+
+
+def apply_contracts(entry_list: EntryList) -> None:
+    for mention in entry_list.note.claim_matches(MentionKind.ROLE, re.compile(CONTRACT_RANK)):
+        entry, separation = entry_list.find_owner(mention, False, lambda entry: entry.title)
+        if entry and separation < Boundary.CLAUSE:
+            set_title(entry_list, entry, mention)
 
 
 def apply_occupations(entry_list: EntryList, occupations: list[Mention]) -> None:
