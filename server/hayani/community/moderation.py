@@ -18,7 +18,8 @@ from hayani.community.moderation_schemas import ContentDecisionRequest
 from hayani.community.notices import notify_author
 from hayani.community.reports import build_open_report_condition, hide_post
 from hayani.core.clock import get_current_time
-from hayani.core.errors import ForbiddenError, NotFoundError
+from hayani.core.database import get_existing_row
+from hayani.core.errors import ForbiddenError
 from hayani.notifications.models import NotificationKind
 from hayani.users.models import Role, User
 
@@ -78,9 +79,7 @@ async def hide_comment(session: AsyncSession, comment_id: UUID, admin: User) -> 
 async def set_suspension(
     session: AsyncSession, user_id: UUID, admin: User, *, is_suspended: bool
 ) -> None:
-    user = await session.get(User, user_id, with_for_update={"key_share": True})
-    if user is None:
-        raise NotFoundError(f"user_id={user_id} not found")
+    user = await get_existing_row(session, User, user_id, with_for_update={"key_share": True})
     if is_suspended and user.role == Role.ADMIN:
         raise ForbiddenError(f"user_id={user_id} is an admin and cannot be suspended")
     if user.is_suspended == is_suspended:

@@ -4,15 +4,18 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
+from hayani.core.errors import NotFoundError
 from hayani.core.settings import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 5
 AFTER_COMMIT_KEY = "after_commit_actions"
+
+RowT = TypeVar("RowT")
 
 logger = logging.getLogger(__name__)
 
@@ -28,6 +31,16 @@ def get_engine() -> AsyncEngine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+
+
+async def get_existing_row(
+    session: AsyncSession, model: type[RowT], primary_key: object, **options: Any
+) -> RowT:
+    """Like session.get, but raise NotFoundError for an absent row."""
+    row = await session.get(model, primary_key, **options)
+    if row is None:
+        raise NotFoundError(f"{model.__name__} with primary_key={primary_key} not found")
+    return row
 
 
 def run_after_commit(session: AsyncSession, action: Callable[[], Awaitable[object]]) -> None:

@@ -6,6 +6,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.core.clock import get_current_time
+from hayani.core.database import get_existing_row
 from hayani.core.errors import InvalidFieldError, NotFoundError
 from hayani.core.pagination import Page, fetch_page
 from hayani.ebooks.admin_schemas import AdminEbook, AdminEbookQuery, EbookRequest, EbookStatistics
@@ -95,10 +96,7 @@ async def save_ebook(
 
 
 async def lock_ebook(session: AsyncSession, ebook_id: UUID) -> EbookPick:
-    ebook = await session.get(EbookPick, ebook_id, with_for_update={"of": EbookPick})
-    if ebook is None:
-        raise NotFoundError(f"ebook_id={ebook_id} not found")
-    return ebook
+    return await get_existing_row(session, EbookPick, ebook_id, with_for_update={"of": EbookPick})
 
 
 async def resolve_link_reports(session: AsyncSession, ebook_id: UUID) -> None:

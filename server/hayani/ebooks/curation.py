@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hayani.core.errors import NotFoundError
+from hayani.core.database import get_existing_row
 from hayani.ebooks.admin_schemas import EbookCollectionRequest, EbookCuration
 from hayani.ebooks.errors import CollectionLimitError, CollectionsChangedError, EbookDeletedError
 from hayani.ebooks.models import (
@@ -51,10 +51,7 @@ async def list_collections(session: AsyncSession) -> Sequence[EbookCollection]:
 
 
 async def get_collection(session: AsyncSession, collection_id: UUID) -> EbookCollection:
-    collection = await session.get(EbookCollection, collection_id)
-    if collection is None:
-        raise NotFoundError(f"collection_id={collection_id} not found")
-    return collection
+    return await get_existing_row(session, EbookCollection, collection_id)
 
 
 async def load_collection_ebooks(

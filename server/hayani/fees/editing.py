@@ -8,7 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hayani.core.errors import InvalidFieldError, NotFoundError
+from hayani.core.database import get_existing_row
+from hayani.core.errors import InvalidFieldError
 from hayani.fees.codes import derive_procedure, list_billing_tiers
 from hayani.fees.errors import DuplicateFeeError
 from hayani.fees.models import FeeItem, FeeProcedure
@@ -45,10 +46,7 @@ async def insert_rows(
 
 
 async def get_item(session: AsyncSession, item_id: UUID) -> FeeItem:
-    item = await session.get(FeeItem, item_id)
-    if item is None:
-        raise NotFoundError(f"item_id={item_id} not found")
-    return item
+    return await get_existing_row(session, FeeItem, item_id)
 
 
 async def create_item(session: AsyncSession, row: FeeRow) -> FeeItem:

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.clinics.models import Clinic
-from hayani.core.errors import NotFoundError
+from hayani.core.database import get_existing_row
 from hayani.core.pagination import Page, PageQuery, fetch_page
 from hayani.postings.models import HiddenClinic
 
@@ -22,8 +22,7 @@ async def list_hidden_clinics(
 
 
 async def hide_clinic(session: AsyncSession, clinic_id: UUID, *, seeker_id: UUID) -> None:
-    if await session.get(Clinic, clinic_id) is None:
-        raise NotFoundError(f"clinic_id={clinic_id} not found")
+    await get_existing_row(session, Clinic, clinic_id)
     statement = insert(HiddenClinic).values(user_id=seeker_id, clinic_id=clinic_id)
     await session.execute(statement.on_conflict_do_nothing())
 

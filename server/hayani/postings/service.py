@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.applications.models import Application
 from hayani.clinics.models import Clinic, ClinicStatus
-from hayani.core.errors import NotFoundError
+from hayani.core.database import get_existing_row
 from hayani.postings.employer_match import is_current_employer
 from hayani.postings.models import IS_OPEN, HiddenClinic, Posting
 from hayani.postings.schemas import PayComparison, PostingDetail, PostingResponse
@@ -19,10 +19,7 @@ MIN_COMPARABLE_POSTINGS = 10
 
 
 async def get_posting(session: AsyncSession, posting_id: UUID) -> Posting:
-    posting = await session.get(Posting, posting_id)
-    if posting is None:
-        raise NotFoundError(f"posting_id={posting_id} not found")
-    return posting
+    return await get_existing_row(session, Posting, posting_id)
 
 
 async def compare_pay(session: AsyncSession, posting: Posting) -> PayComparison | None:
