@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { randomUUID } = require('node:crypto');
 const { defineScreen } = require('./defineScreen');
 
@@ -54,6 +55,13 @@ for (const pageName of ['terms', 'privacy', 'account-deletion']) {
         async open({ app: { page } }) {
             const language = await page.evaluate(() => navigator.language.slice(0, 2));
             await page.goto(`/api/legal/${pageName}?language=${language}`);
+            // The pages use a system font, and the test host may have none with Hangul.
+            await page.evaluate(base64Font => {
+                const bytes = Uint8Array.from(atob(base64Font), character =>
+                    character.charCodeAt(0),
+                );
+                document.fonts.add(new FontFace('Pretendard', bytes));
+            }, readFileSync('src/assets/fonts/Pretendard-Regular.otf', 'base64'));
         },
     });
 }

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { isOfflineError } from '../../services/apiError';
+import { isGoneError, isOfflineError } from '../../services/apiError';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { StatePlaceholder } from './StatePlaceholder';
 
 export function ErrorPlaceholder({ error, onRetry }) {
     const { t } = useTranslation();
+    if (isGoneError(error)) {
+        return <StatePlaceholder title={getErrorMessage(error)} />;
+    }
     const isOffline = isOfflineError(error);
     return (
         <StatePlaceholder

@@ -12,9 +12,8 @@ export function getVisibleData(query) {
 export function QueryContent({ query, skeleton = <SkeletonRows />, children }) {
     const data = getVisibleData(query);
     if (data === undefined) {
-        const onRetry = isGoneError(query.error) ? undefined : query.refetch;
         return query.isError ? (
-            <ErrorPlaceholder error={query.error} onRetry={onRetry} />
+            <ErrorPlaceholder error={query.error} onRetry={query.refetch} />
         ) : (
             skeleton
         );
