@@ -18,7 +18,7 @@ const extensions = [
 const moduleTypes = { '.js': 'jsx' };
 
 function buildProxyRoute(prefix, port) {
-    const rewrite = path => path.slice(prefix.length);
+    const rewrite = url => url.slice(prefix.length);
     return { [`${prefix}/`]: { target: `http://127.0.0.1:${port}`, ws: true, rewrite } };
 }
 
