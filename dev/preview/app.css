@@ -3,7 +3,7 @@ body,
 #root {
     height: 100%;
     margin: 0;
-    overflow: hidden;
+    overflow: clip;
 }
 #root {
     display: flex;
