@@ -31,7 +31,7 @@ ID_QUERIES = {
     "job_id": f"SELECT id FROM parse_jobs WHERE user_id = {SEEKER}",
     "key": f"SELECT key FROM media_files WHERE owner_id = {SEEKER}",
     "note_id": "SELECT id FROM policy_notes",
-    "notification_id": f"SELECT id FROM notifications WHERE user_id = {SEEKER}",
+    "notification_id": f"SELECT id FROM notifications WHERE user_id = {SEEKER} AND read_at IS NULL",
     "post_id": f"SELECT id FROM posts WHERE author_id = {SEEKER}",
     "posting_id": f"SELECT posting_id {SHARED_APPLICATION}",
     "procedure_code": "SELECT code FROM fee_procedures",
