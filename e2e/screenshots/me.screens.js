@@ -54,7 +54,7 @@ defineScreen('me-home', {
         },
         fed: {
             account: accounts => accounts.createUser({ occupation: 'assistant' }),
-            act: ({ app }) => app.pressControl('Feed'),
+            act: ({ app }) => app.pressControl('Feed Hayani'),
         },
         petted: {
             account: createUser,

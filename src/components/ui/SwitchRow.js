@@ -6,6 +6,7 @@ export function SwitchRow({ value, isDisabled, onChange, ...rowProps }) {
     const { colors } = useTheme();
     const toggle = (
         <Switch
+            accessible
             aria-label={rowProps.title}
             value={value}
             disabled={isDisabled}

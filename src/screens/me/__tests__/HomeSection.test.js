@@ -18,7 +18,7 @@ test('Feed shows its cooldown', async () => {
     await renderMeTab();
     respondToCare('feed', { nextFeedAt: new Date(Date.now() + 3600000).toISOString() });
 
-    await pressControl('Feed');
+    await pressControl('Feed Hayani');
 
     expect(await screen.findByRole('button', { name: 'Feed in 60 min' })).toBeDisabled();
 });
@@ -36,7 +36,7 @@ test('Feed needs a connection', async () => {
     await renderMeTab();
     mockApi.onPost('/character/feed').networkError();
 
-    await pressControl('Feed');
+    await pressControl('Feed Hayani');
 
     expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
 });

@@ -62,6 +62,7 @@ export function CareCard({ character, now, onFeed, onPet }) {
             <HStack gap="lg" align="stretch">
                 <ActionButton
                     label={minuteCount > 0 ? t('care.feedIn', { minuteCount }) : t('care.feed')}
+                    accessibilityLabel={minuteCount > 0 ? undefined : t('care.feedLabel')}
                     icon={minuteCount > 0 ? 'timer-sand' : 'food-apple-outline'}
                     variant="tinted"
                     tone="caution"
