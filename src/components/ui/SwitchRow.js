@@ -7,6 +7,7 @@ export function SwitchRow({ value, isDisabled, onChange, ...rowProps }) {
     const toggle = (
         <Switch
             accessible
+            aria-checked={value}
             aria-label={rowProps.title}
             value={value}
             disabled={isDisabled}
