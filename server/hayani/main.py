@@ -1,6 +1,7 @@
 """The API application. Run it with `uvicorn hayani.main:app`."""
 
 import asyncio
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -16,6 +17,7 @@ from hayani.core.log_configuration import configure_logging
 from hayani.core.redis_client import get_redis
 from hayani.core.request_log import RequestLogMiddleware
 from hayani.core.settings import get_settings
+from hayani.postings import router as postings_router
 from hayani.realtime.router import event_documentation_router
 from hayani.realtime.subscriber import run_subscriber
 
@@ -26,6 +28,8 @@ async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
     get_settings()
     # The level is that of uvicorn's --log-level.
     configure_logging(logging.getLogger("uvicorn.error").getEffectiveLevel())
+    # Otherwise each full collection traverses every schema and route, which stalls a request.
+    gc.freeze()
     subscriber = asyncio.create_task(run_subscriber())
     yield
     subscriber.cancel()
@@ -48,7 +52,9 @@ def create_app() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
-    for module in import_domain_modules("router"):
+    # Routes are matched in order, so the most requested router comes first.
+    router_modules = import_domain_modules("router")
+    for module in sorted(router_modules, key=lambda each: each is not postings_router):
         app.include_router(module.router)
     return app
 

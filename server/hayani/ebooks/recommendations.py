@@ -125,7 +125,7 @@ async def recommend_ebooks(
     experience_years = await count_experience_years(session, user.id)
     saved_ids = select(ReadingListEntry.ebook_id).filter_by(user_id=user.id)
     best_match = (
-        select(EbookPick)
+        select(EbookPick.id)
         .where(IS_PUBLISHED, EbookPick.id.not_in(saved_ids))
         # False sorts first, so books in the reader's language and at their level lead.
         .order_by(EbookPick.language != user.language)
@@ -134,18 +134,23 @@ async def recommend_ebooks(
         .limit(1)
     )
 
-    recommendations: list[EbookRecommendation] = []
+    reasons_by_id: dict[UUID, EbookReason] = {}
     for rules in (
         await list_missed_topic_rules(session, user.id),
         await list_skill_gap_rules(session, user),
         list_career_stage_rules(user.occupation, experience_years),
     ):
-        target_count = len(recommendations) + MAX_PICKS_PER_REASON_KIND
+        target_count = len(reasons_by_id) + MAX_PICKS_PER_REASON_KIND
         for condition, reason in rules:
-            used_ids = [*excluded_ids, *(each.ebook.id for each in recommendations)]
-            ebook = await session.scalar(best_match.where(condition, EbookPick.id.not_in(used_ids)))
-            if ebook:
-                recommendations.append(EbookRecommendation(ebook=ebook, reason=reason))
-            if len(recommendations) == target_count:
+            is_unused = EbookPick.id.not_in([*excluded_ids, *reasons_by_id])
+            if ebook_id := await session.scalar(best_match.where(condition, is_unused)):
+                reasons_by_id[ebook_id] = reason
+            if len(reasons_by_id) == target_count:
                 break
-    return recommendations
+
+    ebooks = await session.scalars(select(EbookPick).where(EbookPick.id.in_(reasons_by_id)))
+    ebooks_by_id = {ebook.id: ebook for ebook in ebooks}
+    return [
+        EbookRecommendation(ebook=ebooks_by_id[ebook_id], reason=reason)
+        for ebook_id, reason in reasons_by_id.items()
+    ]

@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, delete, select, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
@@ -16,6 +16,14 @@ from hayani.fees.schemas import FeeProcedureSummary, FeeRate, FeeTable, FeeTable
 
 # The latest effective rate and the one before it.
 STARTED_RATES_PER_TIER = 2
+CHECKSUM_STATEMENT = text("""
+    SELECT sum(hashtextextended(row_text, 0)) FROM (
+        SELECT fee_items::text FROM fee_items
+        UNION ALL SELECT fee_procedures::text FROM fee_procedures
+    ) AS fee_rows (row_text)
+""")
+
+latest_table_by_version: dict[tuple[date, object], FeeTable] = {}
 
 
 def select_procedures() -> Select[FeeProcedure]:
@@ -33,10 +41,20 @@ def build_table_procedure(procedure: FeeProcedure, today: date) -> FeeTableProce
     return FeeTableProcedure(**dict(FeeProcedureSummary.model_validate(procedure)), rates=rates)
 
 
-async def get_fee_table(session: AsyncSession) -> FeeTable:
-    today = get_kst_date()
+async def load_fee_table(session: AsyncSession, today: date) -> FeeTable:
     procedures = await session.scalars(select_procedures().order_by(FeeProcedure.code))
     return FeeTable(procedures=[build_table_procedure(each, today) for each in procedures])
+
+
+async def get_fee_table(session: AsyncSession) -> FeeTable:
+    """Return the table, which is rebuilt only after the date or a row has changed."""
+    today = get_kst_date()
+    version = (today, await session.scalar(CHECKSUM_STATEMENT))
+    if version not in latest_table_by_version:
+        table = await load_fee_table(session, today)
+        latest_table_by_version.clear()
+        latest_table_by_version[version] = table
+    return latest_table_by_version[version]
 
 
 async def get_procedure(session: AsyncSession, procedure_code: str) -> FeeProcedure:

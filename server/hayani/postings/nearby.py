@@ -9,7 +9,7 @@ from hayani.postings.schemas import NearbyPostings, NearbyQuery
 from hayani.postings.summaries import load_scored_postings
 from hayani.users.models import User
 
-MAX_NEARBY_POSTINGS = 300
+MAX_NEARBY_POSTINGS = 200
 
 NEAREST_IDS_STATEMENT = (
     select(Posting.id)
