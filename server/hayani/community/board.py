@@ -15,7 +15,7 @@ from hayani.community.schemas import BoardFeed, BoardQuery, PostDetail
 from hayani.core.clock import get_current_time
 from hayani.core.errors import NotFoundError
 from hayani.core.pagination import Page, fetch_page
-from hayani.core.search import split_search_terms
+from hayani.core.search import build_substring_condition, split_search_terms
 from hayani.users.models import User
 
 EXCERPT_LENGTH = 140
@@ -72,7 +72,7 @@ async def list_post_ids(session: AsyncSession, query: BoardQuery, viewer: User) 
     sort_keys: list[Any] = [Post.created_at, Post.id]
     if terms := split_search_terms(query.search):
         if await search.are_matches_frequent(session, terms):
-            statement = statement.where(search.build_substring_condition(Post.search_text, terms))
+            statement = statement.where(build_substring_condition(Post.search_text, terms))
         else:
             matches = search.select_indexed_matches(terms)
             statement = statement.join(matches, matches.c.id == Post.id)

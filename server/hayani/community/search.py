@@ -5,21 +5,14 @@ quick if they are rare. PostgreSQL overestimates the matches of a rare word and 
 table for it, so a sample of the newest posts selects the plan.
 """
 
-from typing import Any
-
-from sqlalchemy import CTE, ColumnElement, and_, func, select
+from sqlalchemy import CTE, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.community.models import Post
-from hayani.core.search import extract_bigrams
+from hayani.core.search import build_substring_condition, extract_bigrams
 
 SAMPLE_SIZE = 1000
-MIN_FREQUENT_MATCH_COUNT = 10
-
-
-def build_substring_condition(search_text: Any, terms: list[str]) -> ColumnElement[bool]:
-    """Match the rows whose search_text column contains every term, without using an index."""
-    return and_(*(func.strpos(search_text, term) > 0 for term in terms))
+MIN_FREQUENT_MATCH_COUNT = 5
 
 
 async def are_matches_frequent(session: AsyncSession, terms: list[str]) -> bool:

@@ -24,8 +24,13 @@ def compact_text(text: str) -> str:
     return "".join(unicodedata.normalize("NFC", text).lower().split())
 
 
+def build_substring_condition(search_text: Any, terms: list[str]) -> ColumnElement[bool]:
+    """Match the rows whose search_text column contains every term, without using an index."""
+    return and_(true(), *(func.strpos(search_text, term) > 0 for term in terms))
+
+
 class Searchable:
-    """Model mixin. The model declares a GIN index on search_bigrams."""
+    """Model mixin. A large table also declares a GIN index on search_bigrams."""
 
     search_text: Mapped[str] = mapped_column(deferred=True)
     search_bigrams: Mapped[list[str]] = mapped_column(deferred=True)
@@ -41,7 +46,5 @@ class Searchable:
 
     @classmethod
     def build_search_condition(cls, text: str) -> ColumnElement[bool]:
-        """Match rows that contain every word of text."""
-        terms = split_search_terms(text)
-        conditions = [cls.build_term_condition(term, extract_bigrams(term)) for term in terms]
-        return and_(true(), *conditions)
+        """Match rows that contain every word of text, by a scan that suits small tables."""
+        return build_substring_condition(cls.search_text, split_search_terms(text))

@@ -108,7 +108,6 @@ class EbookPick(Searchable, Base):
         Index(None, "created_at", "id"),
         Index(None, "topic"),
         Index(None, "skills", postgresql_using="gin"),
-        Index(None, "search_bigrams", postgresql_using="gin"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

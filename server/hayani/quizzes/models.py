@@ -1,7 +1,7 @@
 import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hayani.core.orm import Base, CreatedAt, OwnerId, UuidPrimaryKey
@@ -14,7 +14,6 @@ OPTIONS_PER_QUESTION = 4
 
 class Question(Searchable, Base):
     __tablename__ = "questions"
-    __table_args__ = (Index(None, "search_bigrams", postgresql_using="gin"),)
 
     id: Mapped[UuidPrimaryKey]
     text: Mapped[str]
