@@ -40,6 +40,6 @@ LABELS: dict[Language, Labels] = {
         "major": "Major",
         "current": "Present",
         "job_start": "From {}",
-        "study_start": "From {}",
+        "study_start": "Start: {}",
     },
 }

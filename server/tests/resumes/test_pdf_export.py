@@ -53,6 +53,14 @@ def test_the_export_parses_back_to_the_same_fields(applicant_index, content_lang
     assert dump_content(parse_export(resume, language)) == dump_content(resume)
 
 
+@pytest.mark.parametrize("language", ["ko", "en"])
+def test_education_without_an_end_date_parses_back_to_the_same_fields(language):
+    resume = build_resume_request("ko", 0)
+    resume.education[0].end = None
+
+    assert dump_content(parse_export(resume, language)) == dump_content(resume)
+
+
 def test_an_export_of_several_pages_parses_back_to_the_same_fields():
     resume = build_resume_request("ko", 0)
     resume.experiences = [
