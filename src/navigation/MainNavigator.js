@@ -46,7 +46,7 @@ export function MainNavigator() {
         <StackNavigator routes={ROUTES_BY_ROLE[role]}>
             <JournalRuntime />
             <NotificationListener />
-            <PendingLinkOpener routes={ROUTES_BY_ROLE[role]} />
+            <PendingLinkOpener />
             {role !== 'recruiter' && <ParseJobWatcher />}
         </StackNavigator>
     );

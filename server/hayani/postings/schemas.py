@@ -100,6 +100,13 @@ class PostingDetail(PostingResponse):
     missing_requirements: list[ResumeRequirement]
 
 
+class SharedPosting(PostingResponse):
+    """A posting as a recruiter of any clinic sees it."""
+
+    is_clinic_verified: bool
+    is_own: bool
+
+
 class SavedPostingIds(ApiModel):
     posting_ids: list[UUID]
 

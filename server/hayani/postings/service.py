@@ -1,4 +1,4 @@
-"""The posting detail as a seeker sees it."""
+"""The posting detail as a seeker or a recruiter sees it."""
 
 from uuid import UUID
 
@@ -10,7 +10,7 @@ from hayani.clinics.models import Clinic, ClinicStatus
 from hayani.core.database import get_existing_row
 from hayani.postings.employer_match import is_current_employer
 from hayani.postings.models import IS_OPEN, HiddenClinic, Posting
-from hayani.postings.schemas import PayComparison, PostingDetail, PostingResponse
+from hayani.postings.schemas import PayComparison, PostingDetail, PostingResponse, SharedPosting
 from hayani.postings.summaries import load_scored_postings
 from hayani.resumes.service import get_or_create_resume
 from hayani.users.models import User
@@ -60,4 +60,16 @@ async def get_posting_detail(
         pay_comparison=await compare_pay(session, posting),
         application_id=application_id,
         missing_requirements=resume.missing_requirements,
+    )
+
+
+async def get_shared_posting(
+    session: AsyncSession, posting_id: UUID, *, recruiter_id: UUID
+) -> SharedPosting:
+    posting = await get_posting(session, posting_id)
+    clinic = await session.get_one(Clinic, posting.clinic_id)
+    return SharedPosting(
+        **dict(PostingResponse.model_validate(posting)),
+        is_clinic_verified=clinic.status == ClinicStatus.APPROVED,
+        is_own=clinic.recruiter_id == recruiter_id,
     )

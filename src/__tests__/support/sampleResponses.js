@@ -51,6 +51,7 @@ export const SAMPLE_RESPONSES_BY_PATH = {
     '/clinic': { clinic: buildClinic({ status: 'approved' }) },
     '/clinic/postings': buildPage([buildClinicPosting()]),
     '/clinic/postings/posting-1': buildClinicPosting(),
+    '/clinic/shared-postings/posting-1': buildPosting({ isOwn: true }),
     '/ebook-collections/collection-1': collection,
     '/ebook-library': {
         featuredEbook: ebook,

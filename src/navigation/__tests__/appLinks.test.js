@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildPosting } from '../../__tests__/support/careerData';
 import { pressControl } from '../../__tests__/support/pressControl';
 import { buildUser } from '../../__tests__/support/referenceData';
 import { mockApi, renderApp } from '../../__tests__/support/renderApp';
@@ -75,11 +76,23 @@ test('offers no retry for a link to a deleted posting', async () => {
     expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
 });
 
-test('explains a link to a screen that the role lacks', async () => {
+test('opens a posting read-only for a recruiter', async () => {
+    const posting = buildPosting({ isOwn: false });
+    mockApi.onGet(`/clinic/shared-postings/${ID}`).reply(200, posting);
     const { adapters } = await renderApp({ user: buildUser({ role: 'recruiter' }) });
 
     await emitUrl(adapters, POSTING_URL);
 
-    expect(await screen.findByText(/doesn't open with your type of account/)).toBeOnTheScreen();
-    expect(listRouteNames()).toEqual(['Tabs']);
+    await screen.findByText(posting.description);
+    expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Back' })]);
+});
+
+test("offers to manage the recruiter's own posting", async () => {
+    mockApi.onGet(`/clinic/shared-postings/${ID}`).reply(200, buildPosting({ isOwn: true }));
+    const { adapters } = await renderApp({ user: buildUser({ role: 'recruiter' }) });
+    await emitUrl(adapters, POSTING_URL);
+
+    await pressControl('Manage this posting');
+
+    expect(listRouteNames()).toEqual(['Tabs', 'ClinicPosting']);
 });

@@ -47,7 +47,8 @@ const REQUIRED_PARAMS_BY_ROUTE = {
 const ROUTE_CASES = Object.entries(ROUTES_BY_ROLE)
     .flatMap(([role, routes]) => routes.map(route => ({ role, ...route })))
     .filter(
-        (route, index, routes) => routes.findIndex(({ name }) => name === route.name) === index,
+        (route, index, routes) =>
+            routes.findIndex(each => each.getComponent === route.getComponent) === index,
     );
 
 const SECTION_CASES = [

@@ -11,6 +11,7 @@ import { EditPostingScreen } from '../../screens/recruiter/postings/EditPostingS
 import { NewPostingScreen } from '../../screens/recruiter/postings/NewPostingScreen';
 import { PostingPreviewScreen } from '../../screens/recruiter/postings/PostingPreviewScreen';
 import { RepostScreen } from '../../screens/recruiter/postings/RepostScreen';
+import { SharedPostingScreen } from '../../screens/recruiter/postings/SharedPostingScreen';
 
 export const recruiterRoutes = [
     { name: 'ApplicantDetail', getComponent: () => ApplicantDetailScreen },
@@ -23,6 +24,8 @@ export const recruiterRoutes = [
     { name: 'NewPosting', getComponent: () => NewPostingScreen },
     { name: 'PostingPreview', getComponent: () => PostingPreviewScreen },
     { name: 'Repost', getComponent: () => RepostScreen },
+    // A posting's link opens this route name for every role.
+    { name: 'JobDetail', getComponent: () => SharedPostingScreen },
 ];
 
 export const recruiterAdminRoutes = [
