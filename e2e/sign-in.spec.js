@@ -1,5 +1,7 @@
 const { randomUUID } = require('node:crypto');
 const { expect, test } = require('./support/fixtures');
+const { fetchContents } = require('./support/journal');
+const { listStoredKeys } = require('./support/storage');
 
 const BUTTONS_BY_PROVIDER = {
     Kakao: 'Login with Kakao',
@@ -31,11 +33,6 @@ async function deleteAccount(app) {
     await openSetting(app, 'Delete account');
     await app.pressControl('Delete my account');
     await confirmSheet(app, 'Delete for good');
-}
-
-async function listStoredKeys(app, userId) {
-    const keys = await app.page.evaluate(() => window.preview.adapters.storage.getAllKeys());
-    return keys.filter(key => key.includes(userId));
 }
 
 for (const [provider, buttonName] of Object.entries(BUTTONS_BY_PROVIDER)) {
@@ -184,4 +181,39 @@ test('deletion erases the account on the server and on the phone', async ({ app,
     expect(await listStoredKeys(app, account.user.id)).toEqual([]);
     await app.pressControl(BUTTONS_BY_PROVIDER.Google);
     await app.expectText("Hi, I'm Hayani!");
+});
+
+test("deletion erases the account's data on its other phone", async ({ app, accounts }) => {
+    const account = await accounts.createUser();
+    await app.launch(account);
+    await expect.poll(() => listStoredKeys(app, account.user.id)).not.toEqual([]);
+
+    await account.callApi('DELETE', '/users/me');
+
+    await expect.poll(() => listStoredKeys(app, account.user.id)).toEqual([]);
+});
+
+test('a pending entry survives a revoked session and uploads after the next sign-in', async ({
+    app,
+    accounts,
+}) => {
+    const account = await accounts.createUser();
+    const [subject] = account.user.email.split('@');
+    await app.launch(account, { testLogin: subject });
+    await app.setControls({ network: 'offline' });
+    await app.openScreen('EntryEditor');
+    await app.fillField('Your line', 'Written underground');
+    await app.pressControl('Save');
+    await app.expectText('Nice record!');
+    await account.callApi('POST', '/auth/sign-out');
+    const statusResponse = app.page.waitForResponse('**/deletion');
+    await app.setControls({ network: 'online' });
+    await statusResponse;
+
+    await app.pressControl(BUTTONS_BY_PROVIDER.Google);
+
+    const otherSession = await accounts.signIn(subject);
+    await expect
+        .poll(() => fetchContents(otherSession))
+        .toMatchObject([{ text: 'Written underground' }]);
 });

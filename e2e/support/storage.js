@@ -10,4 +10,9 @@ async function waitUntilStored(app, text) {
     await expect.poll(readStoredText).toContain(text);
 }
 
-module.exports = { waitUntilStored };
+async function listStoredKeys(app, userId) {
+    const keys = await app.page.evaluate(() => window.preview.adapters.storage.getAllKeys());
+    return keys.filter(key => key.includes(userId));
+}
+
+module.exports = { listStoredKeys, waitUntilStored };

@@ -5,6 +5,11 @@ import { startQueryPersistence } from '../store/queryPersistence';
 import { baseApi } from './api.service';
 import { createHttpService } from './http.service';
 import { createJournalService } from './journal.service';
+import {
+    createAccountStorage,
+    eraseAccountData,
+    watchDeletedAccounts,
+} from './localAccounts.service';
 import { createMediaService } from './media.service';
 import { createRealtimeService } from './realtime.service';
 import { startRefetching } from './refetch.service';
@@ -15,7 +20,7 @@ export function createAccountServices({ adapters, session, userId }) {
     const abortController = new AbortController();
     const context = { adapters, session, userId, signal: abortController.signal };
     const deviceStorage = createScopedStorage(adapters.storage, 'device');
-    const accountStorage = createScopedStorage(adapters.storage, `account/${userId}`);
+    const accountStorage = createAccountStorage(adapters, userId);
     const http = createHttpService(context);
     const media = createMediaService({ ...context, http });
     const realtime = createRealtimeService(context);
@@ -29,16 +34,12 @@ export function createAccountServices({ adapters, session, userId }) {
     });
     const stopQueryPersistence = startQueryPersistence(store, accountStorage);
     const stopRefetching = startRefetching({ adapters, realtime, store });
+    const stopDeletionWatch = watchDeletedAccounts({ adapters, signedInUserId: userId });
     realtime.connect();
     journal.loadRecords();
 
-    async function eraseLocalData() {
-        await accountStorage.erase();
-        await adapters.files.deletePath(`documents/${userId}`);
-        await adapters.files.deletePath(`cache/${userId}`);
-    }
-
     function dispose() {
+        stopDeletionWatch();
         stopRefetching();
         stopQueryPersistence();
         abortController.abort();
@@ -56,7 +57,7 @@ export function createAccountServices({ adapters, session, userId }) {
         store,
         persistor,
         accountStorage,
-        eraseLocalData,
+        eraseLocalData: () => eraseAccountData({ adapters, userId, accountStorage }),
         dispose,
     };
 }

@@ -52,12 +52,16 @@ def build_history_item(status: ApplicationStatus) -> JsonObject:
     return StatusChange(status=status, changed_at=get_current_time()).model_dump(mode="json")
 
 
-def publish_update(session: AsyncSession, application: Application) -> None:
-    """Record the time of a change and tell both parties' apps to refetch."""
-    application.updated_at = get_current_time()
+def publish_status_event(session: AsyncSession, application: Application) -> None:
     event = ApplicationStatusEvent(application_id=application.id, status=application.status)
     user_ids = [application.user_id, application.posting.recruiter_id]
     publish_after_commit(session, event, user_ids=[user_id for user_id in user_ids if user_id])
+
+
+def publish_update(session: AsyncSession, application: Application) -> None:
+    """Record the time of a change and tell both parties' apps to refetch."""
+    application.updated_at = get_current_time()
+    publish_status_event(session, application)
 
 
 def set_status(session: AsyncSession, application: Application, status: ApplicationStatus) -> None:

@@ -57,3 +57,12 @@ class User(Base):
     @property
     def is_suspended(self) -> bool:
         return self.suspended_at is not None
+
+
+class DeletedAccount(Base):
+    """The tombstone by which a device learns that its copy of an account must be erased."""
+
+    __tablename__ = "deleted_accounts"
+
+    # A hash, so that only someone who already has the user's id can find the row.
+    user_id_hash: Mapped[str] = mapped_column(primary_key=True)

@@ -54,3 +54,7 @@ class UserResponse(ApiModel):
     is_onboarded: bool
     is_suspended: bool
     created_at: datetime
+
+
+class DeletionStatus(ApiModel):
+    is_deleted: bool

@@ -87,6 +87,21 @@ async def test_seeker_receives_only_own_events_from_another_process(
     }
 
 
+async def test_recruiter_receives_an_event_when_an_applicant_deletes_their_account(
+    socket_server, other_process_client
+):
+    recruiter = await create_recruiter()
+    seeker = await create_seeker_with_resume()
+    posting = await create_posting(await create_clinic(recruiter))
+    application = await create_application(seeker, posting)
+    async with open_socket(socket_server, build_access_token(recruiter)) as socket:
+        await other_process_client.delete("/users/me", headers=build_auth_headers(seeker))
+
+        event = json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))
+
+    assert event["applicationId"] == str(application.id)
+
+
 async def test_invalid_token_closes_with_4401(socket_server):
     async with open_socket(socket_server, "invalid") as socket:
         assert await wait_for_close_code(socket) == 4401

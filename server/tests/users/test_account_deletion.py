@@ -1,5 +1,5 @@
 import asyncio
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import text
@@ -167,3 +167,15 @@ async def test_concurrent_deletions_queue_one_receipt(client):
     await asyncio.gather(delete_account(client, user), delete_account(client, user))
 
     assert [mail.address for mail in await fetch_rows(OutgoingMail)] == ["han@example.com"]
+
+
+async def test_deleted_account_is_reported_without_a_session(client):
+    user = await create_user()
+
+    await delete_account(client, user)
+
+    assert (await client.get(f"/users/{user.id}/deletion")).json() == {"isDeleted": True}
+
+
+async def test_unknown_account_is_not_reported_as_deleted(client):
+    assert (await client.get(f"/users/{uuid4()}/deletion")).json() == {"isDeleted": False}

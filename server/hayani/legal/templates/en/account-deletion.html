@@ -15,5 +15,5 @@
 <p>Your profile, location, sign-in methods, résumé and the copies sent to clinics, applications, journal, photos, goals, character and study history. A recruiter's postings are closed.</p>
 
 <h2>What stays</h2>
-<p>Your posts and comments stay as “deleted user” unless you choose to delete them. Your sign-in provider's identifier and token are kept for up to 7 days, only to disconnect Hayani there.</p>
+<p>Your posts and comments stay as “deleted user” unless you choose to delete them. Your sign-in provider's identifier and token are kept for up to 7 days, only to disconnect Hayani there. A one-way hash of your account ID is kept, only so that your other phones erase their copies.</p>
 {% endblock %}

@@ -24,6 +24,7 @@
   <dt>Location</dt><dd>Until you turn it off.</dd>
   <dt>A signed-in device</dt><dd>Until it is signed out or unused for 60 days.</dd>
   <dt>Provider identifier and token</dt><dd>Up to 7 days after deletion or unlinking, only to disconnect Hayani at the provider.</dd>
+  <dt>A one-way hash of a deleted account's ID</dt><dd>Indefinitely, only so that your other phones erase their copies.</dd>
 </dl>
 <p>Disconnecting Hayani at a provider signs out the devices that used it, and your data stays until you delete your account. If Kakao or Apple tells us that your account there was deleted, and it was your only sign-in method, we delete your Hayani account.</p>
 <p>Deletion erases the records and files irrecoverably. Posts and comments stay without an author unless you choose to delete them too.</p>
