@@ -17,6 +17,7 @@ const NATIVE_PACKAGES = [
     'react-native-maps',
     'react-native-permissions',
     'react-native-share',
+    'react-native-webview',
 ];
 
 module.exports = {

@@ -11,6 +11,7 @@ export const CONTROL_OPTIONS = {
     photoPermission: ['granted', 'denied'],
     resumeParser: ['worker', 'stand-in'],
     mapsKey: ['present', 'missing'],
+    webPage: ['loaded', 'pending', 'failed', 'unsupported'],
 };
 
 const changes = createEmitter();

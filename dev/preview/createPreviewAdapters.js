@@ -10,6 +10,7 @@ import { connectivity, network } from './standIns/network';
 import { photoPicker } from './standIns/photoPicker';
 import { secureStorage } from './standIns/secureStorage';
 import { links, share } from './standIns/systemDialogs';
+import { WebPageView } from './standIns/WebPageView';
 
 const doNothing = () => {};
 
@@ -35,5 +36,6 @@ export function createPreviewAdapters() {
         signIn: createSignInStandIns(`${origin}/providers`),
         splashScreen: { hide: doNothing },
         storage,
+        WebPageView,
     };
 }

@@ -97,3 +97,19 @@ defineScreen('grow-policy-detail', {
     requestPath: /^\/policy-notes\/.+/,
     states: { announced: context => openPolicyNote(context, { isAnnouncedOnly: true }) },
 });
+
+defineScreen('grow-policy-source', {
+    open: ({ app }) => app.openScreen('PolicySource', { url: 'https://www.mohw.go.kr/board.es' }),
+    states: {
+        loading: { controls: { webPage: 'pending' } },
+        error: { controls: { webPage: 'failed' } },
+        unsupported: { controls: { webPage: 'unsupported' } },
+        offline: {
+            controls: { webPage: 'failed' },
+            async act({ app }) {
+                await app.setControls({ network: 'offline' });
+                await app.pressControl(app.t('actions.retry'));
+            },
+        },
+    },
+});

@@ -16,6 +16,7 @@ import { share } from './share';
 import { createSignInAdapters } from './signIn/createSignInAdapters';
 import { splashScreen } from './splashScreen';
 import { storage } from './storage';
+import { WebPageView } from './WebPageView';
 
 export function createNativeAdapters() {
     const config = createConfig();
@@ -38,5 +39,6 @@ export function createNativeAdapters() {
         signIn: createSignInAdapters(config),
         splashScreen,
         storage,
+        WebPageView,
     };
 }

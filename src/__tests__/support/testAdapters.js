@@ -1,5 +1,6 @@
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
+import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { ENUMS } from '../../services/generated/schemas';
 import { createMemoryStorage } from './memoryStorage';
@@ -10,6 +11,11 @@ export { createMemoryStorage };
 export const mockApi = new MockAdapter(axios.create());
 
 afterEach(() => mockApi.reset());
+
+function LoadedWebPage({ onProgress }) {
+    useEffect(() => onProgress(1), [onProgress]);
+    return null;
+}
 
 /** Returns adapters that need no device. `sockets` lists the WebSockets that the app has opened. */
 export function createTestAdapters({ credentials = null, ...overrides } = {}) {
@@ -76,6 +82,7 @@ export function createTestAdapters({ credentials = null, ...overrides } = {}) {
         ),
         splashScreen: { hide: jest.fn() },
         storage: createMemoryStorage(),
+        WebPageView: LoadedWebPage,
         ...overrides,
     };
 }

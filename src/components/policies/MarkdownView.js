@@ -2,8 +2,6 @@ import { RenderHTML } from '@native-html/render';
 import MarkdownIt from 'markdown-it';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useAdapters } from '../../hooks/useAdapters';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createStyles, fontFamilies, radii, spacing, textVariants } from '../../theme';
 import { MAX_FONT_SCALE } from '../ui';
 
@@ -18,14 +16,12 @@ const TEXT_PROPS = {
 const markdownParser = new MarkdownIt({ html: false, breaks: true }).disable('image');
 markdownParser.validateLink = url => /^https?:\/\//i.test(url);
 
-export function MarkdownView({ markdown }) {
-    const { links } = useAdapters();
+/** onOpenLink(url) is read once, because the renderer requires stable renderersProps. */
+export function MarkdownView({ markdown, onOpenLink }) {
     const { width } = useWindowDimensions();
     const tagStyles = useTagStyles();
     const source = useMemo(() => ({ html: markdownParser.render(markdown) }), [markdown]);
-    const [openLink] = useAsyncAction((_, url) => links.openUrl(url));
-    // The renderer requires a stable object; links never changes.
-    const [renderersProps] = useState({ a: { onPress: openLink } });
+    const [renderersProps] = useState({ a: { onPress: (_, url) => onOpenLink(url) } });
     return (
         <RenderHTML
             source={source}

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatPolicyDate } from '../../utils/policyFormatting';
-import { AppIcon, AppText, HStack, InlineBanner, ListRow, ListSection, VStack } from '../ui';
+import { getHostname } from '../../utils/urls';
+import { AppText, HStack, InlineBanner, ListRow, ListSection, VStack } from '../ui';
 import { MarkdownView } from './MarkdownView';
 import { PolicyStatusBadge } from './PolicyStatusBadge';
 
-function SourceRow({ name, url }) {
-    const { links } = useAdapters();
-    const [openSource] = useAsyncAction(() => links.openUrl(url));
+function SourceRow({ name, url, onOpenLink }) {
     if (!url) {
         return <ListRow title={name} />;
     }
@@ -16,9 +14,9 @@ function SourceRow({ name, url }) {
         <ListRow
             role="link"
             title={name}
-            trailing={<AppIcon name="open-in-new" color="brand" />}
-            hasChevron={false}
-            onPress={openSource}
+            description={getHostname(url)}
+            icon="web"
+            onPress={() => onOpenLink(url)}
         />
     );
 }
@@ -27,8 +25,9 @@ function SourceRow({ name, url }) {
  * A note as readers see it, on its own screen and in the editor's preview.
  * @param {{note: import('../../services/generated/types').PolicyNoteDetail}} props
  */
-export function PolicyArticle({ note }) {
+export function PolicyArticle({ note, onOpenLink }) {
     const { t } = useTranslation('policies');
+    const [openLink] = useAsyncAction(onOpenLink);
     return (
         <VStack gap="lg">
             <VStack gap="sm">
@@ -44,10 +43,14 @@ export function PolicyArticle({ note }) {
                 <InlineBanner icon="bullhorn-outline" message={t('announcedNotice')} />
             )}
             <VStack>
-                {note.body ? <MarkdownView markdown={note.body} /> : null}
+                {note.body ? <MarkdownView markdown={note.body} onOpenLink={openLink} /> : null}
                 {note.sourceName ? (
                     <ListSection title={t('source')} footnote={t('disclaimer')}>
-                        <SourceRow name={note.sourceName} url={note.sourceUrl} />
+                        <SourceRow
+                            name={note.sourceName}
+                            url={note.sourceUrl}
+                            onOpenLink={openLink}
+                        />
                     </ListSection>
                 ) : null}
             </VStack>

@@ -28,6 +28,7 @@ const REQUIRED_PARAMS_BY_ROUTE = {
     JobDetail: { postingId: 'posting-1' },
     PhotoViewer: { photoKeys: ['photo-1', 'photo-2'], index: 0 },
     PolicyDetail: { noteId: 'note-1' },
+    PolicySource: { url: 'https://example.com/release' },
     PostDetail: { postId: 'post-1' },
     PostingApplicants: { postingId: 'posting-1' },
     PostingPreview: { posting: buildPosting() },

@@ -12,6 +12,7 @@ import { QuizDayEditorScreen } from '../../screens/admin/quiz/QuizDayEditorScree
 import { FeeDetailScreen } from '../../screens/grow/fees/FeeDetailScreen';
 import { PolicyDetailScreen } from '../../screens/grow/policies/PolicyDetailScreen';
 import { PolicyListScreen } from '../../screens/grow/policies/PolicyListScreen';
+import { PolicySourceScreen } from '../../screens/grow/policies/PolicySourceScreen';
 import { MissedQuestionsScreen } from '../../screens/grow/quiz/MissedQuestionsScreen';
 
 export const growRoutes = [
@@ -19,6 +20,7 @@ export const growRoutes = [
     { name: 'FeeDetail', getComponent: () => FeeDetailScreen },
     { name: 'PolicyList', getComponent: () => PolicyListScreen },
     { name: 'PolicyDetail', getComponent: () => PolicyDetailScreen },
+    { name: 'PolicySource', getComponent: () => PolicySourceScreen },
 ];
 
 export const growAdminRoutes = [

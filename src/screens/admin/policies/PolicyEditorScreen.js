@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useAdapters } from '../../../hooks/useAdapters';
 import { useEditorExit } from '../../../hooks/useEditorExit';
 import { PolicyArticle } from '../../../components/policies/PolicyArticle';
 import {
@@ -38,6 +39,7 @@ const NEW_NOTE = {
 function PolicyForm({ note }) {
     const { t } = useTranslation('policies');
     const styles = useStyles();
+    const { links } = useAdapters();
     const noteId = note.id;
     const wasPublished = Boolean(note.publishedAt);
     const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -115,7 +117,8 @@ function PolicyForm({ note }) {
                 }
                 onClose={() => setIsPreviewOpen(false)}
             >
-                <PolicyArticle note={form.getValues()} />
+                {/* A screen would open behind this sheet, so links open in the browser. */}
+                <PolicyArticle note={form.getValues()} onOpenLink={links.openUrl} />
             </BottomSheet>
             <DiscardGuard hasChanges={hasChanges} />
         </ScreenLayout>

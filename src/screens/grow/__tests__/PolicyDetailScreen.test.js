@@ -39,14 +39,22 @@ test('renders a table as cells', async () => {
 test.each([
     ['Ministry release', 'https://example.com/release'],
     ['the notice', 'https://example.com/notice'],
-])('opens the link %s in the browser', async (text, expectedUrl) => {
-    const { adapters } = await renderNote({
+])('opens the link %s in the app', async (text, expectedUrl) => {
+    const { onNavigate } = await renderNote({
         body: 'See [the notice](https://example.com/notice).',
     });
 
     await userEvent.press(await screen.findByText(text));
 
-    expect(adapters.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+    expect(onNavigate).toHaveBeenCalledWith('PolicySource', { url: expectedUrl });
+});
+
+test('opens a source without HTTPS in the browser', async () => {
+    const { adapters } = await renderNote({ sourceUrl: 'http://example.com/release' });
+
+    await userEvent.press(await screen.findByText('Ministry release'));
+
+    expect(adapters.links.openUrl).toHaveBeenCalledWith('http://example.com/release');
 });
 
 test('shares the title, date and source', async () => {

@@ -11,6 +11,7 @@ import {
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useGetPolicyNoteQuery } from '../../../services/generated/endpoints';
 import { formatPolicyDate } from '../../../utils/policyFormatting';
+import { isHttpsUrl } from '../../../utils/urls';
 
 const ARTICLE_SKELETON = (
     <SkeletonGroup>
@@ -23,11 +24,15 @@ const ARTICLE_SKELETON = (
     </SkeletonGroup>
 );
 
-export function PolicyDetailScreen({ route }) {
+export function PolicyDetailScreen({ navigation, route }) {
     const { t } = useTranslation('policies');
-    const { share } = useAdapters();
+    const { links, share } = useAdapters();
     const query = useGetPolicyNoteQuery({ noteId: route.params.noteId });
     const note = getVisibleData(query);
+
+    function openLink(url) {
+        return isHttpsUrl(url) ? navigation.navigate('PolicySource', { url }) : links.openUrl(url);
+    }
 
     function shareNote() {
         const lines = [note.title, formatPolicyDate(note), note.sourceUrl || note.sourceName];
@@ -50,7 +55,7 @@ export function PolicyDetailScreen({ route }) {
             }
         >
             <QueryContent query={query} skeleton={ARTICLE_SKELETON}>
-                {data => <PolicyArticle note={data} />}
+                {data => <PolicyArticle note={data} onOpenLink={openLink} />}
             </QueryContent>
         </ScreenLayout>
     );
