@@ -78,6 +78,8 @@ EQUIVALENT_FILES = {
         "적용일,종별,수가 코드,명칭,금액(원),비고\n"
         "2027. 1. 1.,치과의원,U2233,치석제거[전악],43950,인상"
     ).encode("cp949"),
+    "multi-line remark": f'{HEADER},"remark\n(optional)"\n{ROW},"a\nb, c, d, e, f"\n'.encode(),
+    "multi-line first header": edit_table("code", '"수가\n코드"'),
     "workbook with margins": build_workbook(fees=[[], *([None, *row] for row in TEMPLATE_SHEET)]),
     "workbook with a computed amount": build_workbook(
         fees=[TEMPLATE_SHEET[0], ["U2233", "치석제거[전악]", "clinic", 43950.00000000001, 20270101]]
@@ -124,6 +126,15 @@ def test_problem_names_its_row_and_column(old, new, expected_problem):
     [problem] = parse_fee_table(BytesIO(edit_table(old, new))).problems
 
     assert (problem.row_number, problem.column, problem.code) == expected_problem
+
+
+@pytest.mark.parametrize("later_remark", ["frozen", '"frozen"'])
+def test_unclosed_quote_is_reported_instead_of_absorbing_later_rows(later_remark):
+    text = f'{HEADER},remark\n{ROW},"raised\n{ROW.replace("U2233", "U2232")},{later_remark}\n'
+
+    [problem] = parse_fee_table(BytesIO(text.encode())).problems
+
+    assert (problem.row_number, problem.column, problem.code) == (2, "F", "unclosed_quote")
 
 
 def test_problem_in_a_workbook_names_the_sheets_row_number():

@@ -15,7 +15,6 @@ from hayani.fees.importing.tables import Table, TableRow
 
 HEADER_SEARCH_ROW_COUNT = 30
 MIN_RECOGNIZED_COLUMN_COUNT = 3
-MAX_SPREADSHEET_COLUMN_COUNT = 16_384
 
 ValueT = TypeVar("ValueT")
 
@@ -112,7 +111,7 @@ class Header:
 
     def check_row_width(self, row: TableRow) -> None:
         """Refuse a value right of the last header: an unquoted 43,950 shifts the row's cells."""
-        for index in range(self.column_count, min(len(row.cells), MAX_SPREADSHEET_COLUMN_COUNT)):
+        for index in range(self.column_count, len(row.cells)):
             if row.cells[index]:
                 letter = get_column_letter(index + 1)
                 raise RowError(FeeProblemCode.EXTRA_CELL, row.number, letter, row.cells[index])

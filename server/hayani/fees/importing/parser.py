@@ -6,6 +6,8 @@ from itertools import islice
 from math import isinf
 from typing import BinaryIO
 
+from openpyxl.utils import get_column_letter
+
 from hayani.fees.errors import EmptyTableError, InvalidTableError, TableTooLargeError
 from hayani.fees.importing.headers import Header, select_fee_table
 from hayani.fees.importing.layouts import convert_hira_row, convert_template_row, get_amount_column
@@ -46,6 +48,12 @@ def limit_row_count(table: Table, max_row_count: float) -> Iterable[TableRow]:
     return rows
 
 
+def check_quotes(row: TableRow) -> None:
+    if (index := row.unclosed_quote_index) is not None:
+        letter = get_column_letter(index + 1)
+        raise RowError(FeeProblemCode.UNCLOSED_QUOTE, row.number, letter)
+
+
 def convert_rows(
     header: Header, rows: Iterable[TableRow], report_progress: ProgressCallback | None
 ) -> ParsedTable:
@@ -59,6 +67,7 @@ def convert_rows(
         if row.cells == header.labels:
             continue
         try:
+            check_quotes(row)
             for fee in convert_row(header, row):
                 if fees_by_key.setdefault(fee.key, fee).amount_krw != fee.amount_krw:
                     column = get_amount_column(header, fee.tier)
@@ -79,6 +88,7 @@ def parse_fee_table(
     """Return the fees and row problems of a CSV or XLSX file. An unusable file raises ApiError."""
     header_row, table = select_fee_table(open_candidate_tables(file, limits))
     try:
+        check_quotes(header_row)
         header = Header(header_row)
     except RowError as error:
         return ParsedTable([], [error.problem])

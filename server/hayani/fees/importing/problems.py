@@ -7,6 +7,7 @@ DESCRIPTIONS = {
     FeeProblemCode.MISSING_COLUMN: "the header lacks this required column",
     FeeProblemCode.DUPLICATE_COLUMN: "another column has the same meaning; remove one",
     FeeProblemCode.EXTRA_CELL: "the cell has no header; quote values that contain the delimiter",
+    FeeProblemCode.UNCLOSED_QUOTE: "the opening quote has no closing quote; remove or close it",
     FeeProblemCode.MISSING_VALUE: "a value is required",
     FeeProblemCode.INVALID_CODE: "expected a code of 5 to 9 letters and digits, such as U2233",
     FeeProblemCode.INVALID_NAME: "expected readable text of at most 300 characters",

@@ -9,6 +9,7 @@ class FeeProblemCode(StrEnum):
     MISSING_COLUMN = auto()
     DUPLICATE_COLUMN = auto()
     EXTRA_CELL = auto()
+    UNCLOSED_QUOTE = auto()
     MISSING_VALUE = auto()
     INVALID_CODE = auto()
     INVALID_NAME = auto()

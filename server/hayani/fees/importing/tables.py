@@ -1,4 +1,4 @@
-"""Reads a CSV file or an XLSX workbook as numbered rows of text."""
+"""Reads a CSV file or an XLSX workbook as numbered, non-empty rows of trimmed NFC text."""
 
 import csv
 import io
@@ -16,7 +16,7 @@ from charset_normalizer import from_bytes
 
 from hayani.core.body_limit import MAX_UPLOAD_BYTES
 from hayani.fees.errors import TableTooLargeError, UnreadableTableError, UnsupportedWorkbookError
-from hayani.fees.importing.workbooks import RawRow, WorkbookReader
+from hayani.fees.importing.workbooks import MAX_COLUMN_COUNT, RawRow, WorkbookReader
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of .xls files and of password-protected workbooks.
@@ -43,16 +43,22 @@ class TableLimits:
     file_bytes: float = inf
     uncompressed_bytes: float = inf
     row_count: float = inf
+    # The lines of a CSV file, including empty ones.
+    line_count: float = inf
 
 
 NO_LIMITS = TableLimits()
 # 50,000 rows in HIRA's layout are about 50 MB of XML.
-UPLOAD_LIMITS = TableLimits(MAX_UPLOAD_BYTES, uncompressed_bytes=80 * 1024**2, row_count=50_000)
+UPLOAD_LIMITS = TableLimits(
+    MAX_UPLOAD_BYTES, uncompressed_bytes=80 * 1024**2, row_count=50_000, line_count=200_000
+)
 
 
 class TableRow(NamedTuple):
     number: int
     cells: list[str]
+    # The CSV cell whose opening quote is unmatched, and which has therefore absorbed later lines.
+    unclosed_quote_index: int | None = None
 
 
 Table = Iterator[TableRow]
@@ -60,14 +66,6 @@ Table = Iterator[TableRow]
 
 def clean_cell(value: str) -> str:
     return " ".join(unicodedata.normalize("NFC", value).split())
-
-
-def clean_rows(raw_rows: Iterable[RawRow]) -> Table:
-    """Yield the non-empty rows with trimmed NFC text."""
-    for number, raw_row in raw_rows:
-        cells = [clean_cell(value) for value in raw_row]
-        if any(cells):
-            yield TableRow(number, cells)
 
 
 def decode_text(content: bytes) -> str:
@@ -78,10 +76,34 @@ def decode_text(content: bytes) -> str:
     return str(match)
 
 
+def split_lines(text: str, limits: TableLimits) -> list[str]:
+    line_count = max(text.count("\n"), text.count("\r"))
+    if line_count > limits.line_count:
+        raise TableTooLargeError(f"line_count={line_count} exceeds {limits.line_count}")
+    return io.StringIO(text, newline="").readlines()
+
+
+def find_unclosed_quote(row_lines: Sequence[str], values: list[str], delimiter: str) -> int | None:
+    """Return the index of the first multi-line value, if the quotes of row_lines are malformed."""
+    try:
+        next(csv.reader(row_lines, delimiter=delimiter, skipinitialspace=True, strict=True))
+    except csv.Error:
+        return next(index for index, value in enumerate(values) if "\n" in value or "\r" in value)
+    return None
+
+
 def read_csv_table(lines: Sequence[str], delimiter: str) -> Table:
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    start_index = 0
     try:
-        yield from clean_rows(enumerate(reader, start=1))
+        for number, values in enumerate(reader, start=1):
+            row_lines = lines[start_index : reader.line_num]
+            start_index = reader.line_num
+            cells = [clean_cell(value) for value in values[:MAX_COLUMN_COUNT]]
+            if len(row_lines) > 1 and any(cells):
+                yield TableRow(number, cells, find_unclosed_quote(row_lines, values, delimiter))
+            elif any(cells):
+                yield TableRow(number, cells)
     except csv.Error as error:
         raise UnreadableTableError(f"line {reader.line_num}: {error}") from error
 
@@ -96,7 +118,10 @@ def convert_workbook_errors() -> Iterator[None]:
 
 def read_sheet_table(raw_rows: Iterable[RawRow]) -> Table:
     with convert_workbook_errors():
-        yield from clean_rows(raw_rows)
+        for number, values in raw_rows:
+            cells = [clean_cell(value) for value in values]
+            if any(cells):
+                yield TableRow(number, cells)
 
 
 def check_archive(file: BinaryIO, limits: TableLimits) -> None:
@@ -123,7 +148,7 @@ def open_candidate_tables(file: BinaryIO, limits: TableLimits) -> dict[str, Tabl
             "Cannot read .xls or a protected workbook; save the file as .xlsx without a password"
         )
     if signature != ZIP_SIGNATURE:
-        lines = io.StringIO(decode_text(file.read()), newline="").readlines()
+        lines = split_lines(decode_text(file.read()), limits)
         return {delimiter: read_csv_table(lines, delimiter) for delimiter in DELIMITERS}
 
     with convert_workbook_errors():
