@@ -2,14 +2,14 @@
 
 import asyncio
 from collections.abc import Callable, Coroutine
-from functools import cache, partial
+from functools import cache
 from typing import Any, TypeVar
 
 from celery import Celery
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.core.database import run_after_commit
-from hayani.core.redis_client import REDIS_TIMEOUT_SECONDS, build_redis_key
+from hayani.core.redis_client import REDIS_TIMEOUT_SECONDS, build_redis_key, get_redis
 from hayani.core.settings import get_settings
 
 TaskFunction = Callable[..., Coroutine[Any, Any, None]]
@@ -75,5 +75,10 @@ def enqueue_after_commit(session: AsyncSession, function: TaskFunction, *argumen
     Delivery can fail or repeat: the database row is authoritative, the task must be idempotent,
     and a periodic task must pick up rows that are still due.
     """
-    send_task = partial(celery_app.send_task, get_task_name(function), args=arguments)
-    run_after_commit(session, partial(asyncio.to_thread, send_task))
+
+    async def send_task() -> None:
+        # Celery has its own connection, so this applies the circuit breaker of get_redis to it.
+        await get_redis().ping()
+        await asyncio.to_thread(celery_app.send_task, get_task_name(function), args=arguments)
+
+    run_after_commit(session, send_task)
