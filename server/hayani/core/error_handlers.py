@@ -8,6 +8,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from structlog.contextvars import get_contextvars
 
 from hayani.core.errors import (
     ApiError,
@@ -68,4 +69,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        return JSONResponse({"code": "internal_error", "message": "Unhandled exception"}, 500)
+        # This handler runs outside RequestLogMiddleware, which sets the header on other responses.
+        headers = {"X-Request-ID": get_contextvars().get("request_id", "")}
+        body = {"code": "internal_error", "message": "Unhandled exception"}
+        return JSONResponse(body, 500, headers)
