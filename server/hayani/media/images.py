@@ -10,16 +10,18 @@ from hayani.media.models import MediaSize
 MAX_IMAGE_BYTES = 2 * 1024 * 1024
 MAX_IMAGE_PIXELS = 25_000_000
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "GIF"]
-MAX_EDGE_PIXELS = {MediaSize.ORIGINAL: 2560, MediaSize.THUMBNAIL: 480}
+MAX_EDGE_PIXELS = {MediaSize.ORIGINAL: 2048, MediaSize.THUMBNAIL: 480}
 JPEG_QUALITY = 85
 
 
-def decode_image(content: bytes) -> Image.Image:
+def decode_image(content: bytes, max_edge: int) -> Image.Image:
     """Return content as an upright RGB image, with any transparency flattened onto white."""
     try:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_IMAGE_PIXELS:
             raise Image.DecompressionBombError
+        # Downscaling comes first, because each later step copies the pixels.
+        image.thumbnail((max_edge, max_edge), reducing_gap=1)
         upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"file exceeds {MAX_IMAGE_PIXELS} pixels") from error
@@ -35,7 +37,7 @@ def decode_image(content: bytes) -> Image.Image:
 def render_image_sizes(content: bytes) -> dict[MediaSize, bytes]:
     if len(content) > MAX_IMAGE_BYTES:
         raise ImageTooLargeError(f"file has {len(content)} bytes; the limit is {MAX_IMAGE_BYTES}")
-    image = decode_image(content)
+    image = decode_image(content, MAX_EDGE_PIXELS[MediaSize.ORIGINAL])
     contents_by_size = {}
     for size, max_edge in MAX_EDGE_PIXELS.items():
         image.thumbnail((max_edge, max_edge))

@@ -1,12 +1,16 @@
 import asyncio
 import logging
 from collections.abc import Collection
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from hayani.core.body_limit import MAX_UPLOAD_BYTES
+from hayani.core.clock import get_current_time
 from hayani.core.database import run_after_commit
 from hayani.core.errors import InvalidFieldError, NotFoundError, ServiceUnavailableError
 from hayani.media import storage
@@ -17,8 +21,12 @@ from hayani.users.models import Role, User
 
 # PDF readers accept a header anywhere in the first 1,024 bytes.
 PDF_HEADER_SEARCH_BYTES = 1024
+# A file is uploaded before the form that refers to it is saved.
+UNREFERENCED_MEDIA_RETENTION = timedelta(days=1)
 
 logger = logging.getLogger(__name__)
+# One thread bounds the memory of concurrent uploads: a 2 MB file can decode to 100 MB.
+image_executor = ThreadPoolExecutor(max_workers=1)
 
 
 def validate_pdf(content: bytes) -> None:
@@ -35,7 +43,8 @@ async def store_media(
         validate_pdf(content)
         contents_by_size = {MediaSize.ORIGINAL: content}
     else:
-        contents_by_size = await asyncio.to_thread(render_image_sizes, content)
+        loop = asyncio.get_running_loop()
+        contents_by_size = await loop.run_in_executor(image_executor, render_image_sizes, content)
 
     media_file = MediaFile(key=uuid4(), owner_id=owner_id, purpose=purpose)
     try:
@@ -85,3 +94,15 @@ async def delete_media(session: AsyncSession, condition: ColumnElement[bool]) ->
     """Delete the media rows that match condition, and their files once session commits."""
     keys = list(await session.scalars(delete(MediaFile).where(condition).returning(MediaFile.key)))
     run_after_commit(session, lambda: asyncio.to_thread(storage.delete_files, keys))
+
+
+async def delete_unreferenced_media(
+    session: AsyncSession, purpose: MediaPurpose, key_column: InstrumentedAttribute[UUID | None]
+) -> None:
+    """Delete the old media of purpose whose key is in no row of key_column."""
+    await delete_media(
+        session,
+        (MediaFile.purpose == purpose)
+        & (MediaFile.created_at < get_current_time() - UNREFERENCED_MEDIA_RETENTION)
+        & ~exists().where(key_column == MediaFile.key),
+    )

@@ -2,11 +2,15 @@
 
 import os
 from collections.abc import Iterable
+from contextlib import suppress
+from datetime import datetime
 from pathlib import Path
 from uuid import UUID
 
 from hayani.core.settings import get_settings
 from hayani.media.models import MediaSize
+
+FILE_GLOB = f"??/{'[0-9a-f]' * 32}.*"
 
 
 def get_file_path(key: UUID, size: MediaSize = MediaSize.ORIGINAL) -> Path:
@@ -22,6 +26,16 @@ def write_files(key: UUID, contents_by_size: dict[MediaSize, bytes]) -> None:
             # The device discards its copy once the upload is acknowledged.
             file.flush()
             os.fsync(file.fileno())
+
+
+def list_keys(modified_before: datetime) -> set[UUID]:
+    keys = set()
+    for path in get_settings().media_directory.glob(FILE_GLOB):
+        # Another process can delete the file after it is listed.
+        with suppress(FileNotFoundError):
+            if path.stat().st_mtime < modified_before.timestamp():
+                keys.add(UUID(path.stem))
+    return keys
 
 
 def delete_files(keys: Iterable[UUID]) -> None:
