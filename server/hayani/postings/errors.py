@@ -11,3 +11,7 @@ class DraftAlreadyPublishedError(ConflictError):
 
 class ReportAlreadyReviewedError(ConflictError):
     code = "posting_report_reviewed"
+
+
+class SameAsRemovedPostingError(ConflictError):
+    code = "same_as_removed_posting"

@@ -41,9 +41,11 @@ async def create_posting(
 
 
 @router.post("/preview", response_model=PostingResponse)
-async def preview_posting(request: PostingRequest, clinic: VerifiedClinic) -> Posting:
+async def preview_posting(
+    request: PostingRequest, clinic: VerifiedClinic, session: DatabaseSession
+) -> Posting:
     """Validate a posting and return it as seekers would see it, without saving it."""
-    return management_service.build_posting(uuid4(), request, clinic)
+    return await management_service.build_posting(session, uuid4(), request, clinic)
 
 
 @router.get("/{posting_id}", tags=[*QUERY_TAGS])

@@ -1,4 +1,5 @@
 from datetime import date, datetime, time, timedelta
+from typing import Any
 
 from pydantic import Field, field_validator
 from pydantic_core import PydanticCustomError
@@ -7,7 +8,7 @@ from hayani.applications.schemas import StatusCounts
 from hayani.core.clock import get_kst_date
 from hayani.core.pagination import PageQuery
 from hayani.core.schemas import RequestModel
-from hayani.postings.models import JobType, PostingStatus, Weekday
+from hayani.postings.models import JobType, Posting, PostingStatus, Weekday
 from hayani.postings.pay import PayType
 from hayani.postings.report_models import PostingReportReason
 from hayani.postings.schemas import PostingResponse
@@ -53,6 +54,10 @@ class PostingRequest(RequestModel):
         if value.tzinfo:
             raise PydanticCustomError("timezone_naive", "Time is in KST and must have no offset")
         return value
+
+
+def get_editable_values(source: Posting | PostingRequest) -> dict[str, Any]:
+    return {name: getattr(source, name) for name in PostingRequest.model_fields}
 
 
 class NewPostingRequest(PostingRequest):

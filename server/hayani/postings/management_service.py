@@ -1,6 +1,5 @@
 """A recruiter's changes to their clinic's postings."""
 
-from typing import Any
 from uuid import UUID, uuid5
 
 from sqlalchemy import select
@@ -20,21 +19,22 @@ from hayani.postings.management_schemas import (
     ClosePostingRequest,
     NewPostingRequest,
     PostingRequest,
+    get_editable_values,
 )
 from hayani.postings.models import Posting, PostingStatus
+from hayani.postings.removals import refuse_removed_content
 from hayani.postings.schemas import PostingTerms
 from hayani.postings.validation import validate_posting
 
 ACTIVE_STATUSES = (*WAITING_STATUSES, ApplicationStatus.OFFERED)
 
 
-def get_editable_values(source: Posting | PostingRequest) -> dict[str, Any]:
-    return {name: getattr(source, name) for name in PostingRequest.model_fields}
-
-
-def build_posting(posting_id: UUID, request: PostingRequest, clinic: Clinic) -> Posting:
+async def build_posting(
+    session: AsyncSession, posting_id: UUID, request: PostingRequest, clinic: Clinic
+) -> Posting:
     """Validate request and return an open posting that is not yet in a session."""
     validate_posting(request)
+    await refuse_removed_content(session, request, clinic_id=clinic.id)
     posting = Posting(
         id=posting_id,
         recruiter_id=clinic.recruiter_id,
@@ -59,7 +59,7 @@ async def create_posting(
     posting_id = uuid5(clinic.id, request.idempotency_key)
     posting = await session.get(Posting, posting_id)
     if posting is None:
-        posting = build_posting(posting_id, request, clinic)
+        posting = await build_posting(session, posting_id, request, clinic)
         session.add(posting)
         return posting
     is_same_content = get_editable_values(posting) == get_editable_values(request)
@@ -86,6 +86,7 @@ async def update_posting(
     if posting.status == PostingStatus.CLOSED:
         raise PostingClosedError(f"posting_id={posting_id} is closed")
     validate_posting(request)
+    await refuse_removed_content(session, request, clinic_id=clinic_id)
 
     previous_terms = PostingTerms.model_validate(posting)
     for name, value in get_editable_values(request).items():

@@ -13,6 +13,7 @@ from tests.support.recruiting import (
     authenticate_as_clinic,
     get_field_error_codes,
     list_notification_kinds,
+    publish_posting,
 )
 from tests.support.users import build_auth_headers, create_user
 
@@ -27,10 +28,6 @@ async def posting(client, clinic):
     await publish_posting(client)
     [posting] = await fetch_rows(Posting)
     return posting
-
-
-async def publish_posting(client, **overrides):
-    return await client.post("/clinic/postings", json=POSTING_BODY | overrides)
 
 
 async def edit_posting(client, posting, **overrides):

@@ -1,5 +1,6 @@
 import pytest
 
+from hayani.postings import bookmarks
 from hayani.postings.nearby import MAX_NEARBY_POSTINGS
 from tests.support.career import MAPO, build_posting, create_clinic, create_posting
 from tests.support.database import insert_rows
@@ -82,3 +83,12 @@ async def test_unsaving_removes_the_bookmark(client, headers):
     await client.delete(f"/saved-postings/{posting.id}", headers=headers)
 
     assert (await client.get("/saved-postings/ids", headers=headers)).json() == {"postingIds": []}
+
+
+async def test_bookmark_beyond_the_limit_is_refused(client, headers, monkeypatch):
+    monkeypatch.setattr(bookmarks, "MAX_SAVED_POSTINGS", 1)
+    await client.put(f"/saved-postings/{(await create_posting()).id}", headers=headers)
+
+    response = await client.put(f"/saved-postings/{(await create_posting()).id}", headers=headers)
+
+    assert response.json()["code"] == "saved_posting_limit"

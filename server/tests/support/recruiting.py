@@ -35,3 +35,7 @@ async def list_notification_kinds(user_id):
 
 def get_field_error_codes(response):
     return {path: error["code"] for path, error in response.json()["fields"].items()}
+
+
+async def publish_posting(client, **overrides):
+    return await client.post("/clinic/postings", json=POSTING_BODY | overrides)
