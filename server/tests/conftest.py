@@ -1,6 +1,7 @@
 """Fixtures that run the API on real PostgreSQL and Redis. Requests commit, as in production."""
 
 import os
+from datetime import datetime
 
 import httpx2
 import pytest
@@ -10,6 +11,7 @@ from dev.databases import recreate_database
 from dev.isolation import isolate_environment
 from hayani.auth.providers import http_client
 from hayani.auth.providers.jwks_cache import get_jwks_cache
+from hayani.core.clock import KST
 from hayani.core.settings import get_settings
 from hayani.realtime import service as realtime_service
 from tests.support.clients import create_api_client
@@ -36,6 +38,13 @@ async def database(migrated_database):
 async def client(database):
     async with create_api_client() as api_client:
         yield api_client
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Freezes the time at 2027-01-09 23:59:59 KST. `clock.shift` advances it."""
+    time_machine.move_to(datetime(2027, 1, 9, 23, 59, 59, tzinfo=KST), tick=False)
+    return time_machine
 
 
 @pytest.fixture

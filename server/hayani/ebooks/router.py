@@ -16,6 +16,8 @@ from hayani.ebooks.schemas import (
     EbookLibrary,
     EbookQuery,
 )
+from hayani.locations.service import record_location_use
+from hayani.users.models import Role
 
 router = APIRouter()
 
@@ -23,6 +25,9 @@ router = APIRouter()
 @router.get("/ebook-library", tags=["ebooks", "readingList", "resume", "user"])
 async def get_ebook_library(user: CurrentUser, session: DatabaseSession) -> EbookLibrary:
     """Return the featured pick, the caller's recommendations and the start of each collection."""
+    # Skill gaps come from nearby postings, and a recruiter gets none.
+    if user.role != Role.RECRUITER:
+        await record_location_use(session, user)
     return await service.get_library(session, user)
 
 

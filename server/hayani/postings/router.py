@@ -8,6 +8,7 @@ from fastapi import APIRouter, Query
 from hayani.auth.dependencies import CurrentSeeker
 from hayani.core.database import DatabaseSession
 from hayani.core.pagination import Page, PageQuery
+from hayani.locations.service import record_location_use
 from hayani.postings import bookmarks, hidden_clinics, nearby, ranking, service
 from hayani.postings.schemas import (
     HiddenClinicResponse,
@@ -30,6 +31,7 @@ async def list_postings(
     query: Annotated[PostingQuery, Query()], seeker: CurrentSeeker, session: DatabaseSession
 ) -> Page[ScoredPosting]:
     """List open postings by descending score, then newest first."""
+    await record_location_use(session, seeker)
     return await ranking.rank_postings(session, seeker, query)
 
 
@@ -37,6 +39,7 @@ async def list_postings(
 async def find_nearby_postings(
     query: Annotated[NearbyQuery, Query()], seeker: CurrentSeeker, session: DatabaseSession
 ) -> NearbyPostings:
+    await record_location_use(session, seeker, map_centre=query)
     return await nearby.find_nearby_postings(session, seeker, query)
 
 
@@ -44,6 +47,7 @@ async def find_nearby_postings(
 async def get_posting(
     posting_id: UUID, seeker: CurrentSeeker, session: DatabaseSession
 ) -> PostingDetail:
+    await record_location_use(session, seeker)
     return await service.get_posting_detail(session, posting_id, seeker)
 
 
@@ -51,6 +55,7 @@ async def get_posting(
 async def list_saved_postings(
     query: Annotated[PageQuery, Query()], seeker: CurrentSeeker, session: DatabaseSession
 ) -> Page[ScoredPosting]:
+    await record_location_use(session, seeker)
     return await bookmarks.list_saved_postings(session, seeker, query)
 
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 
 from sqlalchemy import BigInteger, Text
@@ -42,6 +42,8 @@ class User(Base):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     location_saved_at: Mapped[datetime | None]
+    # The KST date of the latest recorded use, kept here so that ranking needs no second query.
+    location_used_on: Mapped[date | None]
     # The résumé's skills, copied here so that ranking needs no second query.
     skill_mask: Mapped[int] = mapped_column(BigInteger, default=0)
 

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 from hayani.auth.dependencies import CurrentUser, SignedInUser
 from hayani.auth.schemas import RevocationResponse
 from hayani.core.database import DatabaseSession
+from hayani.locations import service as location_service
 from hayani.users import deletion, service
 from hayani.users.models import User
 from hayani.users.schemas import (
@@ -24,8 +25,10 @@ async def get_current_user(user: SignedInUser) -> User:
 
 
 @router.post("/onboarding", response_model=UserResponse)
-async def complete_onboarding(request: OnboardingRequest, user: SignedInUser) -> User:
-    service.complete_onboarding(user, request)
+async def complete_onboarding(
+    request: OnboardingRequest, user: SignedInUser, session: DatabaseSession
+) -> User:
+    service.complete_onboarding(session, user, request)
     return user
 
 
@@ -36,14 +39,14 @@ async def update_profile(request: ProfileRequest, user: CurrentUser) -> User:
 
 
 @router.put("/location", response_model=UserResponse)
-async def save_location(location: Coordinates, user: CurrentUser) -> User:
-    service.set_location(user, location)
+async def save_location(location: Coordinates, user: CurrentUser, session: DatabaseSession) -> User:
+    location_service.save_location(session, user, location)
     return user
 
 
 @router.delete("/location", response_model=UserResponse)
-async def delete_location(user: CurrentUser) -> User:
-    service.set_location(user, None)
+async def delete_location(user: CurrentUser, session: DatabaseSession) -> User:
+    await location_service.erase_location(session, user)
     return user
 
 

@@ -1,15 +1,16 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from hayani.core.clock import get_current_time
+from hayani.locations.service import save_location
 from hayani.regions.service import load_regions
 from hayani.users.models import Role, User
 from hayani.users.nicknames import generate_nickname
-from hayani.users.schemas import Coordinates, OnboardingRequest, ProfileRequest
+from hayani.users.schemas import OnboardingRequest, ProfileRequest
 
 TERMS_VERSION = "2027-01"
-# Three decimals are about 100 m, which is enough for ranking.
-LOCATION_DECIMALS = 3
 
 
-def complete_onboarding(user: User, request: OnboardingRequest) -> None:
+def complete_onboarding(session: AsyncSession, user: User, request: OnboardingRequest) -> None:
     """Store the answers once. A retry after a lost response changes nothing."""
     if user.is_onboarded:
         return
@@ -21,7 +22,8 @@ def complete_onboarding(user: User, request: OnboardingRequest) -> None:
     user.nickname = generate_nickname(request.language)
     user.terms_version = TERMS_VERSION
     user.onboarded_at = get_current_time()
-    set_location(user, request.location)
+    if request.location:
+        save_location(session, user, request.location)
 
 
 def update_profile(user: User, request: ProfileRequest) -> None:
@@ -29,12 +31,6 @@ def update_profile(user: User, request: ProfileRequest) -> None:
     user.occupation = request.occupation or user.occupation
     user.region = request.region or user.region
     user.language = request.language or user.language
-
-
-def set_location(user: User, location: Coordinates | None) -> None:
-    user.lat = round(location.lat, LOCATION_DECIMALS) if location else None
-    user.lng = round(location.lng, LOCATION_DECIMALS) if location else None
-    user.location_saved_at = get_current_time() if location else None
 
 
 def get_origin(user: User) -> tuple[float, float]:

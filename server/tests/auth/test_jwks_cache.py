@@ -6,17 +6,10 @@ from httpx2 import Response
 from joserfc.jwk import RSAKey
 
 from dev.mock_providers.google import issuer
-from hayani.core.clock import get_current_time
 from tests.support.providers import TIMEOUT_ERROR, assert_rejected, get_error, sign_in
 
 JWKS_PATH = "/google/oauth2/v3/certs"
 ROTATED_KEY = RSAKey.generate_key(2048, auto_kid=True)
-
-
-@pytest.fixture
-def clock(time_machine):
-    time_machine.move_to(get_current_time(), tick=False)
-    return time_machine
 
 
 async def test_concurrent_sign_ins_share_one_fetch(client, provider_transport):

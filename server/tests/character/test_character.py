@@ -1,20 +1,11 @@
 import asyncio
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
-import time_machine
 
 from hayani.character.models import Character
 from tests.support.database import insert_row
 from tests.support.users import build_auth_headers, create_user
-
-LAST_SECOND_OF_KST_DAY = datetime(2027, 1, 9, 14, 59, 59, tzinfo=UTC)
-
-
-@pytest.fixture
-def clock():
-    with time_machine.travel(LAST_SECOND_OF_KST_DAY, tick=False) as traveller:
-        yield traveller
 
 
 @pytest.fixture

@@ -1,13 +1,12 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
 from hayani.community import search
 from hayani.core.clock import get_current_time
-from hayani.core.database import get_engine
 from tests.support.community import build_post, create_post, fetch_items, list_titles
 from tests.support.database import insert_rows
+from tests.support.statements import count_statements
 from tests.support.users import build_auth_headers, create_admin, create_user
 
 
@@ -15,19 +14,6 @@ from tests.support.users import build_auth_headers, create_admin, create_user
 def each_search_plan(request, monkeypatch):
     threshold = 0 if request.param == "scan" else search.SAMPLE_SIZE + 1
     monkeypatch.setattr(search, "MIN_FREQUENT_MATCH_COUNT", threshold)
-
-
-async def count_statements(client, user, path):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    listener = (get_engine().sync_engine, "before_cursor_execute", record_statement)
-    event.listen(*listener)
-    await client.get(path, headers=build_auth_headers(user))
-    event.remove(*listener)
-    return len(statements)
 
 
 async def test_latest_feed_lists_the_newest_post_first(client):

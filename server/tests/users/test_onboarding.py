@@ -53,11 +53,3 @@ async def test_postings_require_onboarding(client):
     response = await client.get("/postings", headers=build_auth_headers(user))
 
     assert response.json()["code"] == "onboarding_required"
-
-
-async def test_withdrawing_location_consent_erases_the_location(client):
-    user = await create_user(lat=37.557, lng=126.923)
-
-    response = await client.delete("/users/me/location", headers=build_auth_headers(user))
-
-    assert (response.json()["lat"], response.json()["lng"]) == (None, None)

@@ -7,7 +7,7 @@
   <dt>Account (required)</dt><dd>Your sign-in provider's identifier and token, the name and email address it shares, and your nickname, role, occupation, region and language. Used to run your account and send notices.</dd>
   <dt>Devices (required)</dt><dd>Device model, system version, sign-in times and IP address. Used to keep your account secure and limit abuse.</dd>
   <dt>Résumé and applications</dt><dd>Name, phone, email, experience, education, licence details and skills. Used to rank postings and for the applications you send.</dd>
-  <dt>Location (optional)</dt><dd>Your latest saved location, to about 100 m. Used for distances and ranking.</dd>
+  <dt>Location (optional)</dt><dd>Your latest saved location, to about 100 m. Used for distances, ranking and book suggestions.</dd>
   <dt>Your activity</dt><dd>Journal entries, photos, goals, quiz answers, saved items, posts, comments, reports and blocks. Used to provide those features.</dd>
   <dt>Clinic verification (recruiters)</dt><dd>Clinic name, address, phone, business registration number and certificate. Used to verify the employer.</dd>
 </dl>
@@ -21,7 +21,7 @@
 <dl>
   <dt>Account and activity</dt><dd>Until you delete your account.</dd>
   <dt>A résumé sent to a clinic</dt><dd>Until you withdraw the application or delete your account, and at most 180 days after the posting closes.</dd>
-  <dt>Location</dt><dd>Until you turn it off.</dd>
+  <dt>Location</dt><dd>Until you turn it off. Records of its use: 6 months, or until you turn it off.</dd>
   <dt>A signed-in device</dt><dd>Until it is signed out or unused for 60 days.</dd>
   <dt>Provider identifier and token</dt><dd>Up to 7 days after deletion or unlinking, only to disconnect Hayani at the provider.</dd>
   <dt>A one-way hash of a deleted account's ID</dt><dd>Indefinitely, only so that your other phones erase their copies.</dd>

@@ -32,10 +32,10 @@
 
 <h2>5. Location service terms</h2>
 <ul>
-  <li><strong>Service.</strong> With your consent, we use your location to show the distance to clinics and to rank postings. It is free and optional. Without it, we use the centre of your region.</li>
+  <li><strong>Service.</strong> With your consent, we use your location to show the distance to clinics, to rank postings and to suggest books on skills that nearby postings ask for. It is free and optional. Without it, we use the centre of your region.</li>
   <li><strong>Retention.</strong> We keep only your latest saved location, rounded to about 100 m, for those purposes. We never give it to clinics or other members.</li>
-  <li><strong>Records.</strong> Under Article 16 of the Act on the Protection and Use of Location Information, we record when your location was saved. You can see that date in Settings.</li>
-  <li><strong>Your rights.</strong> You can suspend or withdraw consent at any time in Settings, and ask to see or correct the record. The location and its record are kept until you withdraw consent or delete your account, and are then erased at once.</li>
+  <li><strong>Records.</strong> Under Article 16 of the Act on the Protection and Use of Location Information, we automatically record when your location was saved and each day on which it was used. The records hold no coordinates and are kept for 6 months.</li>
+  <li><strong>Your rights.</strong> You can suspend or withdraw consent at any time in Settings, and ask to see or correct the records. When you withdraw consent or delete your account, the location and its records are erased at once.</li>
   <li><strong>Disputes.</strong> You can claim compensation for harm caused by our breach of that Act, and apply to the Personal Information Dispute Mediation Committee.</li>
 </ul>
 
