@@ -30,6 +30,12 @@ class ApiProcess:
         status_text = Path(f"/proc/{self.process.pid}/status").read_text()
         return int(status_text.partition("VmHWM:")[2].split()[0]) // 1024
 
+    def read_cpu_seconds(self) -> float:
+        """Return the user and system CPU time used so far. Linux only."""
+        fields = Path(f"/proc/{self.process.pid}/stat").read_text().rpartition(")")[2].split()
+        user_ticks, system_ticks = map(int, fields[11:13])
+        return (user_ticks + system_ticks) / os.sysconf("SC_CLK_TCK")
+
     def build_socket_url(self, token: str) -> str:
         return f"ws://127.0.0.1:{self.port}/ws?token={token}"
 

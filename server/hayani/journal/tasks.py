@@ -15,7 +15,7 @@ UNUSED_PHOTO_RETENTION = timedelta(days=30)
 
 
 @register_task(schedule=crontab(hour=4, minute=20))
-async def purge_unused_photos() -> None:
+async def delete_unused_photos() -> None:
     """Delete the photos that no entry has referenced for UNUSED_PHOTO_RETENTION."""
     cutoff_time = get_current_time() - UNUSED_PHOTO_RETENTION
     old_keys = select(MediaFile.key).where(

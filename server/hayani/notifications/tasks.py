@@ -86,7 +86,7 @@ async def enqueue_due_mail() -> None:
 
 
 @register_task(schedule=timedelta(hours=1))
-async def delete_expired_rows() -> None:
+async def delete_expired_notification_data() -> None:
     now = get_current_time()
     async with open_transaction() as session:
         await session.execute(delete(OutgoingMail).where(OutgoingMail.expires_at <= now))

@@ -41,6 +41,9 @@ class ConnectionRegistry:
             if not user_connections:
                 del self.connections_by_user_id[claims.user_id]
 
+    def count_connections(self, user_id: UUID) -> int:
+        return len(self.connections_by_user_id.get(user_id, ()))
+
     def list_connections(self, user_ids: list[UUID] | None = None) -> Iterator[Connection]:
         for user_id in self.connections_by_user_id if user_ids is None else user_ids:
             yield from self.connections_by_user_id.get(user_id, ())

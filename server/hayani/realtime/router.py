@@ -11,6 +11,9 @@ from hayani.core.errors import UnauthenticatedError
 from hayani.realtime.connections import CloseCode, Connection, connection_registry
 from hayani.realtime.schemas import RealtimeEvent
 
+# Counted per process.
+MAX_CONNECTIONS_PER_USER = 50
+
 router = APIRouter()
 event_documentation_router = APIRouter()
 
@@ -46,6 +49,9 @@ async def serve_connection(websocket: WebSocket, connection: Connection) -> None
 async def stream_events(websocket: WebSocket, token: str = "") -> None:
     try:
         claims = decode_access_token(token)
+        if connection_registry.count_connections(claims.user_id) >= MAX_CONNECTIONS_PER_USER:
+            await websocket.close()
+            return
         # Registering first ensures that a concurrent revocation or event is not missed.
         with connection_registry.register(claims) as connection:
             async with open_transaction() as session:

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "3e52c74233c3"
-down_revision = "c1db72d965b4"
+down_revision = "016cbddbd24b"
 
 
 def upgrade() -> None:

@@ -3,42 +3,26 @@
 from dataclasses import dataclass
 
 import pytest
-from sqlalchemy import delete, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.sample_requests.values import load_sample_values, sign_in_test_logins
 from dev.seed.runner import seed_database_once
 from hayani.community.models import UserBlock
-from hayani.core.clock import get_current_time
 from hayani.core.database import AFTER_COMMIT_KEY, open_transaction
 from hayani.media.models import MediaFile
 from hayani.resume_parsing.models import ParseJob
 from hayani.users.models import User
-from tests.support.career import create_clinic, create_seeker_with_resume
+from tests.support.access_matrix import create_actors
 from tests.support.clients import create_api_client
 from tests.support.database import clear_stored_data, fetch_rows, insert_rows
-from tests.support.users import build_auth_headers, create_recruiter, create_user
+from tests.support.users import build_auth_headers, create_user
 
 
 @dataclass
 class SeededData:
     samples: dict
     headers_by_actor: dict
-
-
-async def create_other_actors():
-    actors = {
-        "other_seeker": await create_seeker_with_resume(),
-        "unverified_recruiter": await create_recruiter(),
-        "other_clinic": await create_recruiter(),
-        "suspended_user": await create_user(suspended_at=get_current_time()),
-        "deleted_user": await create_user(),
-    }
-    await create_clinic(actors["unverified_recruiter"], status="pending")
-    await create_clinic(actors["other_clinic"])
-    async with open_transaction() as session:
-        await session.execute(delete(User).filter_by(id=actors["deleted_user"].id))
-    return {name: build_auth_headers(user) for name, user in actors.items()}
 
 
 @pytest.fixture(scope="module")
@@ -54,7 +38,9 @@ async def seeded_data(migrated_database):
             UserBlock(user_id=seeker.id, blocked_user_id=(await create_user()).id),
         ]
     )
-    headers_by_actor = {"anonymous": {}} | await create_other_actors()
+    users = await create_actors()
+    headers_by_actor = {name: build_auth_headers(user) for name, user in users.items()}
+    headers_by_actor["anonymous"] = {}
     async with open_transaction() as session:
         headers_by_actor |= await sign_in_test_logins(session)
         return SeededData(await load_sample_values(session), headers_by_actor)

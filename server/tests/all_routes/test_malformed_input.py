@@ -7,8 +7,8 @@ from random import Random
 
 import pytest
 
-from dev.sample_requests.operations import OPERATIONS
 from hayani.core.pagination import encode_cursor
+from tests.support.access_matrix import HTTP_OPERATIONS
 
 UUID_TEXT = "00000000-0000-0000-0000-000000000000"
 EXTREME_STRINGS = ["", "\x00", "a\ud800", "%_\\'\r\n", "가" * 3000]
@@ -22,6 +22,13 @@ EXTREME_CURSORS = [
 ]
 WRONG_TYPES = [None, {"\x00": [math.nan]}]
 RANDOM_REQUEST_COUNT = 5
+MALFORMED_JSON_VALUES = {
+    "truncated": b'"text',
+    "invalid UTF-8": b'"\xff"',
+    "long integer": b"9" * 5000,
+    "deep nesting": b"[" * 500 + b"]" * 500,
+    "nesting beyond the recursion limit": b"[" * 100_000 + b"]" * 100_000,
+}
 
 
 def list_field_paths(value, path=()):
@@ -68,7 +75,7 @@ def list_replacement_sets(operation, parts):
     return [[], *([each] for each in replacements), *combinations]
 
 
-@pytest.mark.parametrize("operation", OPERATIONS, ids=str)
+@pytest.mark.parametrize("operation", HTTP_OPERATIONS, ids=str)
 async def test_no_input_causes_a_server_error(client, seeded_data, operation):
     parts = operation.build_parts(seeded_data.samples)
     headers = seeded_data.headers_by_actor[operation.owner_login]
@@ -88,9 +95,20 @@ async def test_no_input_causes_a_server_error(client, seeded_data, operation):
     assert not failures, "\n".join(failures)
 
 
+@pytest.mark.parametrize("name", MALFORMED_JSON_VALUES)
+async def test_malformed_json_is_a_client_error(client, seeded_data, name):
+    response = await client.patch(
+        "/users/me",
+        content=b'{"nickname": %b}' % MALFORMED_JSON_VALUES[name],
+        headers=seeded_data.headers_by_actor["seeker"] | {"Content-Type": "application/json"},
+    )
+
+    assert response.is_client_error
+
+
 # confirm_email answers 422 unless a code was sent first.
 @pytest.mark.parametrize(
-    "operation", [each for each in OPERATIONS if str(each) != "confirm_email"], ids=str
+    "operation", [each for each in HTTP_OPERATIONS if str(each) != "confirm_email"], ids=str
 )
 async def test_unchanged_sample_passes_validation(client, seeded_data, operation):
     """Otherwise the requests that derive from the sample would never reach the handler."""

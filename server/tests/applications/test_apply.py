@@ -6,15 +6,8 @@ import pytest
 from hayani.applications.models import Application
 from hayani.core.clock import get_kst_date
 from hayani.resumes.models import Resume
-from tests.support.career import create_posting, create_seeker_with_resume
+from tests.support.career import create_posting, create_seeker_with_resume, submit_application
 from tests.support.database import fetch_rows, update_row
-from tests.support.users import build_auth_headers
-
-
-async def submit_application(client, seeker, posting):
-    return await client.post(
-        "/applications", json={"postingId": str(posting.id)}, headers=build_auth_headers(seeker)
-    )
 
 
 async def test_apply_creates_a_submitted_application(client):

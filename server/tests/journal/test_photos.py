@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from hayani.core.clock import get_current_time
-from hayani.journal.tasks import purge_unused_photos
+from hayani.journal.tasks import delete_unused_photos
 from hayani.media.models import MediaFile
 from tests.support.clock import advance_clock
 from tests.support.database import fetch_rows, update_row
@@ -31,7 +31,7 @@ async def entry(client, user, sync_journal):
 
 async def purge_photos_after(day_count):
     with advance_clock(timedelta(days=day_count)):
-        await purge_unused_photos()
+        await delete_unused_photos()
 
 
 async def test_photo_of_another_user_is_refused(client, entry):

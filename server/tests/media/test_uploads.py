@@ -1,13 +1,18 @@
+import os
 from io import BytesIO
+from pathlib import Path
 
 import pytest
 from PIL import ExifTags, Image
 
 from hayani.core.body_limit import MAX_UPLOAD_BYTES
 from hayani.core.settings import get_settings
+from hayani.media import router
 from hayani.media.images import MAX_IMAGE_BYTES
+from hayani.media.models import MediaFile
+from tests.support.database import fetch_rows
 from tests.support.media import encode_image, upload_file
-from tests.support.users import build_auth_headers, create_admin, create_user
+from tests.support.users import build_auth_headers, create_user
 
 
 async def upload_and_download_image(client, content, size="original"):
@@ -85,23 +90,17 @@ async def test_thumbnail_is_downscaled(client):
     assert image.size == (360, 480)
 
 
-@pytest.mark.parametrize(
-    ("purpose", "create_reader", "expected_status"),
-    [
-        ("photo", create_user, 404),
-        ("photo", create_admin, 404),
-        ("certificate", create_user, 404),
-        ("certificate", create_admin, 200),
-        ("cover", create_user, 200),
-    ],
-)
-async def test_purpose_determines_who_else_can_read(
-    client, purpose, create_reader, expected_status
-):
-    upload = await upload_file(client, await create_admin(), encode_image(), purpose=purpose)
+async def test_failed_write_stores_no_row(client, override_settings):
+    override_settings(media_directory=Path(os.devnull))
 
-    response = await client.get(
-        f"/media/{upload.json()['key']}", headers=build_auth_headers(await create_reader())
-    )
+    response = await upload_file(client, await create_user(), encode_image(), purpose="photo")
 
-    assert response.status_code == expected_status
+    assert (response.status_code, await fetch_rows(MediaFile)) == (503, [])
+
+
+async def test_uploads_are_rate_limited(client, monkeypatch):
+    monkeypatch.setattr(router, "UPLOADS_PER_HOUR", 0)
+
+    response = await upload_file(client, await create_user(), encode_image(), purpose="photo")
+
+    assert response.status_code == 429

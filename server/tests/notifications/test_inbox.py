@@ -2,7 +2,7 @@ import pytest
 
 from hayani.core.clock import get_current_time
 from hayani.notifications.models import Notification
-from hayani.notifications.tasks import INBOX_RETENTION, delete_expired_rows
+from hayani.notifications.tasks import INBOX_RETENTION, delete_expired_notification_data
 from tests.support.community import fetch_items
 from tests.support.database import fetch_rows, update_row
 from tests.support.notifications import send_notification, update_toggles
@@ -94,6 +94,6 @@ async def test_item_past_the_retention_period_is_deleted(client):
     [old_item] = await fetch_rows(Notification, kind="terms_changed")
     await update_row(old_item, created_at=get_current_time() - INBOX_RETENTION)
 
-    await delete_expired_rows()
+    await delete_expired_notification_data()
 
     assert await list_kinds(client, user) == ["posting_closed"]

@@ -152,7 +152,7 @@ async def test_expired_mail_is_deleted_unsent(received_mail):
 
     with advance_clock(DEFAULT_RETRY_PERIOD):
         await deliver_queued_mail()
-        await tasks.delete_expired_rows()
+        await tasks.delete_expired_notification_data()
 
     assert (received_mail, await fetch_rows(OutgoingMail)) == ([], [])
 

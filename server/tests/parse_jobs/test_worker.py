@@ -1,24 +1,21 @@
 """Parse jobs with a real Celery worker and the real Redis broker."""
 
-import os
-from contextlib import contextmanager
-
-import httpx2
-
 from dev.processes import run_api_process
 from hayani.core.clock import get_current_time
-from hayani.media.storage import get_file_path
 from hayani.resume_parsing.lifecycle import REQUEUE_INTERVAL
+from tests.support.clients import create_process_client
 from tests.support.database import update_row
 from tests.support.parse_jobs import (
     NOTES,
+    block_file_reads,
     count_queued_messages,
     create_job,
     create_pdf_job,
     poll_job,
 )
+from tests.support.polling import wait_until
 from tests.support.tcp_proxy import run_redis_proxy
-from tests.support.worker import run_worker_process, wait_until
+from tests.support.worker import run_worker_process
 
 
 async def wait_for_status(client, seeker, job, statuses=("done", "failed")):
@@ -29,16 +26,6 @@ async def wait_for_status(client, seeker, job, statuses=("done", "failed")):
     return await wait_until(fetch_matching_job)
 
 
-@contextmanager
-def block_file_reads(job):
-    """Replace the job's PDF with a FIFO without a writer, on which the worker's read blocks."""
-    path = get_file_path(job.file_key)
-    original_path = path.rename(path.with_suffix(".moved"))
-    os.mkfifo(path)
-    yield
-    original_path.replace(path)
-
-
 async def make_requeue_due(job):
     due_time = get_current_time() - REQUEUE_INTERVAL
     await update_row(job, enqueued_at=due_time, lease_expires_at=due_time)
@@ -46,7 +33,7 @@ async def make_requeue_due(job):
 
 async def test_another_worker_finishes_the_job_of_a_killed_worker(client, seeker):
     job = await create_pdf_job(client, seeker)
-    with block_file_reads(job):
+    with block_file_reads(str(job.file_key)):
         async with run_worker_process():
             await wait_for_status(client, seeker, job, ["running"])
     await make_requeue_due(job)
@@ -60,7 +47,7 @@ async def test_another_worker_finishes_the_job_of_a_killed_worker(client, seeker
 async def test_a_parse_that_exceeds_the_time_limit_fails(client, seeker):
     job = await create_pdf_job(client, seeker)
 
-    with block_file_reads(job):
+    with block_file_reads(str(job.file_key)):
         async with run_worker_process():
             body = await wait_for_status(client, seeker, job)
 
@@ -84,7 +71,7 @@ async def test_a_job_created_while_the_api_cannot_reach_redis_is_finished(seeker
     async with (
         run_redis_proxy() as proxy,
         run_api_process(REDIS_URL=proxy.url) as api,
-        httpx2.AsyncClient(base_url=api.url, timeout=60, trust_env=False) as client,
+        create_process_client(api) as client,
     ):
         proxy.cut_connections()
         job = await create_job(client, seeker, text=NOTES)

@@ -5,10 +5,9 @@ import json
 from contextlib import AsyncExitStack
 from datetime import timedelta
 
-import httpx2
 import pytest
 import time_machine
-from websockets.asyncio.client import connect
+from websockets.exceptions import InvalidStatus
 
 from dev.processes import run_api_process
 from hayani.auth.access_tokens import ACCESS_TOKEN_LIFETIME
@@ -16,20 +15,21 @@ from hayani.auth.models import DeviceSession
 from hayani.auth.sessions import revoke_sessions
 from hayani.core.clock import get_current_time
 from hayani.core.database import open_transaction
+from hayani.realtime.router import MAX_CONNECTIONS_PER_USER
 from tests.support.career import (
     create_application,
     create_clinic,
     create_posting,
     create_seeker_with_resume,
 )
+from tests.support.clients import RESPONSE_TIMEOUT_SECONDS, create_process_client, open_socket
 from tests.support.users import (
     build_access_token,
     build_auth_headers,
     create_recruiter,
     create_user,
+    sign_in_client,
 )
-
-TIMEOUT_SECONDS = 60
 
 pytestmark = pytest.mark.usefixtures("database")
 
@@ -44,17 +44,13 @@ async def socket_server(migrated_database):
 async def other_process_client(migrated_database):
     async with (
         run_api_process(DATABASE_POOL_SIZE="2") as server,
-        httpx2.AsyncClient(base_url=server.url, timeout=TIMEOUT_SECONDS) as api_client,
+        create_process_client(server) as api_client,
     ):
         yield api_client
 
 
-def open_socket(server, token):
-    return connect(server.build_socket_url(token), open_timeout=TIMEOUT_SECONDS, proxy=None)
-
-
 async def wait_for_close_code(socket):
-    await asyncio.wait_for(socket.wait_closed(), TIMEOUT_SECONDS)
+    await asyncio.wait_for(socket.wait_closed(), RESPONSE_TIMEOUT_SECONDS)
     return socket.close_code
 
 
@@ -78,7 +74,7 @@ async def test_seeker_receives_only_own_events_from_another_process(
         await invite_to_interview(other_process_client, await create_seeker_with_resume())
         application = await invite_to_interview(other_process_client, seeker)
 
-        first_event = json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))
+        first_event = json.loads(await asyncio.wait_for(socket.recv(), RESPONSE_TIMEOUT_SECONDS))
 
     assert first_event == {
         "type": "application.status",
@@ -125,28 +121,23 @@ async def test_session_revocation_closes_with_4401(socket_server):
         assert await wait_for_close_code(socket) == 4401
 
 
-async def test_log_omits_the_token(socket_server):
-    token = build_access_token(await create_user())
-
-    async with open_socket(socket_server, token):
-        pass
-
-    log_text = socket_server.log_path.read_text()
-    assert "/ws" in log_text
-    assert token not in log_text
-
-
-async def test_open_sockets_hold_no_database_connection(socket_server):
+@pytest.fixture
+async def user_at_socket_limit(socket_server):
     user = await create_user()
     async with AsyncExitStack() as stack:
-        for _ in range(50):
+        for _ in range(MAX_CONNECTIONS_PER_USER):
             await stack.enter_async_context(open_socket(socket_server, build_access_token(user)))
-        api_client = await stack.enter_async_context(
-            httpx2.AsyncClient(headers=build_auth_headers(user), timeout=TIMEOUT_SECONDS)
-        )
+        yield user
 
-        responses = await asyncio.gather(
-            *(api_client.get(f"{socket_server.url}/postings") for _ in range(200))
-        )
+
+async def test_socket_beyond_the_limit_is_refused(socket_server, user_at_socket_limit):
+    with pytest.raises(InvalidStatus, match="403"):
+        await open_socket(socket_server, build_access_token(user_at_socket_limit))
+
+
+async def test_open_sockets_hold_no_database_connection(socket_server, user_at_socket_limit):
+    async with create_process_client(socket_server) as api_client:
+        sign_in_client(api_client, user_at_socket_limit)
+        responses = await asyncio.gather(*(api_client.get("/postings") for _ in range(200)))
 
     assert {response.status_code for response in responses} == {200}

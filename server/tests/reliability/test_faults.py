@@ -1,136 +1,139 @@
-"""Injects a fault into a mixed write workload whose clients retry as the app does."""
+"""Injects five faults, one after another, into one mixed workload on real processes."""
 
 import asyncio
-from contextlib import asynccontextmanager, suppress
-from itertools import cycle
+import json
+import os
+from collections import Counter
+from dataclasses import dataclass
 
-import httpx2
 import pytest
 
-from dev.processes import run_api_process
+from dev.processes import ApiProcess
 from hayani.applications.models import Application
-from hayani.community.models import Post
-from hayani.core.clock import get_current_time
+from hayani.community.models import Comment, Post
+from hayani.core.settings import get_settings
 from hayani.journal.models import JournalRecord
-from hayani.media.models import MediaFile
-from tests.support.career import create_posting, create_seeker_with_resume
-from tests.support.clients import create_process_client
-from tests.support.database import fetch_rows
-from tests.support.media import encode_image, upload_file
-from tests.support.tcp_proxy import run_database_proxy, run_redis_proxy
-from tests.support.users import build_auth_headers, create_user
-
-SEEKER_COUNT = 8
-ROUND_COUNT = 4
-WORKLOAD_TIMEOUT_SECONDS = 120
-RETRY_DELAY_SECONDS = 0.05
-
-pytestmark = pytest.mark.usefixtures("database")
-
-
-def list_writes(posting):
-    client_id = posting.id.hex
-    goal = {
-        "kind": "daily",
-        "title": "Stretch",
-        "status": "open",
-        "date": "2027-01-09",
-        "createdAt": get_current_time().isoformat(),
-    }
-    mutation = {"mutationId": client_id, "recordId": client_id, "base": None, "content": goal}
-    return [
-        ("/applications", {"postingId": str(posting.id)}),
-        ("/posts", {"clientId": client_id, "category": "lounge", "title": "Hi", "body": "Hello"}),
-        ("/journal/sync", {"sinceRevision": 0, "mutations": [mutation]}),
-    ]
+from hayani.media.models import MediaSize
+from hayani.media.storage import get_file_path
+from hayani.notifications.models import Notification
+from hayani.resume_parsing.models import ACTIVE_STATUSES, ParseJob
+from tests.support.clients import RESPONSE_TIMEOUT_SECONDS, create_process_client, open_socket
+from tests.support.community import create_comment, create_post
+from tests.support.database import clear_stored_data, fetch_rows
+from tests.support.deployment import run_deployment
+from tests.support.parse_jobs import block_file_reads, create_job, upload_pdf
+from tests.support.polling import wait_until
+from tests.support.users import build_access_token, create_user
+from tests.support.worker import kill_process_group
+from tests.support.workload import FinishedRound, run_workload
 
 
-class Workload:
-    def __init__(self, clients):
-        self.clients = cycle(clients)
-        self.first_success = asyncio.Event()
-        self.first_failure = asyncio.Event()
-
-    async def send_until_acknowledged(self, seeker, path, body):
-        while True:
-            with suppress(httpx2.TransportError):
-                headers = build_auth_headers(seeker)
-                response = await next(self.clients).post(path, json=body, headers=headers)
-                if response.status_code != 503:
-                    assert response.is_success or response.json()["code"] == "duplicate_application"
-                    self.first_success.set()
-                    return
-            self.first_failure.set()
-            await asyncio.sleep(RETRY_DELAY_SECONDS)
-
-    async def run_seeker(self, seeker, postings):
-        for posting in postings:
-            for path, body in list_writes(posting):
-                await self.send_until_acknowledged(seeker, path, body)
+async def kill_worker_during_a_job(deployment, workload):
+    seeker = await create_user()
+    async with create_process_client(deployment.apis[0]) as client:
+        file_key = await upload_pdf(client, seeker)
+        with block_file_reads(file_key):
+            job = await create_job(client, seeker, fileKey=file_key)
+            await wait_until(lambda: fetch_rows(ParseJob, id=job.id, status="running"))
+            await kill_process_group(deployment.worker)
+    await deployment.start_worker()
 
 
-@asynccontextmanager
-async def run_workload(*clients):
-    """Yield once writes are in flight, and on exit wait until all are acknowledged."""
-    postings = [await create_posting() for _ in range(ROUND_COUNT)]
-    seekers = [await create_seeker_with_resume() for _ in range(SEEKER_COUNT)]
-    workload = Workload(clients)
-    async with asyncio.timeout(WORKLOAD_TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
-        for seeker in seekers:
-            tasks.create_task(workload.run_seeker(seeker, postings))
-        await workload.first_success.wait()
-        yield workload
+async def kill_api_process(deployment, workload):
+    deployment.apis[1].process.kill()
 
 
-async def assert_each_write_is_stored_once():
-    row_counts = [len(await fetch_rows(model)) for model in (Application, Post, JournalRecord)]
-    assert row_counts == [SEEKER_COUNT * ROUND_COUNT] * 3
+async def cut_redis(deployment, workload):
+    deployment.redis_proxy.cut_connections()
+    await workload.wait_for_new_rounds()
+    deployment.redis_proxy.restore_connections()
 
 
-@asynccontextmanager
-async def connect_to_new_process(**environment):
-    async with run_api_process(**environment) as api, create_process_client(api) as api_client:
-        yield api, api_client
+async def cut_database(deployment, workload):
+    deployment.database_proxy.cut_connections()
+    await workload.wait_for_unavailable_response()
+    deployment.database_proxy.restore_connections()
 
 
-async def test_writes_survive_a_killed_api_process(client):
-    async with connect_to_new_process() as (api, api_client), run_workload(api_client, client):
-        api.process.kill()
+async def fail_media_writes(deployment, workload):
+    deployment.set_media_target(os.devnull)
+    await workload.wait_for_unavailable_response()
+    deployment.set_media_target(get_settings().media_directory)
 
-    await assert_each_write_is_stored_once()
+
+FAULTS = [cut_database, kill_api_process, cut_redis, fail_media_writes, kill_worker_during_a_job]
 
 
-async def test_writes_resume_after_a_database_outage():
+@dataclass
+class Outcome:
+    finished_rounds: list[FinishedRound]
+    # The paths that were answered with 503 during each fault.
+    unavailable_paths_by_fault: dict
+    remaining_api: ApiProcess
+
+
+@pytest.fixture(scope="module")
+async def outcome(migrated_database, tmp_path_factory):
+    await clear_stored_data()
+    unavailable_paths_by_fault = {}
+    async with run_deployment(tmp_path_factory.mktemp("deployment")) as deployment:
+        async with run_workload(deployment.apis) as workload:
+            for inject_fault in FAULTS:
+                await inject_fault(deployment, workload)
+                await workload.wait_for_new_rounds()
+                unavailable_paths_by_fault[inject_fault] = set(workload.unavailable_paths)
+                workload.unavailable_paths.clear()
+        yield Outcome(workload.finished_rounds, unavailable_paths_by_fault, deployment.apis[0])
+
+
+@pytest.mark.parametrize(
+    "owner_column",
+    [Application.user_id, Post.author_id, Comment.author_id, JournalRecord.user_id],
+    ids=str,
+)
+async def test_each_acknowledged_write_is_stored_once(outcome, owner_column):
+    owner_ids = [getattr(row, owner_column.key) for row in await fetch_rows(owner_column.class_)]
+
+    assert Counter(owner_ids) == {each.seeker_id: 1 for each in outcome.finished_rounds}
+
+
+async def test_recruiter_is_notified_once_per_application(outcome):
+    assert len(await fetch_rows(Notification, kind="new_applicant")) == len(outcome.finished_rounds)
+
+
+def test_each_acknowledged_photo_has_its_files(outcome):
+    keys = [each.photo_key for each in outcome.finished_rounds]
+
+    assert all(get_file_path(key, size).stat().st_size for key in keys for size in MediaSize)
+
+
+@pytest.mark.parametrize("fault", [cut_redis, kill_api_process, kill_worker_during_a_job])
+def test_fault_makes_no_route_unavailable(outcome, fault):
+    assert outcome.unavailable_paths_by_fault[fault] == set()
+
+
+def test_failed_media_writes_affect_only_uploads(outcome):
+    assert outcome.unavailable_paths_by_fault[fail_media_writes] == {"/media"}
+
+
+async def test_every_job_ends_without_being_polled(outcome):
+    async def fetch_ids_once_all_jobs_ended():
+        jobs = await fetch_rows(ParseJob)
+        return all(job.status not in ACTIVE_STATUSES for job in jobs) and {job.id for job in jobs}
+
+    ended_job_ids = await wait_until(fetch_ids_once_all_jobs_ended)
+
+    assert ended_job_ids >= {each.job_id for each in outcome.finished_rounds}
+
+
+async def test_events_are_delivered_again(outcome):
+    api, user = outcome.remaining_api, await create_user()
+
     async with (
-        run_database_proxy() as proxy,
-        connect_to_new_process(DATABASE_URL=proxy.url) as (_, api_client),
-        run_workload(api_client) as workload,
+        open_socket(api, build_access_token(user)) as socket,
+        create_process_client(api) as client,
     ):
-        proxy.cut_connections()
-        await workload.first_failure.wait()
-        proxy.restore_connections()
+        comment_id = await create_comment(client, user, await create_post())
+        event = json.loads(await asyncio.wait_for(socket.recv(), RESPONSE_TIMEOUT_SECONDS))
 
-    await assert_each_write_is_stored_once()
-
-
-async def test_no_write_fails_while_redis_is_down():
-    async with (
-        run_redis_proxy() as proxy,
-        connect_to_new_process(REDIS_URL=proxy.url) as (_, api_client),
-        run_workload(api_client) as workload,
-    ):
-        proxy.cut_connections()
-
-    assert not workload.first_failure.is_set()
-    await assert_each_write_is_stored_once()
-
-
-async def test_failed_media_write_is_not_acknowledged(client, override_settings, tmp_path):
-    regular_file = tmp_path / "file"
-    regular_file.touch()
-    override_settings(media_directory=regular_file)
-
-    response = await upload_file(client, await create_user(), encode_image(), purpose="photo")
-
-    assert response.status_code == 503
-    assert await fetch_rows(MediaFile) == []
+    assert event["commentId"] == comment_id

@@ -8,7 +8,7 @@ from hayani.applications.statuses import ApplicationStatus
 from hayani.regions.service import load_regions
 from hayani.resumes.models import Resume
 from tests.support.database import fetch_rows, insert_row
-from tests.support.users import create_recruiter, create_user
+from tests.support.users import build_auth_headers, create_recruiter, create_user
 
 MAPO = load_regions()[MAPO_DISTRICT_CODE]
 
@@ -58,3 +58,9 @@ async def create_application(seeker=None, posting=None, **overrides):
         status=ApplicationStatus.SUBMITTED,
     )
     return await insert_row(assign_fields(application, overrides))
+
+
+async def submit_application(client, seeker, posting):
+    return await client.post(
+        "/applications", json={"postingId": str(posting.id)}, headers=build_auth_headers(seeker)
+    )

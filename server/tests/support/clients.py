@@ -1,4 +1,5 @@
 import httpx2
+from websockets.asyncio.client import connect
 
 from hayani.main import app
 
@@ -14,3 +15,8 @@ def create_process_client(api_process):
     return httpx2.AsyncClient(
         base_url=api_process.url, timeout=RESPONSE_TIMEOUT_SECONDS, trust_env=False
     )
+
+
+def open_socket(api_process, token):
+    url = api_process.build_socket_url(token)
+    return connect(url, open_timeout=RESPONSE_TIMEOUT_SECONDS, proxy=None)

@@ -1,11 +1,14 @@
 """Creates and reads parse jobs through the API."""
 
+import os
+from contextlib import contextmanager
 from io import BytesIO
 from uuid import UUID
 
 from reportlab.pdfgen.canvas import Canvas
 
 from hayani.core.redis_client import build_redis_key, get_redis
+from hayani.media.storage import get_file_path
 from hayani.resume_parsing.models import ParseJob
 from tests.support.database import fetch_rows
 from tests.support.media import upload_file
@@ -55,3 +58,13 @@ async def count_queued_messages():
 
 async def drop_queued_messages():
     await get_redis().delete(build_redis_key("tasks"))
+
+
+@contextmanager
+def block_file_reads(file_key):
+    """Replace an uploaded PDF with a FIFO without a writer, on which the worker's read blocks."""
+    path = get_file_path(UUID(file_key))
+    original_path = path.rename(path.with_suffix(".moved"))
+    os.mkfifo(path)
+    yield
+    original_path.replace(path)

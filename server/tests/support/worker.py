@@ -1,4 +1,4 @@
-"""Runs the Celery worker as a real process."""
+"""Runs the Celery worker and beat as real processes."""
 
 import asyncio
 import os
@@ -8,32 +8,32 @@ from contextlib import asynccontextmanager
 
 from hayani.core.settings import SERVER_DIRECTORY
 
-WAIT_TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.2
+
+async def kill_process_group(process):
+    if process.returncode is None:
+        os.killpg(process.pid, signal.SIGKILL)
+        await process.wait()
 
 
 @asynccontextmanager
-async def run_worker_process(**environment):
-    """Start a worker with one pool process. Leaving the block sends SIGKILL to both."""
-    arguments = ["-m", "hayani.worker", "worker", "--concurrency=1"]
+async def run_celery_process(arguments, environment, log_file=None):
     process = await asyncio.create_subprocess_exec(
-        sys.executable,
-        *arguments,
+        *[sys.executable, "-m", "hayani.worker", *arguments],
         cwd=SERVER_DIRECTORY,
         env=os.environ | environment,
+        stderr=log_file,
         start_new_session=True,
     )
     try:
         yield process
     finally:
-        os.killpg(process.pid, signal.SIGKILL)
-        await process.wait()
+        await kill_process_group(process)
 
 
-async def wait_until(fetch_result):
-    """Call the coroutine function fetch_result until it returns a true value, and return that."""
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        while True:
-            if result := await fetch_result():
-                return result
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+def run_worker_process(log_file=None, **environment):
+    """Start a worker with one pool process. Leaving the block sends SIGKILL to both."""
+    return run_celery_process(["worker", "--concurrency=1"], environment, log_file)
+
+
+def run_beat_process(schedule_path, **environment):
+    return run_celery_process(["beat", f"--schedule-path={schedule_path}"], environment)
