@@ -93,7 +93,7 @@ async def test_recruiter_receives_an_event_when_an_applicant_deletes_their_accou
     async with open_socket(socket_server, build_access_token(recruiter)) as socket:
         await other_process_client.delete("/users/me", headers=build_auth_headers(seeker))
 
-        event = json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))
+        event = json.loads(await asyncio.wait_for(socket.recv(), RESPONSE_TIMEOUT_SECONDS))
 
     assert event["applicationId"] == str(application.id)
 
