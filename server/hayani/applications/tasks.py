@@ -3,12 +3,12 @@
 from datetime import timedelta
 
 from celery.schedules import crontab
-from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.applications import transitions
 from hayani.applications.models import Application
 from hayani.applications.notices import notify_recruiter
+from hayani.applications.snapshots import erase_resume_snapshots
 from hayani.applications.statuses import ApplicationStatus
 from hayani.clinics.models import Clinic, ClinicStatus
 from hayani.core.clock import get_current_time
@@ -55,13 +55,6 @@ async def send_applicant_reminders() -> None:
 
 @register_task(schedule=crontab(minute="30"))
 async def erase_expired_resume_snapshots() -> None:
+    cutoff_time = get_current_time() - SNAPSHOT_RETENTION
     async with open_transaction() as session:
-        await session.execute(
-            update(Application)
-            .where(
-                Application.posting_id == Posting.id,
-                Application.resume_snapshot.is_not(None),
-                Posting.closed_at <= get_current_time() - SNAPSHOT_RETENTION,
-            )
-            .values(resume_snapshot=None)
-        )
+        await erase_resume_snapshots(session, Posting.closed_at <= cutoff_time)

@@ -7,6 +7,7 @@ from sqlalchemy import and_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hayani.applications.snapshots import erase_resume_snapshots
 from hayani.clinics.errors import ClinicAlreadyVerifiedError
 from hayani.clinics.models import Clinic, ClinicStatus
 from hayani.clinics.schemas import ClinicContactRequest, ClinicRequest
@@ -52,6 +53,13 @@ async def submit_clinic(
         purpose=MediaPurpose.CERTIFICATE,
         field_path="certificateKey",
     )
+    stored_clinic = await lock_clinic(session, recruiter_id)
+    if stored_clinic and stored_clinic.status == ClinicStatus.APPROVED:
+        raise ClinicAlreadyVerifiedError(f"recruiter_id={recruiter_id} has an approved clinic")
+    if stored_clinic and stored_clinic.business_number != request.business_number:
+        # The applicants' consent covers only the previous business.
+        await erase_resume_snapshots(session, Posting.clinic_id == stored_clinic.id)
+
     values = build_location_values(request) | {
         "name": request.name,
         "phone": request.phone,
@@ -60,20 +68,15 @@ async def submit_clinic(
         "status": ClinicStatus.PENDING,
         "submitted_at": get_current_time(),
     }
-    clinic: Clinic | None = await session.scalar(
+    clinics = await session.scalars(
         insert(Clinic)
         .values(recruiter_id=recruiter_id, **values)
-        .on_conflict_do_update(
-            index_elements=[Clinic.recruiter_id],
-            set_=values,
-            where=Clinic.status != ClinicStatus.APPROVED,
-        )
+        .on_conflict_do_update(index_elements=[Clinic.recruiter_id], set_=values)
         .returning(Clinic)
+        .execution_options(populate_existing=True)
     )
-    if clinic is None:
-        raise ClinicAlreadyVerifiedError(f"recruiter_id={recruiter_id} has an approved clinic")
     await delete_certificates(session, recruiter_id, retained_key=request.certificate_key)
-    return clinic
+    return clinics.one()
 
 
 async def update_contact(

@@ -1,11 +1,16 @@
+from datetime import timedelta
+
 import pytest
 
+from hayani.applications.models import Application
 from hayani.clinics.account_cleanup import close_recruiter_clinic
 from hayani.clinics.models import Clinic
+from hayani.clinics.tasks import delete_unused_certificates
 from hayani.core.database import open_transaction
 from hayani.media.models import MediaFile
 from hayani.postings.models import Posting
-from tests.support.career import MAPO, create_clinic, create_posting
+from tests.support.career import MAPO, create_application, create_clinic, create_posting
+from tests.support.clock import advance_clock
 from tests.support.database import fetch_rows
 from tests.support.media import encode_image, upload_file
 from tests.support.recruiting import get_field_error_codes
@@ -94,6 +99,31 @@ async def test_resubmission_deletes_the_replaced_certificate(client, recruiter):
     await submit_clinic(client, recruiter)
 
     key = (await submit_clinic(client, recruiter)).json()["certificateKey"]
+
+    assert [str(media_file.key) for media_file in await fetch_rows(MediaFile)] == [key]
+
+
+@pytest.mark.parametrize(
+    ("business_number", "is_erased"), [("123-45-67891", False), ("111-11-11119", True)]
+)
+async def test_resubmission_as_another_business_erases_received_resumes(
+    client, recruiter, business_number, is_erased
+):
+    clinic = await create_clinic(recruiter, status="revoked", business_number="1234567891")
+    await create_application(posting=await create_posting(clinic, status="closed"))
+
+    await submit_clinic(client, recruiter, businessNumber=business_number)
+
+    [application] = await fetch_rows(Application)
+    assert (application.resume_snapshot is None) == is_erased
+
+
+async def test_cleanup_keeps_only_the_submitted_certificate(client, recruiter):
+    key = (await submit_clinic(client, recruiter)).json()["certificateKey"]
+    await upload_file(client, recruiter, encode_image(), purpose="certificate")
+
+    with advance_clock(timedelta(days=2)):
+        await delete_unused_certificates()
 
     assert [str(media_file.key) for media_file in await fetch_rows(MediaFile)] == [key]
 
