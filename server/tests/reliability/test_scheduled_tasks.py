@@ -23,6 +23,7 @@ from tests.support.worker import run_beat_process, run_worker_process
 
 SCHEDULED_TASK_NAMES = {
     "close_expired_postings",
+    "delete_abandoned_accounts",
     "delete_expired_credentials",
     "delete_expired_location_records",
     "delete_expired_notification_data",
