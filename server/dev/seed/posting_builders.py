@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 from hayani.clinics.models import Clinic, ClinicStatus
 from hayani.core.clock import get_current_time, get_kst_date
 from hayani.core.settings import Language
+from hayani.postings.management_service import get_clinic_values
 from hayani.postings.models import Posting
 from hayani.regions.schemas import Region
 from hayani.regions.service import load_regions
@@ -66,13 +67,7 @@ def build_posting(
     posted_at = get_current_time() - timedelta(minutes=random.randint(30, 12 * 24 * 60))
     posting = Posting(
         id=uuid4(),
-        recruiter_id=clinic.recruiter_id,
-        clinic_id=clinic.id,
-        clinic_name=clinic.name,
-        address=clinic.address,
-        region=clinic.region,
-        lat=clinic.lat,
-        lng=clinic.lng,
+        **get_clinic_values(clinic),
         title=template["title"][locale],
         description=template["description"][locale],
         occupation=template["occupation"],

@@ -30,6 +30,8 @@ async def list_identities(user: CurrentUser, session: DatabaseSession) -> list[I
 async def link_identity(
     provider: Provider, credential: ProviderCredential, user: CurrentUser, session: DatabaseSession
 ) -> None:
+    # Returns the connection used for authentication to the pool while the provider is called.
+    await session.commit()
     await service.link_identity(session, user, await CREDENTIAL_VERIFIERS[provider](credential))
 
 

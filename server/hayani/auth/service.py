@@ -14,6 +14,7 @@ from hayani.auth.providers.results import VerifiedIdentity
 from hayani.auth.revocations import cancel_revocation, queue_revocations
 from hayani.auth.schemas import RevocationResponse, SessionResponse
 from hayani.core.errors import NotFoundError
+from hayani.users.locks import lock_user
 from hayani.users.models import User
 
 
@@ -24,8 +25,7 @@ async def list_identities(session: AsyncSession, user_id: UUID) -> list[Identity
 
 async def lock_identities(session: AsyncSession, user_id: UUID) -> dict[Provider, Identity]:
     """Return the identities of user_id, whose row lock serializes concurrent changes to them."""
-    if not await session.scalar(select(User.id).where(User.id == user_id).with_for_update()):
-        raise NotFoundError(f"user_id={user_id} was deleted by a concurrent request")
+    await lock_user(session, user_id, blocks_inserts=True)
     return {identity.provider: identity for identity in await list_identities(session, user_id)}
 
 

@@ -8,6 +8,7 @@ from hayani.auth.models import DeviceSession, Identity, ProcessedWebhook
 from hayani.auth.providers.results import EventKind, ProviderEvent
 from hayani.auth.service import lock_identities, lock_subject
 from hayani.auth.sessions import revoke_sessions
+from hayani.core.errors import InvalidInputError
 from hayani.users.deletion import delete_account
 from hayani.users.models import User
 
@@ -40,6 +41,8 @@ async def remove_identity(session: AsyncSession, user: User, identity: Identity)
 
 
 async def apply_provider_event(session: AsyncSession, event: ProviderEvent) -> None:
+    if "\x00" in event.subject:
+        raise InvalidInputError("The event's subject must not contain U+0000")
     if event.event_id and not await record_first_delivery(session, event):
         return
     identity = await lock_subject(session, event.provider, event.subject)

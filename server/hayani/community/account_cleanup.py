@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from hayani.community.models import Comment, Post, PostLike
 from hayani.realtime.schemas import PostHiddenEvent
 from hayani.realtime.service import broadcast_after_commit
-from hayani.users.models import User
+from hayani.users.locks import lock_user
 
 
 async def lock_affected_posts(session: AsyncSession, user_id: UUID) -> dict[UUID, Post]:
@@ -30,7 +30,7 @@ async def remove_user_activity(
 ) -> None:
     """Remove the user's likes and, if delete_content is true, their comments and posts."""
     # The user's row lock makes a like or comment from another device wait for the deletion.
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update())
+    await lock_user(session, user_id, blocks_inserts=True)
     posts_by_id = await lock_affected_posts(session, user_id)
     liked_post_ids = await session.scalars(
         delete(PostLike).where(PostLike.user_id == user_id).returning(PostLike.post_id)

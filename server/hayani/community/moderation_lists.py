@@ -17,7 +17,7 @@ from hayani.community.moderation_models import (
     ModerationRecord,
 )
 from hayani.community.moderation_schemas import ContentReasonCount, ModeratedUser, ReportedContent
-from hayani.community.reports import IS_OPEN
+from hayani.community.reports import IS_OPEN_CONTENT_REPORT
 from hayani.core.pagination import Page, PageQuery, fetch_page
 from hayani.users.models import User
 
@@ -61,7 +61,7 @@ async def list_reported_content(session: AsyncSession, query: PageQuery) -> Page
             func.array_agg(ContentReport.note).label("notes"),
             func.min(ContentReport.created_at).label("first_reported_at"),
         )
-        .where(IS_OPEN)
+        .where(IS_OPEN_CONTENT_REPORT)
         .group_by(ContentReport.target_id, ContentReport.post_id)
         .subquery()
     )

@@ -11,13 +11,14 @@ from hayani.community.schemas import LikeState, NewPostRequest, PostContent
 from hayani.core.clock import get_current_time
 from hayani.realtime.schemas import PostHiddenEvent
 from hayani.realtime.service import broadcast_after_commit
+from hayani.users.locks import lock_user
 from hayani.users.models import User
 
 
 async def create_post(session: AsyncSession, request: NewPostRequest, author: User) -> UUID:
     """Return the id of the new post, or of the one that request.client_id has already created."""
     # The author's row lock serializes parallel retries.
-    await session.execute(select(User.id).filter_by(id=author.id).with_for_update(key_share=True))
+    await lock_user(session, author.id)
     identity = {"author_id": author.id, "client_id": request.client_id}
     if post_id := await session.scalar(select(Post.id).filter_by(**identity)):
         return post_id

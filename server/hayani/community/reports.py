@@ -16,11 +16,11 @@ from hayani.realtime.service import broadcast_after_commit
 from hayani.users.models import User
 
 REPORTS_TO_HIDE = 3
-IS_OPEN = ContentReport.status == ContentReportStatus.OPEN
+IS_OPEN_CONTENT_REPORT = ContentReport.status == ContentReportStatus.OPEN
 
 
 def build_open_report_condition(target_id: UUID) -> ColumnElement[bool]:
-    return IS_OPEN & (ContentReport.target_id == target_id)
+    return IS_OPEN_CONTENT_REPORT & (ContentReport.target_id == target_id)
 
 
 def hide_post(session: AsyncSession, post: Post, status: PostStatus) -> None:

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query
 
 from hayani.auth.dependencies import CurrentUser
 from hayani.community import board, comments, posts
-from hayani.community.dependencies import UnsuspendedUser
+from hayani.community.dependencies import SubmittingUser, UnsuspendedUser
 from hayani.community.schemas import (
     BoardQuery,
     CommentRequest,
@@ -33,7 +33,7 @@ async def list_posts(
 
 @router.post("/posts", status_code=201, tags=["posts"])
 async def create_post(
-    request: NewPostRequest, user: UnsuspendedUser, session: DatabaseSession
+    request: NewPostRequest, user: SubmittingUser, session: DatabaseSession
 ) -> PostDetail:
     post_id = await posts.create_post(session, request, user)
     return await board.get_post_detail(session, post_id, user)
@@ -78,7 +78,7 @@ async def list_comments(
 
 @router.post("/posts/{post_id}/comments", status_code=201, tags=["comments"])
 async def create_comment(
-    post_id: UUID, request: CommentRequest, user: UnsuspendedUser, session: DatabaseSession
+    post_id: UUID, request: CommentRequest, user: SubmittingUser, session: DatabaseSession
 ) -> CommentResponse:
     return await comments.create_comment(session, post_id, request, user)
 

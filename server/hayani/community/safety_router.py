@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query
 
 from hayani.auth.dependencies import CurrentUser
 from hayani.community import blocks, reports
-from hayani.community.dependencies import UnsuspendedUser
+from hayani.community.dependencies import SubmittingUser
 from hayani.community.schemas import BlockedUser, ContentReference, ContentReportRequest
 from hayani.core.database import DatabaseSession
 from hayani.core.pagination import Page, PageQuery
@@ -17,7 +17,7 @@ router = APIRouter()
 
 @router.post("/reports", status_code=204, tags=["moderation"])
 async def report_content(
-    request: ContentReportRequest, user: UnsuspendedUser, session: DatabaseSession
+    request: ContentReportRequest, user: SubmittingUser, session: DatabaseSession
 ) -> None:
     await reports.create_report(session, request, user)
 

@@ -1,6 +1,5 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -8,12 +7,9 @@ from pydantic import Field
 from hayani.community.models import PostCategory, PostStatus
 from hayani.community.moderation_models import ContentReportReason, ContentType
 from hayani.core.pagination import PageQuery
-from hayani.core.schemas import ApiModel, RequestModel
+from hayani.core.schemas import ApiModel, IdempotencyKey, RequestModel
 from hayani.core.search import SearchText
 from hayani.users.models import Occupation
-
-# A retry of a request repeats its key.
-IdempotencyKey = Annotated[str, Field(min_length=1, max_length=64)]
 
 
 class BoardFeed(StrEnum):

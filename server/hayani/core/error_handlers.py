@@ -5,8 +5,10 @@ import logging
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 from structlog.contextvars import get_contextvars
 
@@ -66,6 +68,15 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("Database operation failed: %s", error)
         return build_error_response(ServiceUnavailableError("The database is unavailable"))
+
+    @app.exception_handler(IntegrityError)
+    @app.exception_handler(StaleDataError)
+    async def handle_concurrent_deletion(_: Request, error: Exception) -> JSONResponse:
+        if isinstance(error, IntegrityError) and not isinstance(error.orig, ForeignKeyViolation):
+            raise error
+        message = "A row that the request refers to was deleted by a concurrent request"
+        logger.warning(message, exc_info=error)
+        return build_error_response(NotFoundError(message))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:

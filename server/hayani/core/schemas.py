@@ -1,11 +1,16 @@
 """Base classes of request and response schemas."""
 
 import unicodedata
-from typing import Any
+from typing import Annotated, Any
 
-from pydantic import BaseModel, ConfigDict, field_validator
+from pydantic import BaseModel, ConfigDict, StringConstraints, field_validator
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
+
+# The id of a row that the app creates.
+ClientId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,40}$")]
+# A retry of a request repeats its key.
+IdempotencyKey = Annotated[str, StringConstraints(min_length=1, max_length=64)]
 
 
 class ApiModel(BaseModel):

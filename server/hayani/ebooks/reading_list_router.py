@@ -3,10 +3,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path
+from fastapi import APIRouter, Depends
 
 from hayani.auth.dependencies import CurrentUser
 from hayani.core.database import DatabaseSession
+from hayani.core.schemas import ClientId
 from hayani.ebooks import reading_list
 from hayani.ebooks.models import ReadingListEntry, ReadingNote
 from hayani.ebooks.schemas import (
@@ -29,7 +30,6 @@ async def provide_entry(
 
 
 LockedEntry = Annotated[ReadingListEntry, Depends(provide_entry)]
-NoteId = Annotated[str, Path(pattern=r"^[A-Za-z0-9_-]{1,40}$")]
 
 
 @router.get("", tags=["ebooks"])
@@ -71,13 +71,13 @@ async def list_reading_notes(
 
 @router.put("/{ebook_id}/notes/{note_id}", response_model=ReadingNoteResponse)
 async def save_reading_note(
-    note_id: NoteId, request: ReadingNoteRequest, entry: LockedEntry, session: DatabaseSession
+    note_id: ClientId, request: ReadingNoteRequest, entry: LockedEntry, session: DatabaseSession
 ) -> ReadingNote:
     return await reading_list.save_note(session, entry, note_id, request)
 
 
 @router.delete("/{ebook_id}/notes/{note_id}", status_code=204)
 async def delete_reading_note(
-    ebook_id: UUID, note_id: NoteId, user: CurrentUser, session: DatabaseSession
+    ebook_id: UUID, note_id: ClientId, user: CurrentUser, session: DatabaseSession
 ) -> None:
     await reading_list.delete_note(session, ebook_id, note_id, user_id=user.id)

@@ -16,7 +16,7 @@ from pydantic import (
 )
 
 from hayani.core.orm import JsonObject
-from hayani.core.schemas import RequestModel
+from hayani.core.schemas import ClientId, RequestModel
 
 MAX_ENTRY_GRAPHEMES = 200
 # Bounds the stored size, because one grapheme can have any number of code points.
@@ -24,7 +24,6 @@ MAX_ENTRY_CODE_POINTS = 4000
 MAX_CHECKPOINT_COUNT = 50
 MAX_TOUCH_COUNT = 3660
 
-ClientId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{1,40}$")]
 GoalTitle = Annotated[str, Field(min_length=1, max_length=200)]
 
 

@@ -2,8 +2,8 @@ from pydantic import Field
 
 from hayani.core.errors import ErrorResponse
 from hayani.core.orm import JsonObject
-from hayani.core.schemas import ApiModel, RequestModel
-from hayani.journal.content import ClientId, RecordContent
+from hayani.core.schemas import ApiModel, ClientId, RequestModel
+from hayani.journal.content import RecordContent
 
 MAX_MUTATION_COUNT = 200
 MAX_REVISION = 2**53 - 1

@@ -14,7 +14,7 @@ from hayani.journal.schemas import (
     JournalSyncRequest,
     JournalSyncResponse,
 )
-from hayani.users.models import User
+from hayani.users.locks import lock_user
 
 MAX_CHANGED_RECORD_COUNT = 200
 
@@ -43,7 +43,7 @@ async def sync_journal(
     session: AsyncSession, request: JournalSyncRequest, *, user_id: UUID
 ) -> JournalSyncResponse:
     # The row lock makes revisions commit in order, so since_revision never skips a change.
-    await session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    await lock_user(session, user_id)
     results = [
         await process_mutation(session, mutation, user_id=user_id) for mutation in request.mutations
     ]

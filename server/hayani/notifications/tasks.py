@@ -1,4 +1,4 @@
-"""Mail delivery with retries, and the removal of expired rows."""
+"""Mail delivery with retries."""
 
 import asyncio
 import logging
@@ -12,13 +12,12 @@ from hayani.core.database import open_transaction
 from hayani.core.task_queue import enqueue_after_commit, register_task
 from hayani.notifications.mail_rendering import render_message
 from hayani.notifications.mail_transport import is_permanent_failure, send_message
-from hayani.notifications.models import EmailConfirmation, Notification, OutgoingMail
+from hayani.notifications.models import OutgoingMail
 
 # Longer than an SMTP session in which every reply takes SMTP_TIMEOUT_SECONDS.
 LEASE_DURATION = timedelta(minutes=5)
 MAX_RETRY_DELAY_MINUTES = 60
 RETRY_BATCH_SIZE = 200
-INBOX_RETENTION = timedelta(days=180)
 
 logger = logging.getLogger(__name__)
 
@@ -83,14 +82,3 @@ async def enqueue_due_mail() -> None:
         )
         for mail_id in mail_ids:
             enqueue_after_commit(session, deliver_mail, str(mail_id))
-
-
-@register_task(schedule=timedelta(hours=1))
-async def delete_expired_notification_data() -> None:
-    now = get_current_time()
-    async with open_transaction() as session:
-        await session.execute(delete(OutgoingMail).where(OutgoingMail.expires_at <= now))
-        await session.execute(delete(EmailConfirmation).where(EmailConfirmation.expires_at <= now))
-        await session.execute(
-            delete(Notification).where(Notification.created_at <= now - INBOX_RETENTION)
-        )

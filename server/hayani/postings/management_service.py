@@ -1,5 +1,6 @@
 """A recruiter's changes to their clinic's postings."""
 
+from typing import Any
 from uuid import UUID, uuid5
 
 from sqlalchemy import select
@@ -29,6 +30,19 @@ from hayani.postings.validation import validate_posting
 ACTIVE_STATUSES = (*WAITING_STATUSES, ApplicationStatus.OFFERED)
 
 
+def get_clinic_values(clinic: Clinic) -> dict[str, Any]:
+    """Return the columns that a posting copies from its clinic."""
+    return {
+        "recruiter_id": clinic.recruiter_id,
+        "clinic_id": clinic.id,
+        "clinic_name": clinic.name,
+        "address": clinic.address,
+        "region": clinic.region,
+        "lat": clinic.lat,
+        "lng": clinic.lng,
+    }
+
+
 async def build_posting(
     session: AsyncSession, posting_id: UUID, request: PostingRequest, clinic: Clinic
 ) -> Posting:
@@ -37,15 +51,9 @@ async def build_posting(
     await refuse_removed_content(session, request, clinic_id=clinic.id)
     posting = Posting(
         id=posting_id,
-        recruiter_id=clinic.recruiter_id,
-        clinic_id=clinic.id,
-        clinic_name=clinic.name,
-        address=clinic.address,
-        region=clinic.region,
-        lat=clinic.lat,
-        lng=clinic.lng,
         status=PostingStatus.OPEN,
         posted_at=get_current_time(),
+        **get_clinic_values(clinic),
         **get_editable_values(request),
     )
     posting.update_derived_columns()

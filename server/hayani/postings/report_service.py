@@ -19,7 +19,7 @@ from hayani.postings.report_models import PostingReport, PostingReportReason, Po
 from hayani.postings.report_schemas import PostingReportRequest
 from hayani.postings.service import get_posting
 
-IS_OPEN_REPORT = PostingReport.status == PostingReportStatus.OPEN
+IS_OPEN_POSTING_REPORT = PostingReport.status == PostingReportStatus.OPEN
 
 
 async def report_posting(
@@ -35,7 +35,7 @@ async def report_posting(
         .on_conflict_do_update(
             index_elements=[PostingReport.posting_id, PostingReport.reporter_id],
             set_=dict(request),
-            where=IS_OPEN_REPORT,
+            where=IS_OPEN_POSTING_REPORT,
         )
         .returning(PostingReport.id)
     )
@@ -46,7 +46,7 @@ async def report_posting(
 
 
 async def list_open_reports(session: AsyncSession, query: PageQuery) -> Page[Any]:
-    statement = select(PostingReport).where(IS_OPEN_REPORT)
+    statement = select(PostingReport).where(IS_OPEN_POSTING_REPORT)
     return await fetch_page(
         session,
         statement.options(selectinload(PostingReport.posting)),
@@ -80,7 +80,7 @@ async def uphold_report(session: AsyncSession, report_id: UUID) -> None:
     posting = await resolve_report(session, report_id, PostingReportStatus.UPHELD)
     await session.execute(
         update(PostingReport)
-        .where(PostingReport.posting_id == posting.id, IS_OPEN_REPORT)
+        .where(PostingReport.posting_id == posting.id, IS_OPEN_POSTING_REPORT)
         .values(status=PostingReportStatus.SUPERSEDED)
     )
     await close_posting(session, posting)

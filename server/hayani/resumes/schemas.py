@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import EmailStr, Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
-from hayani.core.schemas import ApiModel, RequestModel
+from hayani.core.schemas import ApiModel, ClientId, RequestModel
 from hayani.resumes.models import ResumeRequirement
 
 # 8 to 15 digits with optional separators, as in 010-1234-5678 or +82 10 1234 5678.
@@ -14,7 +14,6 @@ PHONE_PATTERN = r"^\+?\(?([0-9][-. ()]{0,3}){7,14}[0-9]$"
 YEAR_MONTH_PATTERN = "(19|20)[0-9]{2}(-(0[1-9]|1[0-2]))?"
 MAX_EXPERIENCE_COUNT = 30
 
-RowId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{1,40}$")]
 YearMonth = Annotated[str, Field(pattern=f"^{YEAR_MONTH_PATTERN}$")]
 # start/end, as in 2020-03/2022-02 or 2022-03/now.
 Period = Annotated[str, Field(pattern=f"^{YEAR_MONTH_PATTERN}/({YEAR_MONTH_PATTERN}|now)$")]
@@ -22,7 +21,7 @@ SkillText = Annotated[str, Field(min_length=1, max_length=60)]
 
 
 class DatedRow(RequestModel):
-    id: RowId
+    id: ClientId
     start: YearMonth | None = None
     end: YearMonth | None = None
 

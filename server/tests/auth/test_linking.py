@@ -3,6 +3,9 @@ import asyncio
 import pytest
 
 from hayani.auth.models import Identity, PendingRevocation
+from hayani.auth.providers import google
+from hayani.auth.providers.registry import CREDENTIAL_VERIFIERS
+from hayani.core.database import get_engine
 from tests.support.database import fetch_rows
 from tests.support.providers import (
     MOCK_PROVIDERS,
@@ -35,6 +38,20 @@ async def test_linked_provider_opens_the_same_account(client, provider):
     await link_provider(client, user, provider)
 
     assert get_user_id(await sign_in(client, provider)) == str(user.id)
+
+
+async def test_provider_is_called_without_a_database_connection(client, monkeypatch):
+    connection_counts = []
+
+    async def verify_credential(credential):
+        connection_counts.append(get_engine().pool.checkedout())
+        return await google.verify_credential(credential)
+
+    monkeypatch.setitem(CREDENTIAL_VERIFIERS, "google", verify_credential)
+
+    await link_provider(client, await create_user(), "google")
+
+    assert connection_counts == [0]
 
 
 async def test_list_shows_only_the_callers_identities(client, user):

@@ -141,6 +141,12 @@ async def test_unauthenticated_event_changes_nothing(client, provider, event_typ
     assert await is_session_active(client, session)
 
 
+async def test_subject_with_nul_is_refused(client):
+    response = await send_kakao_event(client, "ACCOUNT_DELETE", user_id="a\x00")
+
+    assert response.status_code == 422
+
+
 async def test_apple_event_with_another_tokens_signature_is_refused(client):
     valid_request = (await send_apple_event(client, "account-deleted")).request
     signed_content, _ = json.loads(valid_request.content)["payload"].rsplit(".", 1)

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from hayani.community import dependencies
 from hayani.community.models import Comment, Post, PostLike
 from tests.support.community import create_comment, create_post, list_titles, reload_post
 from tests.support.database import fetch_rows
@@ -52,6 +53,17 @@ async def test_invalid_post_names_its_field(client, field, value):
     response = await submit_post(client, await create_user(), **{field: value})
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [field])
+
+
+@pytest.mark.parametrize("path", ["/posts", "/posts/{}/comments", "/reports"])
+async def test_posts_comments_and_reports_share_a_rate_limit(client, clock, monkeypatch, path):
+    monkeypatch.setattr(dependencies, "SUBMISSIONS_PER_HOUR", 1)
+    author = await create_user()
+    post_id = (await submit_post(client, author)).json()["id"]
+
+    response = await client.post(path.format(post_id), headers=build_auth_headers(author))
+
+    assert response.status_code == 429
 
 
 async def test_edit_updates_the_search_index(client):

@@ -2,7 +2,7 @@ import pytest
 
 from hayani.core.clock import get_current_time
 from hayani.notifications.models import Notification
-from hayani.notifications.tasks import INBOX_RETENTION, delete_expired_notification_data
+from hayani.notifications.retention_tasks import INBOX_RETENTION, delete_expired_notification_data
 from tests.support.community import fetch_items
 from tests.support.database import fetch_rows, update_row
 from tests.support.notifications import send_notification, update_toggles

@@ -12,6 +12,7 @@ from hayani.notifications import tasks
 from hayani.notifications.mail_queue import DEFAULT_RETRY_PERIOD, queue_deletion_receipt
 from hayani.notifications.mail_rendering import render_message
 from hayani.notifications.models import MailTemplate, OutgoingMail
+from hayani.notifications.retention_tasks import delete_expired_notification_data
 from hayani.users.models import User
 from tests.support.clock import advance_clock
 from tests.support.database import fetch_rows
@@ -66,15 +67,22 @@ def test_every_template_renders_in_each_language(template, language, app_name):
     assert app_name in get_message_text(render_message(mail))
 
 
-async def test_user_text_stays_text_in_mail(received_mail):
-    title = "<a href='x'>Job</a>\r\nBcc: other@example.com"
-    await send_notification(await create_user(email=ADDRESS), "new_applicant", postingTitle=title)
-
+async def deliver_applicant_mail(posting_title):
+    recruiter = await create_user(email=ADDRESS)
+    await send_notification(recruiter, "new_applicant", postingTitle=posting_title)
     await deliver_queued_mail()
 
-    [message] = received_mail
-    assert message["Bcc"] is None
-    assert "&lt;a href=" in get_message_text(message, "html")
+
+async def test_line_break_in_user_text_adds_no_header(received_mail):
+    await deliver_applicant_mail("Job\r\nBcc: other@example.com")
+
+    assert [message["Bcc"] for message in received_mail] == [None]
+
+
+async def test_markup_in_user_text_is_escaped(received_mail):
+    await deliver_applicant_mail("<a href='x'>Job</a>")
+
+    assert "&lt;a href=" in get_message_text(received_mail[0], "html")
 
 
 async def test_user_without_a_verified_address_gets_no_mail():
@@ -152,7 +160,7 @@ async def test_expired_mail_is_deleted_unsent(received_mail):
 
     with advance_clock(DEFAULT_RETRY_PERIOD):
         await deliver_queued_mail()
-        await tasks.delete_expired_notification_data()
+        await delete_expired_notification_data()
 
     assert (received_mail, await fetch_rows(OutgoingMail)) == ([], [])
 
