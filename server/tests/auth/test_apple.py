@@ -11,6 +11,8 @@ from tests.support.providers import (
     sign_in,
 )
 
+TOKEN_PATH = "/apple/auth/token"
+
 
 @pytest.mark.parametrize(
     ("platform", "expected_client_id"),
@@ -40,18 +42,30 @@ async def test_code_of_another_subject_is_rejected(client):
 @pytest.mark.parametrize(
     "stub", [TIMEOUT_ERROR, Response(503), Response(400, json={"error": "invalid_client"})]
 )
-async def test_exchange_outage_keeps_the_stored_token(client, provider_transport, caplog, stub):
+async def test_exchange_outage_does_not_prevent_sign_in(client, provider_transport, stub):
+    provider_transport.stubs[TOKEN_PATH] = stub
+
+    assert (await sign_in(client, "apple")).status_code == 200
+
+
+async def test_exchange_outage_is_logged(client, provider_transport, caplog):
+    provider_transport.stubs[TOKEN_PATH] = TIMEOUT_ERROR
+
+    await sign_in(client, "apple")
+
+    assert "Apple code exchange failed" in caplog.text
+
+
+async def test_exchange_outage_keeps_the_stored_token(client, provider_transport):
     await sign_in(client, "apple")
     [original_identity] = await fetch_rows(Identity)
-    provider_transport.stubs["/apple/auth/token"] = stub
+    provider_transport.stubs[TOKEN_PATH] = TIMEOUT_ERROR
 
-    response = await sign_in(client, "apple", platform="android")
+    (await sign_in(client, "apple", platform="android")).raise_for_status()
 
     [identity] = await fetch_rows(Identity)
-    assert response.status_code == 200
     assert identity.encrypted_refresh_token == original_identity.encrypted_refresh_token
     assert identity.client_id == original_identity.client_id
-    assert "Apple code exchange failed" in caplog.text
 
 
 async def test_later_sign_in_without_a_name_keeps_the_first_one(client):

@@ -43,12 +43,19 @@ async def test_list_omits_an_expired_session(client, user):
     assert await list_device_names(client, user) == ["Test"]
 
 
-async def test_remote_sign_out_ends_the_session_and_its_socket(client, user, published_messages):
+async def test_remote_sign_out_ends_the_session(client, user):
     device = await create_device(user, "Tablet")
 
     await client.delete(f"/users/me/devices/{device.id}", headers=build_auth_headers(user))
 
     assert await list_device_names(client, user) == ["Test"]
+
+
+async def test_remote_sign_out_publishes_a_revocation(client, user, published_messages):
+    device = await create_device(user, "Tablet")
+
+    await client.delete(f"/users/me/devices/{device.id}", headers=build_auth_headers(user))
+
     assert [message.device_session_ids for message in published_messages] == [[device.id]]
 
 

@@ -53,7 +53,7 @@ async def test_kakao_subject_that_is_already_unlinked_needs_no_retry(client):
 
 
 @pytest.mark.parametrize("provider", ["naver", "apple"])
-async def test_refresh_token_is_revoked_and_erased(client, provider):
+async def test_refresh_token_is_revoked_at_the_provider(client, provider):
     await delete_linked_account(client, provider)
     [revocation] = await fetch_rows(PendingRevocation)
 
@@ -61,6 +61,14 @@ async def test_refresh_token_is_revoked_and_erased(client, provider):
 
     refresh_token = decrypt_token(revocation.encrypted_refresh_token)
     assert refresh_token not in MOCK_PROVIDERS[provider].authorizations_by_refresh_token
+
+
+@pytest.mark.parametrize("provider", ["naver", "apple"])
+async def test_revoked_refresh_token_is_erased(client, provider):
+    await delete_linked_account(client, provider)
+
+    await revoke_due_grants()
+
     assert await fetch_rows(PendingRevocation) == []
 
 

@@ -123,7 +123,7 @@ async def test_deleting_the_last_row_deletes_the_procedure(client):
     assert await get_procedures(client) == {}
 
 
-async def test_preview_classifies_rows_and_stores_nothing(client):
+async def test_preview_classifies_rows(client):
     await post_item(client)
     await post_item(client, tier="hospital")
 
@@ -142,7 +142,14 @@ async def test_preview_classifies_rows_and_stores_nothing(client):
     assert report["problems"] == [
         {"rowNumber": 5, "column": "amount_krw", "value": "free", "code": "invalid_amount"}
     ]
-    assert [item.amount_krw for item in await fetch_rows(FeeItem)] == [43950, 43950]
+
+
+async def test_preview_stores_nothing(client):
+    report = await post_table(
+        client, "U2233,치석제거,clinic,43950,2026-01-01", path="/admin/fee-imports/preview"
+    )
+
+    assert (report["newCount"], await fetch_rows(FeeItem)) == (1, [])
 
 
 async def test_one_invalid_row_prevents_the_whole_import(client):

@@ -14,10 +14,17 @@ from hayani.core.settings import get_settings
         ("account-deletion", "ko", "계정 삭제 요청"),
     ],
 )
-async def test_page_is_public_and_names_the_operator(client, page_name, language, expected_heading):
+async def test_page_has_its_heading_in_each_language(client, page_name, language, expected_heading):
     response = await client.get(f"/legal/{page_name}", params={"language": language})
 
     assert f"<h1>{expected_heading}</h1>" in response.text
+
+
+@pytest.mark.parametrize("page_name", ["terms", "privacy", "account-deletion"])
+@pytest.mark.parametrize("language", ["en", "ko"])
+async def test_page_names_the_operator(client, page_name, language):
+    response = await client.get(f"/legal/{page_name}", params={"language": language})
+
     assert all(value in response.text for value in get_settings().operator.model_dump().values())
 
 

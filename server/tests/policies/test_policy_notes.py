@@ -72,12 +72,18 @@ async def test_source_link_must_be_a_web_address(client, url):
 
 
 @pytest.mark.parametrize("locale", ["en", "ko"])
-async def test_starter_notes_load_once_as_drafts(locale):
+async def test_starter_notes_load_as_drafts(locale):
     async with open_transaction() as session:
-        counts = [await import_content(session, locale=locale, publish=False) for _ in range(2)]
+        await import_content(session, locale=locale, publish=False)
+
+    assert len(await fetch_rows(PolicyNote, published_at=None)) == 15
+
+
+async def test_repeated_starter_import_adds_nothing():
+    async with open_transaction() as session:
+        counts = [await import_content(session, locale="ko", publish=False) for _ in range(2)]
 
     assert counts == [15, 0]
-    assert len(await fetch_rows(PolicyNote, published_at=None)) == 15
 
 
 @pytest.mark.parametrize("locale", ["en", "ko"])

@@ -145,13 +145,16 @@ async def test_stock_counts_scheduled_days_and_unused_published_questions(client
 
 
 @pytest.mark.parametrize("locale", ["en", "ko"])
-async def test_starter_bank_is_spread_evenly_over_options_and_topics(locale):
+@pytest.mark.parametrize(
+    ("column_name", "expected_counts"),
+    [("answer_index", dict.fromkeys(range(4), 39)), ("topic", dict.fromkeys(StudyTopic, 12))],
+)
+async def test_starter_bank_is_evenly_distributed(locale, column_name, expected_counts):
     async with open_transaction() as session:
         await import_content(session, locale=locale, publish=True)
 
     questions = await fetch_rows(Question, is_published=True)
-    assert Counter(each.answer_index for each in questions) == dict.fromkeys(range(4), 39)
-    assert Counter(each.topic for each in questions) == dict.fromkeys(StudyTopic, 12)
+    assert Counter(getattr(each, column_name) for each in questions) == expected_counts
 
 
 async def test_repeated_starter_import_adds_and_publishes_nothing():

@@ -1,7 +1,5 @@
 """Opens a WebSocket as each actor of access_matrix.toml, then causes every type of event."""
 
-import asyncio
-import json
 from collections import defaultdict
 from contextlib import AsyncExitStack, suppress
 
@@ -18,7 +16,11 @@ from tests.support.career import (
     create_seeker_with_resume,
     submit_application,
 )
-from tests.support.clients import RESPONSE_TIMEOUT_SECONDS, create_process_client, open_socket
+from tests.support.clients import (
+    create_process_client,
+    open_socket,
+    receive_event,
+)
 from tests.support.community import create_comment, create_post
 from tests.support.database import clear_stored_data
 from tests.support.users import build_access_token, build_auth_headers, create_recruiter
@@ -40,8 +42,7 @@ async def receive_event_types(socket):
     event_types = set()
     with suppress(ConnectionClosed):
         while LAST_EVENT_TYPE not in event_types:
-            frame = await asyncio.wait_for(socket.recv(), RESPONSE_TIMEOUT_SECONDS)
-            event_types.add(json.loads(frame)["type"])
+            event_types.add((await receive_event(socket))["type"])
     return event_types
 
 

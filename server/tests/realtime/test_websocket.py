@@ -1,7 +1,6 @@
 """Runs two real API processes, each with a pool of two database connections."""
 
 import asyncio
-import json
 from contextlib import AsyncExitStack
 from datetime import timedelta
 
@@ -22,7 +21,12 @@ from tests.support.career import (
     create_posting,
     create_seeker_with_resume,
 )
-from tests.support.clients import RESPONSE_TIMEOUT_SECONDS, create_process_client, open_socket
+from tests.support.clients import (
+    RESPONSE_TIMEOUT_SECONDS,
+    create_process_client,
+    open_socket,
+    receive_event,
+)
 from tests.support.users import (
     build_access_token,
     build_auth_headers,
@@ -74,7 +78,7 @@ async def test_seeker_receives_only_own_events_from_another_process(
         await invite_to_interview(other_process_client, await create_seeker_with_resume())
         application = await invite_to_interview(other_process_client, seeker)
 
-        first_event = json.loads(await asyncio.wait_for(socket.recv(), RESPONSE_TIMEOUT_SECONDS))
+        first_event = await receive_event(socket)
 
     assert first_event == {
         "type": "application.status",
@@ -93,7 +97,7 @@ async def test_recruiter_receives_an_event_when_an_applicant_deletes_their_accou
     async with open_socket(socket_server, build_access_token(recruiter)) as socket:
         await other_process_client.delete("/users/me", headers=build_auth_headers(seeker))
 
-        event = json.loads(await asyncio.wait_for(socket.recv(), RESPONSE_TIMEOUT_SECONDS))
+        event = await receive_event(socket)
 
     assert event["applicationId"] == str(application.id)
 

@@ -1,7 +1,5 @@
 """Injects five faults, one after another, into one mixed workload on real processes."""
 
-import asyncio
-import json
 import os
 from collections import Counter
 from dataclasses import dataclass
@@ -17,7 +15,11 @@ from hayani.media.models import MediaSize
 from hayani.media.storage import get_file_path
 from hayani.notifications.models import Notification
 from hayani.resume_parsing.models import ACTIVE_STATUSES, ParseJob
-from tests.support.clients import RESPONSE_TIMEOUT_SECONDS, create_process_client, open_socket
+from tests.support.clients import (
+    create_process_client,
+    open_socket,
+    receive_event,
+)
 from tests.support.community import create_comment, create_post
 from tests.support.database import clear_stored_data, fetch_rows
 from tests.support.deployment import run_deployment
@@ -134,6 +136,6 @@ async def test_events_are_delivered_again(outcome):
         create_process_client(api) as client,
     ):
         comment_id = await create_comment(client, user, await create_post())
-        event = json.loads(await asyncio.wait_for(socket.recv(), RESPONSE_TIMEOUT_SECONDS))
+        event = await receive_event(socket)
 
     assert event["commentId"] == comment_id

@@ -1,3 +1,6 @@
+import asyncio
+import json
+
 import httpx2
 from websockets.asyncio.client import connect
 
@@ -20,3 +23,7 @@ def create_process_client(api_process):
 def open_socket(api_process, token):
     url = api_process.build_socket_url(token)
     return connect(url, open_timeout=RESPONSE_TIMEOUT_SECONDS, proxy=None)
+
+
+async def receive_event(socket):
+    return json.loads(await asyncio.wait_for(socket.recv(), RESPONSE_TIMEOUT_SECONDS))
