@@ -1,8 +1,13 @@
+from datetime import timedelta
+
 import pytest
 import time_machine
 
+from dev.processes import run_api_process
 from hayani.core.body_limit import MAX_JSON_BYTES
 from hayani.core.clock import get_current_time
+from tests.support.clients import create_process_client
+from tests.support.clock import advance_clock
 from tests.support.users import build_auth_headers, create_user
 
 
@@ -22,6 +27,22 @@ async def test_request_over_rate_limit_returns_429_with_retry_after(client, over
 
     assert [response.status_code for response in responses] == [200, 200, 429]
     assert responses[-1].headers["Retry-After"] == "45"
+
+
+async def test_rate_limit_is_shared_by_api_processes(client):
+    headers = build_auth_headers(await create_user())
+
+    async with (
+        run_api_process(USER_REQUESTS_PER_MINUTE="1") as api,
+        create_process_client(api) as other_process_client,
+    ):
+        # Both windows are used up, because the minute can change before the last request.
+        for minutes in (0, 1):
+            with advance_clock(timedelta(minutes=minutes)):
+                await client.get("/users/me", headers=headers)
+        response = await other_process_client.get("/users/me", headers=headers)
+
+    assert response.status_code == 429
 
 
 @pytest.mark.parametrize("path", ["/postings", "/applications"])

@@ -24,6 +24,8 @@ async def client(api, proxies):
     for proxy in proxies.values():
         proxy.restore_connections()
     async with create_process_client(api) as api_client:
+        # This request discards the pooled connections that an earlier test has cut.
+        await api_client.get("/health/ready")
         yield api_client
 
 
