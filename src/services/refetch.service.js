@@ -7,8 +7,8 @@ import { CONNECTED_EVENT } from './realtime.service';
 const TAGS_BY_EVENT_TYPE = {
     'application.status': ['applications', 'applicants'],
     'application.new': ['applications', 'applicants'],
-    // A notification also announces changed terms, closed postings and verification results.
-    'notification.new': ['notifications', 'applications', 'clinic'],
+    // A notification also announces a change to its subject: a posting, the clinic or a post.
+    'notification.new': ['notifications', 'applications', 'postings', 'clinic', 'posts'],
 };
 
 /** Starts the listeners and returns the function that stops them. */

@@ -1,5 +1,5 @@
 // The admin's entry point: the review queues with their sizes, and every content editor.
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/app/IconTile';
 import {
@@ -140,7 +140,8 @@ function QueueSummary({ query }) {
 
 export function AdminHomeScreen() {
     const { t } = useTranslation('admin');
-    const sizesQuery = useGetReviewQueueSizesQuery();
+    // No event announces a new report or request, so the query runs again on each return.
+    const sizesQuery = useGetReviewQueueSizesQuery(undefined, { skip: !useIsFocused() });
     return (
         <ScreenLayout title={t('home.title')} onRefresh={sizesQuery.refetch}>
             <QueueSummary query={sizesQuery} />

@@ -1,5 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { mockApi, renderScreen } from '../../../__tests__/support/renderApp';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { buildUser } from '../../../__tests__/support/referenceData';
+import { mockApi, renderApp, renderScreen } from '../../../__tests__/support/renderApp';
+import { navigationRef } from '../../../navigation/navigationRef';
 import { AdminHomeScreen } from '../AdminHomeScreen';
 
 beforeEach(() => {
@@ -22,4 +24,16 @@ test('opens a queue although its size failed to load', async () => {
     await userEvent.press(screen.getByText('Broken links'));
 
     expect(onNavigate).toHaveBeenCalledWith('AdminEbooks', { filter: 'reported' });
+});
+
+test('counts the queues again when the admin returns from one', async () => {
+    await renderApp({ user: buildUser({ role: 'admin' }) });
+    await act(async () => navigationRef.navigate('AdminHome'));
+    await screen.findByText('6 items are waiting for review');
+    await userEvent.press(screen.getByText('Posting reports'));
+    mockApi.onGet('/admin/review-queues').reply(200, { clinics: 9 });
+
+    await act(async () => navigationRef.goBack());
+
+    expect(await screen.findByText('9 items are waiting for review')).toBeOnTheScreen();
 });

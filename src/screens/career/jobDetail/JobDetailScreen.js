@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { PostingDescription } from '../../../components/career/PostingDescription';
 import { PostingFacts } from '../../../components/career/PostingFacts';
 import { PostingHeadline } from '../../../components/career/PostingHeadline';
@@ -15,6 +17,7 @@ import { useOrigin } from '../../../hooks/useOrigin';
 import { usePublicPages } from '../../../hooks/usePublicPages';
 import { useRegions } from '../../../hooks/useRegions';
 import {
+    generatedApi,
     useGetPostingQuery,
     useGetSavedPostingIdsQuery,
 } from '../../../services/generated/endpoints';
@@ -63,10 +66,19 @@ function PostingBody({ posting }) {
 
 export function JobDetailScreen({ route }) {
     const { t } = useTranslation('career');
+    const dispatch = useDispatch();
     const { shareAppLink } = usePublicPages();
     const postingQuery = useGetPostingQuery({ postingId: route.params.postingId });
     const posting = getVisibleData(postingQuery);
     useGetSavedPostingIdsQuery();
+
+    // Only applicants are notified of a closing, so the lists can still show this posting as open.
+    const isClosed = posting?.status === 'closed';
+    useEffect(() => {
+        if (isClosed) {
+            dispatch(generatedApi.util.invalidateTags(['postings']));
+        }
+    }, [dispatch, isClosed]);
 
     const sharePosting = () =>
         shareAppLink(

@@ -25,3 +25,13 @@ test('removes a post that is hidden while the board is open', async () => {
 
     await waitFor(() => expect(screen.queryAllByText(post.title).length).toBe(0));
 });
+
+test("updates a post's comment count when its notification arrives", async () => {
+    const { emitEvent } = await renderScreen(Board);
+    await screen.findByText(post.title);
+    mockApi.onGet('/posts').reply(200, buildPage([{ ...post, commentCount: 7 }]));
+
+    emitEvent({ type: 'notification.new', notificationId: 'notification-1' });
+
+    expect(await screen.findByLabelText('7 comments')).toBeOnTheScreen();
+});

@@ -1,7 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPosting } from '../../../../__tests__/support/careerData';
 import { pressControl } from '../../../../__tests__/support/pressControl';
-import { buildPage, mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
+import {
+    buildPage,
+    mockApi,
+    renderApp,
+    renderScreen,
+} from '../../../../__tests__/support/renderApp';
 import { JobsSection } from '../JobsSection';
 
 const posting = buildPosting();
@@ -62,4 +67,27 @@ test('reverts a bookmark that the server did not store', async () => {
 
     await screen.findByText("You're offline.");
     expect(bookmarkButton).toHaveAccessibleName('Save posting');
+});
+
+test('shows a changed posting when its notification arrives', async () => {
+    const { emitEvent } = await renderScreen(JobsSection);
+    await screen.findByText(posting.title);
+    mockApi.onGet('/postings').reply(200, buildPage([{ ...posting, title: 'Evening shift' }]));
+
+    emitEvent({ type: 'notification.new', notificationId: 'notification-1' });
+
+    expect(await screen.findByText('Evening shift')).toBeOnTheScreen();
+});
+
+test('removes a posting once its detail screen finds it closed', async () => {
+    mockApi.onGet(`/postings/${posting.id}`).reply(200, { ...posting, status: 'closed' });
+    await renderApp();
+    const row = await screen.findByText(posting.title);
+    mockApi.onGet('/postings').reply(200, buildPage([]));
+    await userEvent.press(row);
+    await screen.findByText('This posting has closed');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('No open postings yet')).toBeOnTheScreen();
 });
