@@ -137,3 +137,15 @@ test('search and filters combine', async ({ app, accounts }) => {
 
     await expect(app.getControl(/% match/)).toHaveText([/Saturday part-time hygienist/]);
 });
+
+test('pressing the selected tab scrolls its list to the top', async ({ app, accounts }) => {
+    await app.launch(await accounts.createUser());
+    const searchField = app.getControl('Clinic, role or skill', 'searchbox');
+    await app.getRow('% match').hover();
+    await app.page.mouse.wheel(0, 800);
+    await expect(searchField).not.toBeInViewport();
+
+    await app.pressControl('Career', 'tab');
+
+    await expect(searchField).toBeInViewport();
+});

@@ -48,6 +48,11 @@ class AppDriver {
         return this.page.getByRole(role, { name, exact: true });
     }
 
+    /** A row's name joins all its texts, so text can be any part of it. */
+    getRow(text, role = 'button') {
+        return this.page.getByRole(role, { name: text }).first();
+    }
+
     getText(text) {
         return this.page.getByText(text, { exact: true }).filter({ visible: true });
     }
@@ -58,6 +63,26 @@ class AppDriver {
         await controls.first().waitFor();
         const sheetControls = this.page.getByRole('dialog').locator(controls);
         await ((await sheetControls.count()) > 0 ? sheetControls : controls).first().click();
+    }
+
+    pressRow(text, role = 'button') {
+        return this.getRow(text, role).click();
+    }
+
+    /** Presses a control of the open sheet and waits until the sheet has closed. */
+    async submitSheet(name, role = 'button') {
+        const sheet = this.page.getByRole('dialog').filter({ has: this.getControl(name, role) });
+        await sheet.locator(this.getControl(name, role)).click();
+        await sheet.waitFor({ state: 'detached' });
+    }
+
+    goBack() {
+        return this.pressControl(this.t('actions.back'));
+    }
+
+    /** A headless page never becomes hidden, so AppState needs this event to report "active". */
+    returnToForeground() {
+        return this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     }
 
     fillField(label, text) {
@@ -89,6 +114,15 @@ class AppDriver {
 
     expectText(text) {
         return expect(this.getText(text).first()).toBeVisible();
+    }
+
+    /** Expects a row with text that also contains detail. */
+    expectRow(text, detail = '') {
+        return expect(this.getRow(text)).toContainText(detail);
+    }
+
+    expectNoRow(text) {
+        return expect(this.getRow(text)).toBeHidden();
     }
 }
 

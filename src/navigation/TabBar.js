@@ -12,6 +12,13 @@ const ICONS_BY_TAB = {
 export function TabBar({ state, navigation, insets }) {
     const { t } = useTranslation();
     const styles = useStyles();
+
+    function selectTab({ key, name, params }) {
+        // On this event, the list of a tab that is already selected scrolls to its top.
+        navigation.emit({ type: 'tabPress', target: key });
+        navigation.navigate(name, params);
+    }
+
     return (
         <HStack role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
             {state.routes.map((route, index) => {
@@ -23,7 +30,7 @@ export function TabBar({ state, navigation, insets }) {
                         key={route.key}
                         role="tab"
                         aria-selected={isSelected}
-                        onPress={() => navigation.navigate(route.name, route.params)}
+                        onPress={() => selectTab(route)}
                         style={styles.tab}
                     >
                         <AppIcon

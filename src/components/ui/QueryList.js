@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { isGoneError } from '../../services/apiError';
@@ -47,9 +49,13 @@ export function QueryList({
     empty,
     layout = 'grouped',
     hasFloatingButton = false,
+    ref,
     ...listProps
 }) {
     const styles = useStyles();
+    const defaultRef = useRef(null);
+    const listRef = ref ?? defaultRef;
+    useScrollToTop(listRef);
     const refreshControl = useRefreshControl(query.refetch);
     const paddingBottom =
         useBottomInset() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.lg);
@@ -86,6 +92,7 @@ export function QueryList({
 
     return (
         <FlashList
+            ref={listRef}
             data={visibleItems ?? []}
             renderItem={renderCell}
             keyExtractor={getItemId}

@@ -146,3 +146,11 @@ test('tells a suspended user why there is no comment box', async () => {
     expect(screen.getByText(/Your account is suspended/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Add a comment')).toBeNull();
 });
+
+test('has no menu button for a post on which no action is available', async () => {
+    mockApi.onGet(POST_PATH).reply(200, { ...post, author: null, hidden: true, status: 'removed' });
+
+    await renderPost({ user: buildUser({ role: 'admin' }) });
+
+    expect(screen.queryByRole('button', { name: 'More' })).not.toBeOnTheScreen();
+});

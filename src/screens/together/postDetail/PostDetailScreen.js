@@ -18,6 +18,7 @@ import { CommentRow } from './CommentRow';
 import { ContentMenu } from './ContentMenu';
 import { PostArticle } from './PostArticle';
 import { CommentsSkeleton, PostSkeleton } from './PostSkeleton';
+import { useContentActions } from './useContentActions';
 import { usePostThread } from './usePostThread';
 import { useRevealComment } from './useRevealComment';
 
@@ -36,6 +37,7 @@ function NoComments() {
 function PostThread({ post, postQuery, commentsQuery }) {
     const { t } = useTranslation();
     const { listRef, revealComment } = useRevealComment(commentsQuery);
+    const postActions = useContentActions({ targetType: 'post', targetId: post.id }, post);
     const [menu, setMenu] = useState(null);
     const openMenu = useCallback(
         (targetType, content) => setMenu({ targetType, content, isOpen: true }),
@@ -47,11 +49,13 @@ function PostThread({ post, postQuery, commentsQuery }) {
             isScrollable={false}
             hasCardBackground
             actions={
-                <IconButton
-                    icon="dots-vertical"
-                    label={t('actions.more')}
-                    onPress={() => openMenu('post', post)}
-                />
+                postActions.length > 0 && (
+                    <IconButton
+                        icon="dots-vertical"
+                        label={t('actions.more')}
+                        onPress={() => openMenu('post', post)}
+                    />
+                )
             }
             footer={!post.hidden && <CommentBox postId={post.id} onSent={revealComment} />}
         >
