@@ -217,3 +217,14 @@ test('a pending entry survives a revoked session and uploads after the next sign
         .poll(() => fetchContents(otherSession))
         .toMatchObject([{ text: 'Written underground' }]);
 });
+
+test('deletion removes the "Last used" mark', async ({ app, accounts }) => {
+    const [subject] = (await accounts.createUser()).user.email.split('@');
+    await app.launch(null, { testLogin: subject });
+    await app.pressControl(BUTTONS_BY_PROVIDER.Google);
+
+    await deleteAccount(app);
+
+    await expectSignInScreen(app);
+    await expect(app.getText('Last used')).toHaveCount(0);
+});

@@ -20,6 +20,10 @@ export function useDeleteAccount() {
         });
         Object.values(signIn).forEach(disconnectSdk);
         await Promise.all([session.end(), eraseLocalData()]);
-        showToast(t(needsManualAppleRevocation ? 'deletion.doneExceptApple' : 'deletion.done'));
+        const message = t(
+            needsManualAppleRevocation ? 'deletion.doneExceptApple' : 'deletion.done',
+        );
+        // A toast at the bottom would cover the sign-in buttons.
+        showToast(message, 'success', 'top');
     };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { CharacterHeading } from '../../components/auth/CharacterHeading';
 import {
     ActionButton,
@@ -11,6 +12,7 @@ import {
 } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { updatePreferences } from '../../store/preferencesSlice';
 
 const ICONS_BY_CATEGORY = {
     resume: 'file-account-outline',
@@ -22,11 +24,20 @@ const ICONS_BY_CATEGORY = {
 
 export function DeleteAccountScreen() {
     const { t } = useTranslation('settings');
+    const dispatch = useDispatch();
     const { role } = useCurrentUser();
     const deleteAccount = useDeleteAccount();
     const [deleteContent, setDeleteContent] = useState(false);
     const [isConfirming, setIsConfirming] = useState(false);
     const careerCategory = role === 'recruiter' ? 'clinic' : 'resume';
+
+    function confirmDeletion() {
+        // A "Last used" mark would lead to a new, empty account. It is cleared before the request,
+        // because the deletion disposes of this store.
+        dispatch(updatePreferences({ lastSignInProvider: null }));
+        return deleteAccount({ deleteContent });
+    }
+
     return (
         <ScreenLayout
             title={t('deletion.title')}
@@ -68,7 +79,7 @@ export function DeleteAccountScreen() {
                 description={t(`deletion.${deleteContent ? 'contentDeleted' : 'contentKept'}`)}
                 confirmLabel={t('deletion.confirm')}
                 isDestructive
-                onConfirm={() => deleteAccount({ deleteContent })}
+                onConfirm={confirmDeletion}
                 onClose={() => setIsConfirming(false)}
             />
         </ScreenLayout>
