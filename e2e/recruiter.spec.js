@@ -18,7 +18,7 @@ async function fillVerificationForm(app, clinicName) {
     await app.fillField('Clinic name', clinicName);
     await app.fillField('Business registration number', '1234567891');
     await app.pickFiles('Choose photo', CERTIFICATE_PATH);
-    await expect(app.getControl('Business registration certificate', 'img')).toBeAttached();
+    await expect(app.getControl('Enlarge the certificate')).toBeVisible();
     await app.fillField('Phone', '064-012-3456');
     await app.fillField('Address', '7 Haneul-ro, 3F');
 }

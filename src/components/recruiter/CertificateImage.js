@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { createStyles, radii } from '../../theme';
-import { InlineBanner } from '../ui';
+import { InlineBanner, Touchable } from '../ui';
 
 export function CertificateImage({ mediaKey, aspectRatio = 3 / 4 }) {
     const { t } = useTranslation('recruiter');
     const styles = useStyles();
+    const navigation = useNavigation();
     const { uri, error } = useMediaUri(mediaKey);
     if (error) {
         return (
@@ -18,17 +20,13 @@ export function CertificateImage({ mediaKey, aspectRatio = 3 / 4 }) {
         );
     }
     return (
-        <View style={[styles.frame, { aspectRatio }]}>
-            {uri ? (
-                <Image
-                    source={{ uri }}
-                    accessible
-                    aria-label={t('clinic.fields.certificate')}
-                    resizeMode="contain"
-                    style={styles.image}
-                />
-            ) : null}
-        </View>
+        <Touchable
+            aria-label={t('certificate.open')}
+            onPress={() => navigation.navigate('PhotoViewer', { photoKeys: [mediaKey], index: 0 })}
+            style={[styles.frame, { aspectRatio }]}
+        >
+            {uri ? <Image source={{ uri }} resizeMode="contain" style={styles.image} /> : null}
+        </Touchable>
     );
 }
 

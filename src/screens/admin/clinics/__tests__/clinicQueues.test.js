@@ -58,3 +58,14 @@ test.each([
 
     expect(await screen.findByText('No open reports')).toBeOnTheScreen();
 });
+
+test('opens the certificate in the zoom viewer', async () => {
+    const { onNavigate } = await renderReview(buildClinic({ certificateKey: 'certificate-1' }));
+
+    await pressControl('Enlarge the certificate');
+
+    expect(onNavigate).toHaveBeenCalledWith('PhotoViewer', {
+        photoKeys: ['certificate-1'],
+        index: 0,
+    });
+});
