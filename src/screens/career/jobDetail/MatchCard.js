@@ -30,18 +30,19 @@ export function MatchCard({ posting, distanceKm }) {
     const { score, matchedTags } = posting;
     const missingTags = posting.tags.filter(tag => !matchedTags.includes(tag));
     const isSameRegion = posting.region === user.region;
+    const title = t(score > 0 ? 'match.title' : 'match.noMatchTitle');
     const formatSkills = tags => tags.map(getSkillLabel).join(', ');
     return (
         <Card gap="sm">
             <HStack justify="space-between">
                 <AppText variant="title" role="heading">
-                    {t('match.title')}
+                    {title}
                 </AppText>
                 <AppText variant="title" color="brand" isTabular>
                     {Math.round(score * 100)}%
                 </AppText>
             </HStack>
-            <ProgressMeter label={t('match.title')} progress={score} />
+            <ProgressMeter label={title} progress={score} />
             <MatchReason
                 isMatch={isSameRegion}
                 text={t(isSameRegion ? 'match.sameRegion' : 'match.otherRegion', {

@@ -75,3 +75,15 @@ test('compares the pay with the district median', async () => {
 
     expect(screen.getByText('6% above the Mapo-gu median of 24 postings')).toBeOnTheScreen();
 });
+
+test('does not claim that a posting with a score of 0 fits', async () => {
+    await renderJobDetail({ score: 0 });
+
+    expect(screen.getByRole('heading', { name: 'How well it fits you' })).toBeOnTheScreen();
+});
+
+test('tells a seeker without experience about the "New graduate" option', async () => {
+    await renderJobDetail({ missingRequirements: ['experience'] });
+
+    expect(screen.getByText(/needs: experience or “New graduate”/)).toBeOnTheScreen();
+});
