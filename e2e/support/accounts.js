@@ -18,6 +18,15 @@ async function fetchJson(request, url, options) {
     return response.status() === 204 ? null : response.json();
 }
 
+/** Returns the first item that account finds at listPath for the text search. */
+async function findItem(account, listPath, search) {
+    const { items } = await account.callApi(
+        'GET',
+        `${listPath}?${new URLSearchParams({ search })}`,
+    );
+    return items[0];
+}
+
 /** An account is {user, credentials, callApi(method, path, body), uploadMedia(file, purpose)}. */
 function createAccountFactory(request) {
     /** subject is a test login (seeker, recruiter, admin) or any new provider subject. */
@@ -68,4 +77,4 @@ function createAccountFactory(request) {
     return { signIn, createUser, createSeekerWithResume };
 }
 
-module.exports = { createAccountFactory };
+module.exports = { createAccountFactory, findItem };

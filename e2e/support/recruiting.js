@@ -32,10 +32,8 @@ function createRecruiter(accounts) {
     return accounts.createUser({ role: 'recruiter', region: JEJU_DISTRICT_CODE });
 }
 
-async function reviewClinic(accounts, recruiter, status) {
-    const { clinic } = await recruiter.callApi('GET', '/clinic');
-    const admin = await accounts.signIn('admin');
-    await admin.callApi('PUT', `/admin/clinics/${clinic.id}/status`, {
+function reviewClinic(admin, clinic, status) {
+    return admin.callApi('PUT', `/admin/clinics/${clinic.id}/status`, {
         status,
         reason: 'The certificate names another business.',
         submittedAt: clinic.submittedAt,
@@ -43,33 +41,62 @@ async function reviewClinic(accounts, recruiter, status) {
 }
 
 /** Submits a clinic, to which an admin then applies each of reviewStatuses. */
-async function createRecruiterWithClinic(accounts, reviewStatuses = ['approved']) {
+async function createRecruiterWithClinic(
+    accounts,
+    reviewStatuses = ['approved'],
+    clinicOverrides = {},
+) {
     const recruiter = await createRecruiter(accounts);
     const { key } = await recruiter.uploadMedia(createReadStream(CERTIFICATE_PATH), 'certificate');
     recruiter.clinic = await recruiter.callApi('PUT', '/clinic', {
         ...CLINIC,
+        ...clinicOverrides,
         certificateKey: key,
     });
     for (const status of reviewStatuses) {
-        await reviewClinic(accounts, recruiter, status);
+        await reviewClinic(await accounts.signIn('admin'), recruiter.clinic, status);
     }
     return recruiter;
 }
 
-async function createPostingWithApplicant(accounts, postingOverrides = {}) {
-    const recruiter = await createRecruiterWithClinic(accounts);
+async function createRecruiterWithPosting(accounts, postingOverrides = {}, clinicOverrides = {}) {
+    const recruiter = await createRecruiterWithClinic(accounts, ['approved'], clinicOverrides);
     const posting = await recruiter.callApi('POST', '/clinic/postings', {
         ...POSTING,
         ...postingOverrides,
     });
-    const seeker = await accounts.createSeekerWithResume();
+    return { recruiter, posting };
+}
+
+function updatePosting(recruiter, { id, title }, changes) {
+    return recruiter.callApi('PUT', `/clinic/postings/${id}`, { ...POSTING, title, ...changes });
+}
+
+async function createApplicant(accounts, posting, resumeOverrides = {}) {
+    const seeker = await accounts.createSeekerWithResume(resumeOverrides);
     const application = await seeker.callApi('POST', '/applications', { postingId: posting.id });
-    return { recruiter, posting, seeker, application };
+    return { seeker, application };
+}
+
+async function createPostingWithApplicant(accounts, postingOverrides = {}) {
+    const { recruiter, posting } = await createRecruiterWithPosting(accounts, postingOverrides);
+    return { recruiter, posting, ...(await createApplicant(accounts, posting)) };
+}
+
+/** Opens the résumé of the recruiter's only applicant, which marks the application as viewed. */
+async function viewApplicant(recruiter) {
+    const [{ id }] = (await recruiter.callApi('GET', '/applicants')).items;
+    return recruiter.callApi('GET', `/applicants/${id}`);
 }
 
 module.exports = {
     CERTIFICATE_PATH,
+    createApplicant,
     createPostingWithApplicant,
     createRecruiter,
     createRecruiterWithClinic,
+    createRecruiterWithPosting,
+    reviewClinic,
+    updatePosting,
+    viewApplicant,
 };

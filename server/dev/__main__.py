@@ -13,6 +13,8 @@ from dev.mail_sink import serve_mail
 from dev.preparation import prepare_services
 from hayani import worker
 from hayani.core.settings import Language
+from hayani.users.commands import change_role
+from hayani.users.models import Role
 
 commands = typer.Typer(pretty_exceptions_enable=False)
 
@@ -34,6 +36,12 @@ def configure_environment(
 @commands.command("prepare")
 def prepare_database(context: typer.Context, locale: Language = "ko") -> None:
     prepare_services(locale=locale, recreate=bool(context.obj))
+
+
+@commands.command("grant-admin")
+def grant_admin(user_id: str) -> None:
+    """The operator's grant-admin command, for an isolated database."""
+    asyncio.run(change_role(user_id, Role.ADMIN, is_confirmed=True))
 
 
 @commands.command("api")
