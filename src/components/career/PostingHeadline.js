@@ -1,7 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { createStyles, spacing } from '../../theme';
 import { formatRelativeTime, joinDetails } from '../../utils/formatting';
-import { AppIcon, AppText, Badge, HStack, Monogram, VStack } from '../ui';
+import {
+    AppIcon,
+    AppText,
+    Badge,
+    HStack,
+    Monogram,
+    Skeleton,
+    SkeletonCard,
+    SkeletonGroup,
+    SkeletonList,
+    VStack,
+} from '../ui';
 
 /** The top block of a posting. It extends through the padding of ScrollBody. */
 export function PostingHeadline({ posting, isVerified }) {
@@ -42,6 +53,28 @@ export function PostingHeadline({ posting, isVerified }) {
                 />
             </HStack>
         </VStack>
+    );
+}
+
+/** The loading shape of a screen that starts with a PostingHeadline. */
+export function PostingSkeleton() {
+    const styles = useStyles();
+    return (
+        <SkeletonGroup>
+            <VStack gap="md" style={styles.headline}>
+                <HStack gap="sm">
+                    <Skeleton width={44} height={44} />
+                    <VStack gap="sm" isFlexible>
+                        <Skeleton width="40%" />
+                        <Skeleton width="60%" />
+                    </VStack>
+                </HStack>
+                <Skeleton width="80%" height={24} />
+                <Skeleton width="55%" height={20} />
+            </VStack>
+            <SkeletonList rowCount={4} />
+            <SkeletonCard blockHeights={[80]} />
+        </SkeletonGroup>
     );
 }
 

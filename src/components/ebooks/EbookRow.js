@@ -7,22 +7,26 @@ import { formatAccess } from './ebookFormatting';
 import { EbookRowLayout } from './EbookRowLayout';
 import { useShowEbook } from './useShowEbook';
 
-export const EBOOK_ROWS_SKELETON = (
-    <SkeletonGroup>
-        <ListSection>
-            {[0, 1, 2, 3].map(index => (
-                <HStack key={index} gap="md" style={{ padding: spacing.lg }}>
-                    <Skeleton width={64} height={88} radius={radii.tag} />
-                    <VStack gap="md" isFlexible>
-                        <Skeleton width="90%" />
-                        <Skeleton width="60%" />
-                        <Skeleton width="40%" />
-                    </VStack>
-                </HStack>
-            ))}
-        </ListSection>
-    </SkeletonGroup>
-);
+/** children are the shapes that precede the rows. */
+export function EbookRowsSkeleton({ children }) {
+    return (
+        <SkeletonGroup>
+            {children}
+            <ListSection>
+                {[0, 1, 2, 3].map(index => (
+                    <HStack key={index} gap="md" style={{ padding: spacing.lg }}>
+                        <Skeleton width={64} height={88} radius={radii.tag} />
+                        <VStack gap="md" isFlexible>
+                            <Skeleton width="90%" />
+                            <Skeleton width="60%" />
+                            <Skeleton width="40%" />
+                        </VStack>
+                    </HStack>
+                ))}
+            </ListSection>
+        </SkeletonGroup>
+    );
+}
 
 /** @param {{ebook: import('../../services/generated/types').Ebook}} props */
 function EbookRow({ ebook }) {

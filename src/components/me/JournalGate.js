@@ -2,12 +2,12 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
 import { selectJournalPartitions, selectJournalStatus } from '../../store/journalSlice';
 import { createStyles, spacing } from '../../theme';
-import { ErrorPlaceholder, SkeletonRows, VStack } from '../ui';
+import { ErrorPlaceholder, VStack } from '../ui';
 
 const selectIsEmpty = state => Object.keys(selectJournalPartitions(state)).length === 0;
 
 /** Renders children once the journal is read and, on a new phone, its first sync has responded. */
-export function JournalGate({ skeleton = <SkeletonRows rowCount={4} lineCount={1} />, children }) {
+export function JournalGate({ skeleton, children }) {
     const styles = useStyles();
     const { journal } = useServices();
     const { isLoaded, isRestored, loadErrorCode, syncErrorCode } = useSelector(selectJournalStatus);

@@ -14,6 +14,7 @@ export function Badge({ label, icon, tone = 'neutral' }) {
                 weight="medium"
                 color={tone}
                 numberOfLines={1}
+                isTabular
                 style={styles.label}
             >
                 {label}

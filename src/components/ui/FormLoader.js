@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ErrorPlaceholder } from './ErrorPlaceholder';
 import { ScreenLayout } from './ScreenLayout';
-import { SkeletonRows } from './Skeleton';
+import { SkeletonForm } from './SkeletonShapes';
 
 /** Renders children(data) with the first response of query, so no form starts from cached data. */
 export function FormLoader({ title, query, children }) {
@@ -18,7 +18,7 @@ export function FormLoader({ title, query, children }) {
             {query.isError ? (
                 <ErrorPlaceholder error={query.error} onRetry={query.refetch} />
             ) : (
-                <SkeletonRows />
+                <SkeletonForm />
             )}
         </ScreenLayout>
     );

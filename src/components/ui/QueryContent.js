@@ -1,6 +1,6 @@
 import { isGoneError } from '../../services/apiError';
 import { ErrorPlaceholder } from './ErrorPlaceholder';
-import { SkeletonRows } from './Skeleton';
+import { SkeletonSections } from './SkeletonShapes';
 import { StaleDataBanner } from './StaleDataBanner';
 
 /** Returns the result of query that may be shown, or undefined. */
@@ -9,7 +9,7 @@ export function getVisibleData(query) {
 }
 
 /** Renders children(data), or the loading, error or offline state of query. */
-export function QueryContent({ query, skeleton = <SkeletonRows />, children }) {
+export function QueryContent({ query, skeleton = <SkeletonSections />, children }) {
     const data = getVisibleData(query);
     if (data === undefined) {
         return query.isError ? (

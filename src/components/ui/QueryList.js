@@ -8,7 +8,7 @@ import { createStyles, spacing, useTheme } from '../../theme';
 import { ErrorPlaceholder } from './ErrorPlaceholder';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { GroupedCell } from './GroupedCell';
-import { SkeletonRows } from './Skeleton';
+import { SkeletonRows } from './SkeletonShapes';
 import { StaleDataBanner } from './StaleDataBanner';
 import { TextButton } from './TextButton';
 import { useBottomInset } from './useBottomInset';

@@ -27,7 +27,14 @@ export function ScreenHeader({
     const styles = useStyles();
     const { top } = useSafeAreaInsets();
     return (
-        <HStack style={[styles.header, { paddingTop: top + spacing.xs }, headerStyle]}>
+        <HStack
+            style={[
+                styles.header,
+                title && styles.separated,
+                { paddingTop: top + spacing.xs },
+                headerStyle,
+            ]}
+        >
             <HStack style={styles.side}>
                 {dismissType !== 'none' && (
                     <IconButton
@@ -61,6 +68,7 @@ const useStyles = createStyles(colors => ({
         paddingBottom: spacing.xs,
         backgroundColor: colors.cardBackground,
     },
+    separated: { borderBottomWidth: 1, borderBottomColor: colors.separator },
     side: { flexGrow: 1, flexBasis: 88, flexShrink: 0, minHeight: MIN_TOUCH_SIZE },
     title: { flexShrink: 1 },
     textAction: { paddingRight: 10 },

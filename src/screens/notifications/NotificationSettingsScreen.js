@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { ListRow, ListSection, QueryContent, ScreenLayout, SwitchRow } from '../../components/ui';
+import {
+    ListRow,
+    ListSection,
+    QueryContent,
+    ScreenLayout,
+    SkeletonSections,
+    SwitchRow,
+} from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { generatedApi, useGetNotificationTogglesQuery } from '../../services/generated/endpoints';
 import { sendOptimisticMutation } from '../../store/optimisticMutation';
@@ -38,7 +45,7 @@ export function NotificationSettingsScreen({ navigation }) {
     const togglesQuery = useGetNotificationTogglesQuery();
     return (
         <ScreenLayout title={t('preferences.title')}>
-            <QueryContent query={togglesQuery}>
+            <QueryContent query={togglesQuery} skeleton={<SkeletonSections rowCounts={[2, 3]} />}>
                 {toggles => (
                     <>
                         <ListSection

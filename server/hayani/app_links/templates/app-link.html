@@ -1,7 +1,8 @@
 {% extends "public-page.html" %}
 {% block title %}{{ titles[resource_name] }}{% endblock %}
 {% block body %}
-<main>
+<main class="invitation">
+  {% include "character.svg" %}
   <h1>{{ titles[resource_name] }}</h1>
   <p>{{ description }}</p>
   <a class="button" href="{{ app_url }}">{{ open_label }}</a>

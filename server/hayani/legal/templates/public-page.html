@@ -25,6 +25,8 @@
   small, dd { color: var(--muted); }
   .summary { margin-top: 20px; padding: 14px 16px; border-radius: 12px; background: var(--tint); color: var(--brand); }
   .button { display: block; margin: 24px 0 16px; padding: 14px; border-radius: 14px; background: var(--brand); color: var(--page); font-size: 16px; font-weight: 600; text-align: center; text-decoration: none; }
+  .invitation { max-width: 360px; margin: 12vh auto 0; text-align: center; }
+  .invitation svg { padding: 22px; border-radius: 50%; background: var(--tint); }
   dl { margin: 12px 0; padding: 0 16px; border-radius: 16px; background: var(--card); }
   dt { padding-top: 12px; font-weight: 600; }
   dd { margin: 0; padding-bottom: 12px; }

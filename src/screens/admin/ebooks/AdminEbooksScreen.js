@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EBOOK_ROWS_SKELETON } from '../../../components/ebooks/EbookRow';
+import { EbookRowsSkeleton } from '../../../components/ebooks/EbookRow';
 import { EbookRowLayout } from '../../../components/ebooks/EbookRowLayout';
 import {
     AppText,
@@ -101,7 +101,7 @@ export function AdminEbooksScreen({ navigation, route }) {
                 query={picksQuery}
                 renderItem={renderPick}
                 keyExtractor={getEbookId}
-                skeleton={EBOOK_ROWS_SKELETON}
+                skeleton={<EbookRowsSkeleton />}
                 hasFloatingButton
                 empty={<StatePlaceholder {...getEmptyState()} />}
                 header={

@@ -10,6 +10,7 @@ import {
     ListSection,
     QueryContent,
     ScreenLayout,
+    SkeletonSections,
     VStack,
 } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -116,7 +117,7 @@ export function CurationScreen({ navigation }) {
             }
             onRefresh={curationQuery.refetch}
         >
-            <QueryContent query={curationQuery}>
+            <QueryContent query={curationQuery} skeleton={<SkeletonSections rowCounts={[1, 4]} />}>
                 {({ featuredEbook, collections }) => (
                     <>
                         <FeaturedSection featuredEbook={featuredEbook} />

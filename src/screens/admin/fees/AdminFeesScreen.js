@@ -56,7 +56,9 @@ export function AdminFeesScreen({ navigation }) {
                 />
             </ListSection>
             <SearchInput placeholder={t('search')} debounceMs={0} onSearch={setSearch} />
-            <SectionHeader title={joinDetails(t('admin.procedures'), procedures?.length)} />
+            {(query.isLoading || procedures?.length > 0) && (
+                <SectionHeader title={joinDetails(t('admin.procedures'), procedures?.length)} />
+            )}
         </>
     );
 

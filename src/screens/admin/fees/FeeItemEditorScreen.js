@@ -10,6 +10,7 @@ import {
     DiscardGuard,
     FormField,
     FormLoader,
+    FormSection,
     ListRow,
     ListSection,
     ScreenLayout,
@@ -24,7 +25,7 @@ import {
 } from '../../../services/generated/endpoints';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
 import { getProcedureNames } from '../../../utils/feeRates';
-import { joinDetails } from '../../../utils/formatting';
+import { formatNumber, joinDetails } from '../../../utils/formatting';
 import { parseAmount } from '../../../utils/numberFields';
 
 // The amount is typed as text, with or without thousands separators.
@@ -38,7 +39,7 @@ function FeeItemForm({ title, procedure, item }) {
     const [deleteItem] = useDeleteFeeItemMutation();
     const form = useForm({
         defaultValues: item
-            ? { amountKrw: String(item.amountKrw), effectiveFrom: item.effectiveFrom }
+            ? { amountKrw: formatNumber(item.amountKrw), effectiveFrom: item.effectiveFrom }
             : {
                   code: procedure?.code ?? '',
                   name: procedure?.name ?? '',
@@ -91,30 +92,38 @@ function FeeItemForm({ title, procedure, item }) {
                     />
                 </ListSection>
             ) : (
-                <>
+                <FormSection title={t('item.procedure')}>
+                    {' '}
                     <FormField
                         {...bindField('code')}
+                        placeholder={t('item.codeExample')}
                         patternMessage={t('FeeProblemCode.invalid_code')}
                         autoCapitalize="characters"
                         autoCorrect={false}
                     />
-                    <FormField {...bindField('name')} hint={t('hints.name')} />
+                    <FormField
+                        {...bindField('name')}
+                        placeholder={t('item.nameExample')}
+                        hint={t('hints.name')}
+                    />
                     <FormField {...bindField('tier')} component={ChipField} options={tierOptions} />
-                </>
+                </FormSection>
             )}
-            <FormField
-                {...bindField('amountKrw')}
-                constraints={AMOUNT_CONSTRAINTS}
-                patternMessage={t('FeeProblemCode.invalid_amount')}
-                hint={t('hints.amountKrw')}
-                keyboardType="number-pad"
-            />
-            <FormField
-                {...bindField('effectiveFrom')}
-                component={DateTimeField}
-                hint={t('hints.effectiveFrom')}
-                isRequired
-            />
+            <FormSection title={t('item.rate')}>
+                <FormField
+                    {...bindField('amountKrw')}
+                    constraints={AMOUNT_CONSTRAINTS}
+                    patternMessage={t('FeeProblemCode.invalid_amount')}
+                    hint={t('hints.amountKrw')}
+                    keyboardType="number-pad"
+                />
+                <FormField
+                    {...bindField('effectiveFrom')}
+                    component={DateTimeField}
+                    hint={t('hints.effectiveFrom')}
+                    isRequired
+                />
+            </FormSection>
             <DiscardGuard hasChanges={hasChanges} />
         </ScreenLayout>
     );

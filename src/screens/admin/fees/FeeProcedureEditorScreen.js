@@ -7,6 +7,7 @@ import {
     DiscardGuard,
     FormField,
     FormLoader,
+    FormSection,
     ScreenLayout,
 } from '../../../components/ui';
 import { useEnumOptions } from '../../../hooks/useEnumOptions';
@@ -43,32 +44,34 @@ function FeeProcedureForm({ procedure: { code, name, nameEn, category, aliases }
             title={t('procedure.edit')}
             footer={<ActionButton label={t('actions.save')} onPress={submitProcedure} />}
         >
-            <FormField
-                control={control}
-                name="name"
-                label={t('fields.name')}
-                constraints={FIELD_CONSTRAINTS.name}
-            />
-            <FormField
-                control={control}
-                name="nameEn"
-                label={t('fields.nameEn')}
-                constraints={FIELD_CONSTRAINTS.nameEn}
-            />
-            <FormField
-                control={control}
-                name="aliases"
-                label={t('fields.aliases')}
-                hint={t('hints.aliases')}
-                multiline
-            />
-            <FormField
-                control={control}
-                name="category"
-                label={t('fields.category')}
-                component={ChipField}
-                options={categoryOptions}
-            />
+            <FormSection title={code}>
+                <FormField
+                    control={control}
+                    name="name"
+                    label={t('fields.name')}
+                    constraints={FIELD_CONSTRAINTS.name}
+                />
+                <FormField
+                    control={control}
+                    name="nameEn"
+                    label={t('fields.nameEn')}
+                    constraints={FIELD_CONSTRAINTS.nameEn}
+                />
+                <FormField
+                    control={control}
+                    name="aliases"
+                    label={t('fields.aliases')}
+                    hint={t('hints.aliases')}
+                    multiline
+                />
+                <FormField
+                    control={control}
+                    name="category"
+                    label={t('fields.category')}
+                    component={ChipField}
+                    options={categoryOptions}
+                />
+            </FormSection>
             <DiscardGuard hasChanges={hasChanges} />
         </ScreenLayout>
     );

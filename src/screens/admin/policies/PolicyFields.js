@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SwitchField } from '../../../components/app/SwitchField';
-import { DateTimeField, FormField, ListSection } from '../../../components/ui';
+import { DateTimeField, FormField, FormSection, ListSection } from '../../../components/ui';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
 import { createStyles } from '../../../theme';
 
@@ -15,14 +15,17 @@ export function PolicyFields({ control }) {
     });
     return (
         <>
-            <FormField {...bindField('title')} />
-            <FormField
-                {...bindField('body')}
-                hint={t('hints.body')}
-                multiline
-                style={styles.body}
-            />
-            <FormField {...bindField('effectiveFrom')} component={DateTimeField} />
+            <FormSection title={t('editor.content')}>
+                <FormField {...bindField('title')} placeholder={t('editor.titleExample')} />
+                <FormField
+                    {...bindField('body')}
+                    placeholder={t('editor.bodyExample')}
+                    hint={t('hints.body')}
+                    multiline
+                    style={styles.body}
+                />
+                <FormField {...bindField('effectiveFrom')} component={DateTimeField} />
+            </FormSection>
             <ListSection>
                 <SwitchField
                     control={control}
@@ -37,15 +40,17 @@ export function PolicyFields({ control }) {
                     description={t('hints.isAnnouncedOnly')}
                 />
             </ListSection>
-            <FormField {...bindField('sourceName')} />
-            <FormField
-                {...bindField('sourceUrl')}
-                patternMessage={t('editor.invalidUrl')}
-                placeholder="https://"
-                keyboardType="url"
-                autoCapitalize="none"
-                autoCorrect={false}
-            />
+            <FormSection title={t('editor.source')}>
+                <FormField {...bindField('sourceName')} />
+                <FormField
+                    {...bindField('sourceUrl')}
+                    patternMessage={t('editor.invalidUrl')}
+                    placeholder="https://"
+                    keyboardType="url"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                />
+            </FormSection>
         </>
     );
 }

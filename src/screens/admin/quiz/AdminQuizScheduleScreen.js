@@ -42,7 +42,6 @@ function StockSummary({ schedule, onAddQuestion }) {
                     onAction={onAddQuestion}
                 />
             )}
-            <SectionHeader title={t('schedule.days')} />
         </>
     );
 }
@@ -74,10 +73,13 @@ export function AdminQuizScheduleScreen({ navigation }) {
                 keyExtractor={getDayKey}
                 renderItem={renderDay}
                 header={
-                    <StockSummary
-                        schedule={query.data}
-                        onAddQuestion={() => navigation.navigate('QuestionEditor')}
-                    />
+                    <>
+                        <StockSummary
+                            schedule={query.data}
+                            onAddQuestion={() => navigation.navigate('QuestionEditor')}
+                        />
+                        {!query.isError && <SectionHeader title={t('schedule.days')} />}
+                    </>
                 }
             />
         </ScreenLayout>

@@ -1,10 +1,14 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SwitchField } from '../../../components/app/SwitchField';
 import {
     AppText,
     Card,
     ChipField,
+    ChoiceRow,
+    FieldFrame,
     FormField,
+    FormSection,
     InlineBanner,
     ListSection,
 } from '../../../components/ui';
@@ -20,10 +24,11 @@ export const OPTION_NUMBERS = Array.from(
 export function WordingFields({ control }) {
     const { t } = useTranslation('quiz');
     return (
-        <>
+        <FormSection title={t('editor.wording')}>
             <FormField
                 control={control}
                 name="text"
+                placeholder={t('editor.textExample')}
                 label={t('editor.text')}
                 constraints={FIELD_CONSTRAINTS.text}
                 multiline
@@ -37,7 +42,7 @@ export function WordingFields({ control }) {
                     isRequired
                 />
             ))}
-        </>
+        </FormSection>
     );
 }
 
@@ -50,51 +55,63 @@ export function FrozenWording({ question }) {
                 icon="lock-outline"
                 message={t('editor.frozen', { count: question.answerCount })}
             />
-            <Card gap="sm">
+            <Card>
                 <AppText variant="title">{question.text}</AppText>
-                {question.options.map((option, index) => (
-                    <AppText
-                        key={option}
-                        color="foregroundSecondary"
-                    >{`${OPTION_NUMBERS[index]}. ${option}`}</AppText>
-                ))}
             </Card>
         </>
+    );
+}
+
+function CorrectAnswerField({ label, error, options, value, onChange, ref }) {
+    const { t } = useTranslation('quiz');
+    return (
+        <FieldFrame ref={ref} label={label} error={error}>
+            <ListSection>
+                {OPTION_NUMBERS.map((number, index) => (
+                    <ChoiceRow
+                        key={number}
+                        title={options[index].trim() || t('editor.option', { number })}
+                        isChecked={index === value}
+                        onPress={() => onChange(index)}
+                    />
+                ))}
+            </ListSection>
+        </FieldFrame>
     );
 }
 
 export function AnswerFields({ control }) {
     const { t } = useTranslation('quiz');
     const topicOptions = useEnumOptions('StudyTopic');
-    const answerOptions = OPTION_NUMBERS.map((number, index) => ({
-        value: index,
-        label: t('editor.option', { number }),
-    }));
+    const answerOptions = useWatch({ control, name: 'options' });
     return (
         <>
             <FormField
                 control={control}
                 name="answerIndex"
                 label={t('outcome.correct')}
-                component={ChipField}
+                component={CorrectAnswerField}
                 options={answerOptions}
                 isRequired
             />
-            <FormField
-                control={control}
-                name="explanation"
-                label={t('editor.explanation')}
-                constraints={FIELD_CONSTRAINTS.explanation}
-                multiline
-            />
-            <FormField
-                control={control}
-                name="topic"
-                label={t('editor.topic')}
-                component={ChipField}
-                options={topicOptions}
-                isRequired
-            />
+            <FormSection title={t('editor.study')}>
+                <FormField
+                    control={control}
+                    name="explanation"
+                    label={t('editor.explanation')}
+                    placeholder={t('editor.explanationExample')}
+                    constraints={FIELD_CONSTRAINTS.explanation}
+                    multiline
+                />
+                <FormField
+                    control={control}
+                    name="topic"
+                    label={t('editor.topic')}
+                    component={ChipField}
+                    options={topicOptions}
+                    isRequired
+                />
+            </FormSection>
             <ListSection>
                 <SwitchField
                     control={control}

@@ -11,7 +11,8 @@ import {
     QueryContent,
     ScreenLayout,
     SectionHeader,
-    SkeletonRows,
+    SkeletonCard,
+    SkeletonSections,
     VStack,
 } from '../../../components/ui';
 import {
@@ -24,6 +25,12 @@ import { ApplicationSummary } from './ApplicationSummary';
 import { ReplyActions } from './ReplyActions';
 import { TermsComparison } from './TermsComparison';
 import { WithdrawButton } from './WithdrawButton';
+
+const SKELETON = (
+    <SkeletonSections rowCounts={[2, 3]}>
+        <SkeletonCard hasLeading blockHeights={[24, 44]} />
+    </SkeletonSections>
+);
 
 function ApplicationNotices({ application }) {
     const { t } = useTranslation('career');
@@ -101,10 +108,7 @@ export function ApplicationDetailScreen({ route }) {
     const applicationQuery = useGetApplicationQuery({ applicationId: route.params.applicationId });
     return (
         <ScreenLayout title={t('applications.detailTitle')} onRefresh={applicationQuery.refetch}>
-            <QueryContent
-                query={applicationQuery}
-                skeleton={<SkeletonRows rowCount={3} lineCount={4} hasLeading />}
-            >
+            <QueryContent query={applicationQuery} skeleton={SKELETON}>
                 {application => <ApplicationBody application={application} />}
             </QueryContent>
         </ScreenLayout>

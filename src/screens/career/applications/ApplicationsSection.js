@@ -5,7 +5,10 @@ import {
     MetricStrip,
     QueryList,
     SectionHeader,
-    SkeletonRows,
+    SkeletonCard,
+    SkeletonGroup,
+    SkeletonMetrics,
+    SkeletonSection,
     StatePlaceholder,
     VStack,
 } from '../../../components/ui';
@@ -15,10 +18,14 @@ import { generatedApi, useCountApplicationsQuery } from '../../../services/gener
 import { ApplicationCard } from './ApplicationCard';
 
 const SKELETON = (
-    <VStack gap="md">
-        <SkeletonRows rowCount={1} />
-        <SkeletonRows rowCount={3} lineCount={4} hasLeading />
-    </VStack>
+    <SkeletonGroup>
+        <SkeletonMetrics metricCount={4} />
+        {[0, 1].map(index => (
+            <SkeletonSection key={index}>
+                <SkeletonCard hasLeading blockHeights={[24, 44]} />
+            </SkeletonSection>
+        ))}
+    </SkeletonGroup>
 );
 
 export function ApplicationsSection() {

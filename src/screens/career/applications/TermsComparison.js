@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow, ListSection } from '../../../components/ui';
-import { joinDetails } from '../../../utils/formatting';
 import { formatPay, formatWorkingHours } from '../../../utils/postingFormatting';
 
 /** The posting's current terms. A changed one also shows its value at the time of applying. */
@@ -15,11 +14,10 @@ export function TermsComparison({ application: { posting, termsSnapshot } }) {
         {
             icon: 'clock-outline',
             label: t('detail.hours'),
-            formatTerms: terms =>
-                joinDetails(
-                    formatWorkingHours(terms),
-                    t('detail.weeklyHours', { hours: terms.weeklyHours }),
-                ),
+            formatTerms: terms => {
+                const weeklyHours = t('detail.weeklyHours', { hours: terms.weeklyHours });
+                return `${formatWorkingHours(terms)}\n${weeklyHours}`;
+            },
         },
         {
             icon: 'briefcase-variant-outline',

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { PostingDescription } from '../../../components/career/PostingDescription';
 import { PostingFacts } from '../../../components/career/PostingFacts';
-import { PostingHeadline } from '../../../components/career/PostingHeadline';
+import { PostingHeadline, PostingSkeleton } from '../../../components/career/PostingHeadline';
 import {
     DetailRow,
     getVisibleData,
     IconButton,
     QueryContent,
     ScreenLayout,
-    SkeletonRows,
 } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useOrigin } from '../../../hooks/useOrigin';
@@ -27,13 +26,6 @@ import { formatDistance, formatPay } from '../../../utils/postingFormatting';
 import { ApplyFooter } from './ApplyFooter';
 import { ClinicActions } from './ClinicActions';
 import { MatchCard } from './MatchCard';
-
-const SKELETON = (
-    <>
-        <SkeletonRows rowCount={1} lineCount={4} hasLeading />
-        <SkeletonRows />
-    </>
-);
 
 function PostingBody({ posting }) {
     const { t } = useTranslation('career');
@@ -101,7 +93,7 @@ export function JobDetailScreen({ route }) {
             onRefresh={postingQuery.refetch}
         >
             {posting && <PostingHeadline posting={posting} isVerified={posting.isClinicVerified} />}
-            <QueryContent query={postingQuery} skeleton={SKELETON}>
+            <QueryContent query={postingQuery} skeleton={<PostingSkeleton />}>
                 {() => <PostingBody posting={posting} />}
             </QueryContent>
         </ScreenLayout>

@@ -8,7 +8,6 @@ import {
     StatePlaceholder,
     VStack,
 } from '../../../components/ui';
-import { joinDetails } from '../../../utils/formatting';
 
 /** The map's postings as a list by distance. onShowMap is undefined if there is no map. */
 export function NearbyListView({
@@ -40,7 +39,11 @@ export function NearbyListView({
                         />
                     </HStack>
                     <SectionHeader
-                        title={joinDetails(postings && summary.title, summary.description)}
+                        title={
+                            postings
+                                ? `${summary.title}\n${summary.description}`
+                                : summary.description
+                        }
                         actionLabel={t('map.showMap')}
                         onAction={onShowMap}
                     />

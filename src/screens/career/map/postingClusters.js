@@ -2,8 +2,8 @@
 import Supercluster from 'supercluster';
 
 const TILE_SIZE = 256;
-// About the width of a pay pin.
-const CLUSTER_RADIUS = 64;
+// About the width of an hourly pay pin, which is the widest kind.
+const CLUSTER_RADIUS = 80;
 // Postings that are still grouped at this zoom share a building.
 const MAX_ZOOM = 17;
 

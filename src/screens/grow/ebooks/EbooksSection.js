@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EbookCarousel } from '../../../components/ebooks/EbookCarousel';
-import { EBOOK_ROWS_SKELETON, renderEbookRow } from '../../../components/ebooks/EbookRow';
+import { EbookRowsSkeleton, renderEbookRow } from '../../../components/ebooks/EbookRow';
 import {
     ChipGroup,
     QueryList,
@@ -121,7 +121,7 @@ export function EbooksSection() {
             }}
             renderItem={renderEbookRow}
             header={header}
-            skeleton={isLibraryLoading ? LIBRARY_SKELETON : EBOOK_ROWS_SKELETON}
+            skeleton={isLibraryLoading ? LIBRARY_SKELETON : <EbookRowsSkeleton />}
             empty={
                 <EmptyLibrary
                     isFiltered={isSearching || Object.values(filters).some(Boolean)}

@@ -10,6 +10,8 @@ import {
     ListSection,
     QueryContent,
     ScreenLayout,
+    SkeletonHeading,
+    SkeletonSections,
     StatePlaceholder,
     VStack,
 } from '../../../components/ui';
@@ -120,6 +122,12 @@ function FeeDetail({ procedure }) {
     );
 }
 
+const SKELETON = (
+    <SkeletonSections rowCounts={[1, 1, 1]}>
+        <SkeletonHeading />
+    </SkeletonSections>
+);
+
 export function FeeDetailScreen({ navigation, route }) {
     const { t } = useTranslation('fees');
     const { procedureCode } = route.params;
@@ -139,7 +147,7 @@ export function FeeDetailScreen({ navigation, route }) {
             actions={procedure && <FavoriteButton procedureCode={procedureCode} />}
             onRefresh={query.refetch}
         >
-            <QueryContent query={query}>
+            <QueryContent query={query} skeleton={SKELETON}>
                 {() => (procedure ? <FeeDetail procedure={procedure} /> : missingState)}
             </QueryContent>
         </ScreenLayout>

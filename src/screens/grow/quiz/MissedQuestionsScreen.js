@@ -6,7 +6,8 @@ import {
     HStack,
     QueryList,
     ScreenLayout,
-    SkeletonRows,
+    SkeletonCard,
+    SkeletonGroup,
     StatePlaceholder,
 } from '../../../components/ui';
 import { usePaginatedQuery } from '../../../hooks/usePaginatedQuery';
@@ -14,6 +15,13 @@ import { openTabSection } from '../../../navigation/navigationRef';
 import { generatedApi } from '../../../services/generated/endpoints';
 import { formatDate } from '../../../utils/formatting';
 import { AnswerReview } from './AnswerReview';
+
+const SKELETON = (
+    <SkeletonGroup>
+        <SkeletonCard blockHeights={[36, 36, 60]} />
+        <SkeletonCard blockHeights={[36, 36, 60]} />
+    </SkeletonGroup>
+);
 
 function MissedQuestionCard({ question }) {
     const { t } = useTranslation();
@@ -40,7 +48,7 @@ export function MissedQuestionsScreen() {
                 query={query}
                 layout="separate"
                 renderItem={renderQuestion}
-                skeleton={<SkeletonRows rowCount={4} lineCount={4} />}
+                skeleton={SKELETON}
                 empty={
                     <StatePlaceholder
                         expression="happy"

@@ -7,9 +7,13 @@ import { SyncBanner } from '../../../components/me/SyncBanner';
 import {
     AppText,
     Card,
+    CharacterView,
     GroupedCell,
     ScreenLayout,
     SectionHeader,
+    SkeletonCard,
+    SkeletonGroup,
+    SkeletonMetrics,
     useBottomInset,
     VStack,
 } from '../../../components/ui';
@@ -20,6 +24,13 @@ import { getMonth } from '../../../utils/calendarMonth';
 import { MonthGrid } from './MonthGrid';
 import { MoodCounts } from './MoodCounts';
 import { TimelineRow } from './TimelineRow';
+
+const SKELETON = (
+    <SkeletonGroup>
+        <SkeletonCard blockHeights={[320]} />
+        <SkeletonMetrics metricCount={6} />
+    </SkeletonGroup>
+);
 
 /** A month's moods and its timeline. The optional route parameter `month` is the first one shown. */
 export function MoodCalendarScreen({ navigation, route }) {
@@ -56,9 +67,12 @@ export function MoodCalendarScreen({ navigation, route }) {
                     <SectionHeader title={t('calendar.timeline', { count: entryPages.length })} />
                 </>
             ) : (
-                <AppText color="foregroundSecondary" align="center">
-                    {t('calendar.empty')}
-                </AppText>
+                <VStack gap="md" align="center">
+                    <CharacterView size={96} expression="sleepy" />
+                    <AppText color="foregroundSecondary" align="center">
+                        {t('calendar.empty')}
+                    </AppText>
+                </VStack>
             )}
         </VStack>
     );
@@ -76,7 +90,7 @@ export function MoodCalendarScreen({ navigation, route }) {
             actionLabel={t('feed.write')}
             onAction={() => navigation.navigate('EntryEditor')}
         >
-            <JournalGate>
+            <JournalGate skeleton={SKELETON}>
                 <FlatList
                     data={entryPages}
                     renderItem={renderRow}

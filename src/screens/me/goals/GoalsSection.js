@@ -9,6 +9,10 @@ import {
     ListSection,
     ScrollBody,
     SectionHeader,
+    SkeletonCard,
+    SkeletonGroup,
+    SkeletonList,
+    SkeletonSection,
     StatePlaceholder,
     VStack,
 } from '../../../components/ui';
@@ -19,6 +23,17 @@ import { isGoalDone } from '../../../utils/goals';
 import { DailyGoals } from './DailyGoals';
 import { GoalRow } from './GoalRow';
 import { ProjectCard } from './ProjectCard';
+
+const SKELETON = (
+    <SkeletonGroup>
+        <SkeletonSection>
+            <SkeletonList rowCount={4} lineCount={1} />
+        </SkeletonSection>
+        <SkeletonSection>
+            <SkeletonCard blockHeights={[8, 36, 44]} />
+        </SkeletonSection>
+    </SkeletonGroup>
+);
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -56,7 +71,7 @@ export function GoalsSection() {
     const completedProjects = projects.filter(isGoalDone).reverse();
     const openEditor = () => navigation.navigate('ProjectEditor');
     return (
-        <JournalGate>
+        <JournalGate skeleton={SKELETON}>
             <ScrollBody onRefresh={journal.syncRecords}>
                 <SyncBanner />
                 <DailyGoals today={today} />

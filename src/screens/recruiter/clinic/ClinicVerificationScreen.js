@@ -6,6 +6,7 @@ import {
     DiscardGuard,
     FormField,
     FormLoader,
+    FormSection,
     ScreenLayout,
 } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -16,7 +17,6 @@ import {
     useSubmitClinicMutation,
 } from '../../../services/generated/endpoints';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
-import { FormSection } from '../FormSection';
 import { CertificateField } from './CertificateField';
 import { buildContactValues, ContactFields } from './ContactFields';
 

@@ -1,9 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RegionField } from '../../../components/regions/RegionField';
-import { FormField } from '../../../components/ui';
+import { FormField, FormSection } from '../../../components/ui';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
-import { FormSection } from '../FormSection';
 import { PositionField } from './PositionField';
 
 /** @returns {import('../../../services/generated/types').ClinicContactRequest} */

@@ -10,8 +10,21 @@ import {
     ListRow,
     ListSection,
     QueryContent,
+    Skeleton,
+    SkeletonSections,
     VStack,
 } from '../../../components/ui';
+
+const SKELETON = (
+    <SkeletonSections rowCounts={[3]}>
+        <Card gap="md" align="center">
+            <Skeleton width={112} height={112} radius={56} />
+            <Skeleton width="70%" height={20} />
+            <Skeleton width="90%" />
+            <Skeleton height={52} />
+        </Card>
+    </SkeletonSections>
+);
 
 const APPEARANCES_BY_STATUS = {
     unsubmitted: { expression: 'idle', tool: 'chart', buttonVariant: 'filled' },
@@ -79,7 +92,7 @@ function VerificationSteps() {
 /** The clinic's verification status, the next action and the submitted details. */
 export function VerificationStatus({ clinicQuery }) {
     return (
-        <QueryContent query={clinicQuery}>
+        <QueryContent query={clinicQuery} skeleton={SKELETON}>
             {({ clinic }) => (
                 <>
                     <StatusCard clinic={clinic} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/app/ButtonRow';
 import { PostingDescription } from '../../../components/career/PostingDescription';
 import { PostingFacts } from '../../../components/career/PostingFacts';
-import { PostingHeadline } from '../../../components/career/PostingHeadline';
+import { PostingHeadline, PostingSkeleton } from '../../../components/career/PostingHeadline';
 import {
     ActionButton,
     getVisibleData,
@@ -131,7 +131,7 @@ export function ClinicPostingScreen({ route }) {
             onRefresh={postingQuery.refetch}
         >
             {posting && <PostingHeadline posting={posting} isVerified />}
-            <QueryContent query={postingQuery}>
+            <QueryContent query={postingQuery} skeleton={<PostingSkeleton />}>
                 {() => <PostingBody posting={posting} />}
             </QueryContent>
         </ScreenLayout>

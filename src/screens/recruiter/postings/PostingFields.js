@@ -1,14 +1,19 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SkillsField } from '../../../components/skills/SkillsField';
-import { ChipField, DateTimeField, FormField, InlineBanner } from '../../../components/ui';
+import {
+    ChipField,
+    DateTimeField,
+    FormField,
+    FormSection,
+    InlineBanner,
+} from '../../../components/ui';
 import { useEnumOptions } from '../../../hooks/useEnumOptions';
 import { useKstToday } from '../../../hooks/useKstToday';
 import { useSkills } from '../../../hooks/useSkills';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
 import { parseAmount } from '../../../utils/numberFields';
 import { formatPay } from '../../../utils/postingFormatting';
-import { FormSection } from '../FormSection';
 import { findDiscriminatoryPhrases } from './discriminatoryWording';
 
 const EXPERIENCE_YEAR_OPTIONS = [0, 1, 2, 3, 5, 7, 10];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PostingDescription } from '../../../components/career/PostingDescription';
 import { PostingFacts } from '../../../components/career/PostingFacts';
-import { PostingHeadline } from '../../../components/career/PostingHeadline';
+import { PostingHeadline, PostingSkeleton } from '../../../components/career/PostingHeadline';
 import {
     ActionButton,
     getVisibleData,
@@ -30,7 +30,7 @@ export function SharedPostingScreen({ navigation, route }) {
             onRefresh={postingQuery.refetch}
         >
             {posting && <PostingHeadline posting={posting} isVerified={posting.isClinicVerified} />}
-            <QueryContent query={postingQuery}>
+            <QueryContent query={postingQuery} skeleton={<PostingSkeleton />}>
                 {({ isOwn }) => (
                     <>
                         <InlineBanner

@@ -3,7 +3,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, FormInput, QueryContent, ScreenLayout } from '../../../../components/ui';
+import {
+    ActionButton,
+    FormInput,
+    QueryContent,
+    ScreenLayout,
+    SkeletonForm,
+} from '../../../../components/ui';
 import { useGetResumeQuery } from '../../../../services/generated/endpoints';
 import { editField, isWithinPath, readValue } from '../../../../utils/resumeDraft';
 import {
@@ -40,7 +46,9 @@ export function DraftForm({ itemPaths, children, ...layoutProps }) {
             {...layoutProps}
         >
             <ScrollRequestContext value={scrollRequest}>
-                <QueryContent query={resumeQuery}>{() => children}</QueryContent>
+                <QueryContent query={resumeQuery} skeleton={<SkeletonForm />}>
+                    {() => children}
+                </QueryContent>
             </ScrollRequestContext>
         </ScreenLayout>
     );

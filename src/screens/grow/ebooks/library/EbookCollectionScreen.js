@@ -1,16 +1,23 @@
 // Every published book of one collection, in the admin's order.
 import { useTranslation } from 'react-i18next';
-import { EBOOK_ROWS_SKELETON, renderEbookRow } from '../../../../components/ebooks/EbookRow';
+import { EbookRowsSkeleton, renderEbookRow } from '../../../../components/ebooks/EbookRow';
 import {
     AppText,
     getVisibleData,
     QueryList,
     ScreenLayout,
+    SkeletonHeading,
     StatePlaceholder,
     VStack,
 } from '../../../../components/ui';
 import { isOfflineError } from '../../../../services/apiError';
 import { useGetEbookCollectionQuery } from '../../../../services/generated/endpoints';
+
+const SKELETON = (
+    <EbookRowsSkeleton>
+        <SkeletonHeading />
+    </EbookRowsSkeleton>
+);
 
 export function EbookCollectionScreen({ navigation, route }) {
     const { t } = useTranslation('ebooks');
@@ -39,7 +46,7 @@ export function EbookCollectionScreen({ navigation, route }) {
                 items={collection?.ebooks}
                 renderItem={renderEbookRow}
                 header={header}
-                skeleton={EBOOK_ROWS_SKELETON}
+                skeleton={SKELETON}
                 empty={
                     <StatePlaceholder
                         title={t('collection.empty')}

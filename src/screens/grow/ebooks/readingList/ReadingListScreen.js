@@ -1,12 +1,14 @@
 // "My shelf": the saved books by status, under this year's totals.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EBOOK_ROWS_SKELETON } from '../../../../components/ebooks/EbookRow';
+import { EbookRowsSkeleton } from '../../../../components/ebooks/EbookRow';
 import {
     ChipGroup,
     MetricStrip,
     QueryList,
     ScreenLayout,
+    Skeleton,
+    SkeletonMetrics,
     StatePlaceholder,
 } from '../../../../components/ui';
 import { useEnumOptions } from '../../../../hooks/useEnumOptions';
@@ -15,6 +17,13 @@ import { openTabSection } from '../../../../navigation/navigationRef';
 import { getKstDate } from '../../../../utils/kstDate';
 import { ReadingListRow } from './ReadingListRow';
 import { useReadingList } from './useReadingList';
+
+const SKELETON = (
+    <EbookRowsSkeleton>
+        <SkeletonMetrics metricCount={3} />
+        <Skeleton width="88%" height={30} />
+    </EbookRowsSkeleton>
+);
 
 const renderEntry = ({ item }) => <ReadingListRow entry={item} />;
 const getEbookId = entry => entry.ebook.id;
@@ -54,7 +63,7 @@ export function ReadingListScreen() {
                 items={entries?.filter(entry => !status || entry.status === status)}
                 renderItem={renderEntry}
                 keyExtractor={getEbookId}
-                skeleton={EBOOK_ROWS_SKELETON}
+                skeleton={SKELETON}
                 header={
                     hasEntries && (
                         <>

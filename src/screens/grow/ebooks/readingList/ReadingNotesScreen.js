@@ -10,7 +10,8 @@ import {
     HStack,
     QueryList,
     ScreenLayout,
-    SkeletonRows,
+    SkeletonCard,
+    SkeletonGroup,
     StatePlaceholder,
     Touchable,
     VStack,
@@ -19,6 +20,13 @@ import { useListReadingNotesQuery } from '../../../../services/generated/endpoin
 import { formatDate } from '../../../../utils/formatting';
 import { getKstDate } from '../../../../utils/kstDate';
 import { useReadingList } from './useReadingList';
+
+const SKELETON = (
+    <SkeletonGroup>
+        <SkeletonCard blockHeights={[13]} />
+        <SkeletonCard blockHeights={[13]} />
+    </SkeletonGroup>
+);
 
 function NoteCard({ note, onPress }) {
     const { t } = useTranslation('ebooks');
@@ -59,7 +67,7 @@ export function ReadingNotesScreen({ navigation, route }) {
                 layout="separate"
                 hasFloatingButton
                 renderItem={({ item }) => <NoteCard note={item} onPress={() => openEditor(item)} />}
-                skeleton={<SkeletonRows rowCount={3} lineCount={3} />}
+                skeleton={SKELETON}
                 header={
                     entry && (
                         <EbookRowLayout ebook={entry.ebook} coverWidth={48}>

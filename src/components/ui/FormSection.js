@@ -1,5 +1,8 @@
-import { Card, SectionHeader, VStack } from '../../components/ui';
+import { Card } from './Card';
+import { SectionHeader } from './SectionHeader';
+import { VStack } from './Stack';
 
+/** Groups related form fields in one card. */
 export function FormSection({ title, children }) {
     return (
         <VStack gap="sm">
