@@ -27,7 +27,7 @@ test('offers no text field for the wording of an answered question', async () =>
 test('saves a corrected key through a button that announces the rescoring', async () => {
     await renderAnsweredQuestion();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Option 4' }));
+    await userEvent.press(screen.getByRole('radio', { name: 'Gracey 13/14' }));
     await userEvent.press(screen.getByRole('button', { name: 'Save and rescore' }));
 
     await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
