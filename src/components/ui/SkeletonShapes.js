@@ -66,7 +66,7 @@ export function SkeletonCard({ hasLeading = false, blockHeights }) {
 export function SkeletonMetrics({ metricCount }) {
     return (
         <Card isPadded={false}>
-            <HStack style={{ height: 66 }}>
+            <HStack style={ROW_STYLE}>
                 {listIndexes(metricCount).map(index => (
                     <VStack key={index} gap="sm" align="center" isFlexible>
                         <Skeleton width={20} height={18} radius={radii.tag} />
@@ -108,6 +108,16 @@ export function SkeletonSections({ rowCounts = [3, 2, 1], children }) {
                     <SkeletonList rowCount={rowCount} />
                 </SkeletonSection>
             ))}
+        </SkeletonGroup>
+    );
+}
+
+/** The whole skeleton of a list of separate cards. It accepts the props of SkeletonCard. */
+export function SkeletonCards(cardProps) {
+    return (
+        <SkeletonGroup>
+            <SkeletonCard {...cardProps} />
+            <SkeletonCard {...cardProps} />
         </SkeletonGroup>
     );
 }

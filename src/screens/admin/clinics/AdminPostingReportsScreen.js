@@ -4,7 +4,7 @@ import {
     ConfirmSheet,
     QueryList,
     ScreenLayout,
-    SkeletonRows,
+    SkeletonCards,
     StatePlaceholder,
 } from '../../../components/ui';
 import { usePaginatedQuery } from '../../../hooks/usePaginatedQuery';
@@ -42,7 +42,7 @@ export function AdminPostingReportsScreen() {
                 query={reportsQuery}
                 renderItem={renderReport}
                 layout="separate"
-                skeleton={<SkeletonRows rowCount={3} lineCount={4} />}
+                skeleton={<SkeletonCards blockHeights={[140, 44]} />}
                 empty={
                     <StatePlaceholder
                         title={t('reports.empty.title')}

@@ -93,7 +93,6 @@ function FeeItemForm({ title, procedure, item }) {
                 </ListSection>
             ) : (
                 <FormSection title={t('item.procedure')}>
-                    {' '}
                     <FormField
                         {...bindField('code')}
                         placeholder={t('item.codeExample')}

@@ -4,6 +4,7 @@ import {
     QueryList,
     ScreenLayout,
     SectionTabs,
+    SkeletonCards,
     SkeletonRows,
     StatePlaceholder,
 } from '../../../components/ui';
@@ -22,7 +23,7 @@ const SECTIONS = {
     queue: {
         endpoint: endpoints.listReportedContent,
         renderItem: ({ item }) => <ReportedContentCard key={item.id} content={item} />,
-        skeleton: <SkeletonRows rowCount={3} lineCount={4} />,
+        skeleton: <SkeletonCards hasLeading blockHeights={[120, 44]} />,
         layout: 'separate',
     },
     suspended: {

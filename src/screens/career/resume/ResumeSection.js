@@ -1,6 +1,6 @@
 // Career › Résumé: whether the user can apply, what is missing, and the ways to fill it in.
 import { useTranslation } from 'react-i18next';
-import { QueryContent, ScrollBody, SkeletonRows } from '../../../components/ui';
+import { QueryContent, ScrollBody, SkeletonCard, SkeletonSections } from '../../../components/ui';
 import { useGetResumeQuery } from '../../../services/generated/endpoints';
 import { isEmptyDraft } from '../../../utils/resumeDraft';
 import { FillSection } from './fill/FillSection';
@@ -11,10 +11,9 @@ import { ResumeStatusCard } from './overview/ResumeStatusCard';
 import { useResumeDraft } from './useResumeDraft';
 
 const SKELETON = (
-    <>
-        <SkeletonRows rowCount={1} lineCount={4} hasLeading />
-        <SkeletonRows />
-    </>
+    <SkeletonSections>
+        <SkeletonCard hasLeading blockHeights={[8, 44]} />
+    </SkeletonSections>
 );
 
 function ResumeOverview({ savedResume }) {

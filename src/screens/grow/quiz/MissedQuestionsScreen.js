@@ -6,8 +6,7 @@ import {
     HStack,
     QueryList,
     ScreenLayout,
-    SkeletonCard,
-    SkeletonGroup,
+    SkeletonCards,
     StatePlaceholder,
 } from '../../../components/ui';
 import { usePaginatedQuery } from '../../../hooks/usePaginatedQuery';
@@ -15,13 +14,6 @@ import { openTabSection } from '../../../navigation/navigationRef';
 import { generatedApi } from '../../../services/generated/endpoints';
 import { formatDate } from '../../../utils/formatting';
 import { AnswerReview } from './AnswerReview';
-
-const SKELETON = (
-    <SkeletonGroup>
-        <SkeletonCard blockHeights={[36, 36, 60]} />
-        <SkeletonCard blockHeights={[36, 36, 60]} />
-    </SkeletonGroup>
-);
 
 function MissedQuestionCard({ question }) {
     const { t } = useTranslation();
@@ -48,7 +40,7 @@ export function MissedQuestionsScreen() {
                 query={query}
                 layout="separate"
                 renderItem={renderQuestion}
-                skeleton={SKELETON}
+                skeleton={<SkeletonCards blockHeights={[36, 36, 60]} />}
                 empty={
                     <StatePlaceholder
                         expression="happy"

@@ -12,7 +12,8 @@ import {
     QueryContent,
     ScreenLayout,
     SectionHeader,
-    SkeletonRows,
+    SkeletonCard,
+    SkeletonSections,
     VStack,
 } from '../../../components/ui';
 import { useAdapters } from '../../../hooks/useAdapters';
@@ -21,10 +22,9 @@ import { ApplicantSummary } from './ApplicantSummary';
 import { StatusSheet } from './StatusSheet';
 
 const SKELETON = (
-    <>
-        <SkeletonRows rowCount={1} lineCount={3} hasLeading />
-        <SkeletonRows />
-    </>
+    <SkeletonSections>
+        <SkeletonCard hasLeading blockHeights={[56]} />
+    </SkeletonSections>
 );
 
 /** @param {{applicant: import('../../../services/generated/types').ApplicantDetail}} props */

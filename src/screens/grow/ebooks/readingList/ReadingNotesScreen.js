@@ -10,8 +10,7 @@ import {
     HStack,
     QueryList,
     ScreenLayout,
-    SkeletonCard,
-    SkeletonGroup,
+    SkeletonCards,
     StatePlaceholder,
     Touchable,
     VStack,
@@ -20,13 +19,6 @@ import { useListReadingNotesQuery } from '../../../../services/generated/endpoin
 import { formatDate } from '../../../../utils/formatting';
 import { getKstDate } from '../../../../utils/kstDate';
 import { useReadingList } from './useReadingList';
-
-const SKELETON = (
-    <SkeletonGroup>
-        <SkeletonCard blockHeights={[13]} />
-        <SkeletonCard blockHeights={[13]} />
-    </SkeletonGroup>
-);
 
 function NoteCard({ note, onPress }) {
     const { t } = useTranslation('ebooks');
@@ -67,7 +59,7 @@ export function ReadingNotesScreen({ navigation, route }) {
                 layout="separate"
                 hasFloatingButton
                 renderItem={({ item }) => <NoteCard note={item} onPress={() => openEditor(item)} />}
-                skeleton={SKELETON}
+                skeleton={<SkeletonCards blockHeights={[13]} />}
                 header={
                     entry && (
                         <EbookRowLayout ebook={entry.ebook} coverWidth={48}>
