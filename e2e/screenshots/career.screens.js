@@ -1,26 +1,21 @@
+const { openFirstItem, pressLabel } = require('./actions');
 const { defineScreen, EMPTY_PAGE } = require('./defineScreen');
-
-async function fetchFirstItem(account, path) {
-    return (await account.callApi('GET', path)).items[0];
-}
 
 defineScreen('career-jobs', {
     requestPath: /^\/postings$/,
     emptyResponse: EMPTY_PAGE,
     states: {
         'no-results': ({ app }) => app.fillField(app.t('career:jobs.search'), 'astronaut'),
-        'region-sheet': ({ app }) => app.pressControl(app.t('career:filters.region')),
-        'job-type-sheet': ({ app }) => app.pressControl(app.t('career:filters.jobType')),
-        'benefits-sheet': ({ app }) => app.pressControl(app.t('career:filters.benefits')),
+        'region-sheet': pressLabel('career:filters.region'),
+        'job-type-sheet': pressLabel('career:filters.jobType'),
+        'benefits-sheet': pressLabel('career:filters.benefits'),
     },
 });
 
 defineScreen('career-job-detail', {
-    async open({ app, account }) {
-        const posting = await fetchFirstItem(account, '/postings?jobType=temp');
-        await app.openScreen('JobDetail', { postingId: posting.id });
-    },
+    open: openFirstItem('JobDetail', 'postingId', '/postings?jobType=temp'),
     requestPath: /^\/postings\/.+/,
+    submit: pressLabel('career:apply.button.available'),
     states: {
         scrolled: ({ app }) =>
             app.getControl(app.t('career:detail.report')).scrollIntoViewIfNeeded(),
@@ -44,11 +39,9 @@ defineScreen('career-applications', {
 });
 
 defineScreen('career-application-detail', {
-    async open({ app, account }) {
-        const application = await fetchFirstItem(account, '/applications');
-        await app.openScreen('ApplicationDetail', { applicationId: application.id });
-    },
+    open: openFirstItem('ApplicationDetail', 'applicationId', '/applications'),
     requestPath: /^\/applications\/.+/,
+    submit: ({ app }) => app.pressControl('Accept interview'),
 });
 
 defineScreen('career-saved', {
@@ -87,9 +80,6 @@ defineScreen('career-map', {
 });
 
 defineScreen('career-sent-resume', {
-    async open({ app, account }) {
-        const application = await fetchFirstItem(account, '/applications');
-        await app.openScreen('SentResume', { applicationId: application.id });
-    },
+    open: openFirstItem('SentResume', 'applicationId', '/applications'),
     requestPath: /^\/applications\/.+/,
 });

@@ -53,6 +53,20 @@ function interceptRequests(page, pathPattern, handleRoute) {
     return page.route(url => pathPattern.test(url.pathname.replace(/^\/api/, '')), handleRoute);
 }
 
+/** Shortens the first page, so that the list's footer is in view, and never answers the second. */
+async function withholdSecondPage(route) {
+    if (!new URL(route.request().url()).searchParams.has('cursor')) {
+        const { items } = await (await route.fetch()).json();
+        await route.fulfill({ json: { items: items.slice(0, 2), nextCursor: 'second-page' } });
+    }
+}
+
+async function withholdMutations(route) {
+    if (route.request().method() === 'GET') {
+        await route.fallback();
+    }
+}
+
 function buildRequestStates({ requestPath, emptyResponse }) {
     if (!requestPath) {
         return {};
@@ -79,6 +93,19 @@ function buildRequestStates({ requestPath, emptyResponse }) {
         ...(emptyResponse && {
             empty: { arrange: respondWith(route => route.fulfill({ json: emptyResponse })) },
         }),
+        ...(emptyResponse === EMPTY_PAGE && {
+            'next-page': { arrange: respondWith(withholdSecondPage), allowsPending: true },
+        }),
+    };
+}
+
+function buildSubmittingState(submit) {
+    return {
+        async act(context) {
+            await interceptRequests(context.app.page, /./, withholdMutations);
+            await submit(context);
+        },
+        allowsPending: true,
     };
 }
 
@@ -88,16 +115,22 @@ function buildRequestStates({ requestPath, emptyResponse }) {
  * account: a test login, null for signed out, or accounts => account.
  * open: reaches the screen, which is then captured as the state `main`.
  * requestPath: matches the screen's API path, and adds the states loading, error and offline.
- * emptyResponse: a body for requestPath that adds the state empty.
+ * emptyResponse: a body for requestPath that adds the state empty. EMPTY_PAGE also adds next-page.
+ * submit: starts the main action, and adds the state submitting. No request reaches the server.
  * states: more states by name. Each is a function that acts on the open screen, or an object with
  *   any of account, controls, arrange (runs before launch), act and allowsPending.
  * Every callback receives {app, account, accounts}.
  */
 function defineScreen(
     name,
-    { account: screenAccount = 'seeker', open, states, ...requestOptions },
+    { account: screenAccount = 'seeker', open, submit, states, ...requestOptions },
 ) {
-    const allStates = { main: {}, ...buildRequestStates(requestOptions), ...states };
+    const allStates = {
+        main: {},
+        ...buildRequestStates(requestOptions),
+        ...(submit && { submitting: buildSubmittingState(submit) }),
+        ...states,
+    };
     for (const [stateName, definition] of Object.entries(allStates)) {
         const state = typeof definition === 'function' ? { act: definition } : definition;
         const { account: login = screenAccount, controls, arrange, act, allowsPending } = state;

@@ -1,3 +1,4 @@
+const { pressLabel, runInOrder, scrollToText } = require('./actions');
 const { defineScreen, EMPTY_PAGE, interceptRequests } = require('./defineScreen');
 
 // The seeker is reading the first book, has finished the second and has not saved the third.
@@ -11,25 +12,6 @@ const openWithEbook =
         const [ebook] = (await account.callApi('GET', `/ebooks?search=${search}`)).items;
         await app.openScreen(screenName, { ebookId: ebook.id });
     };
-const pressLabel =
-    (key, role) =>
-    ({ app }) =>
-        app.pressControl(app.t(key), role);
-
-/** Scrolls only the nearest scroll view; scrollIntoView would also move the app's root. */
-function scrollToTop(element) {
-    let scrollView = element;
-    while (getComputedStyle(scrollView).overflowY !== 'auto') {
-        scrollView = scrollView.parentElement;
-    }
-    const offset = element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top;
-    scrollView.scrollTop += offset - 24;
-}
-
-const scrollToText =
-    key =>
-    ({ app }) =>
-        app.getText(app.t(key)).last().evaluate(scrollToTop);
 
 /** Changes the fields of every book on the reading list that the app receives. */
 const overrideSavedEbooks =
@@ -118,6 +100,10 @@ defineScreen('ebooks-notes', {
 
 defineScreen('ebooks-note-editor', {
     open: openWithEbook('ReadingNoteEditor', READING_SEARCH),
+    submit: runInOrder(
+        ({ app }) => app.fillField('Note', 'Try it on Monday'),
+        pressLabel('actions.save'),
+    ),
     states: { invalid: pressLabel('actions.save') },
 });
 
@@ -148,6 +134,7 @@ defineScreen('admin-ebook-editor', {
     account: 'admin',
     open: openWithEbook('AdminEbookEditor', 'prosthodontics'),
     requestPath: /^\/admin\/ebooks\/.+/,
+    submit: pressLabel('actions.save'),
     states: {
         classification: scrollToText('admin:editor.classification'),
         'skills-sheet': ({ app }) => app.pressControl(/^Skills it teaches/),
@@ -174,5 +161,6 @@ defineScreen('admin-ebook-collection', {
         await app.openScreen('AdminEbookCuration');
         await app.getText(collections[0].title).click();
     },
+    submit: pressLabel('actions.save'),
     states: { 'delete-sheet': pressLabel('actions.delete') },
 });

@@ -46,6 +46,7 @@ defineScreen('grow-quiz', {
     open: ({ app }) => app.openSection('Grow', 'quiz'),
     requestPath: /^\/quizzes\/today$/,
     emptyResponse: { date: '2099-01-01', quiz: null },
+    submit: checkOption(0),
     states: {
         selected: ({ app }) => app.pressControl(/./, 'radio'),
         correct: { account: createLearner(2), act: checkOption(3) },

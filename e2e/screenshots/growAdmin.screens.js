@@ -1,4 +1,5 @@
 const { buildFeeFile } = require('../support/grow');
+const { pressLabel } = require('./actions');
 const { defineScreen, EMPTY_PAGE, interceptRequests } = require('./defineScreen');
 
 const SCALING = { procedureCode: 'U2233' };
@@ -13,11 +14,6 @@ function defineAdminScreen(name, routeName, { getParams, ...options } = {}) {
         ...options,
     });
 }
-
-const pressButton =
-    key =>
-    ({ app }) =>
-        app.pressControl(app.t(key));
 
 const pickFeeFile =
     file =>
@@ -35,11 +31,11 @@ const overrideSchedule =
 defineAdminScreen('questions', 'AdminQuestions', {
     requestPath: /^\/admin\/questions$/,
     emptyResponse: EMPTY_PAGE,
-    states: { 'topic-sheet': pressButton('quiz:editor.topic') },
+    states: { 'topic-sheet': pressLabel('quiz:editor.topic') },
 });
 
 defineAdminScreen('question-new', 'QuestionEditor', {
-    states: { invalid: pressButton('actions.save') },
+    states: { invalid: pressLabel('actions.save') },
 });
 
 defineAdminScreen('question-frozen', 'QuestionEditor', {
@@ -48,6 +44,7 @@ defineAdminScreen('question-frozen', 'QuestionEditor', {
         return { questionId: items.find(({ answerCount }) => answerCount > 0).id };
     },
     requestPath: /^\/admin\/questions\/.+/,
+    submit: pressLabel('actions.save'),
     states: {
         rescore: ({ app }) => app.page.getByRole('radio', { checked: false }).first().click(),
     },
@@ -64,9 +61,11 @@ defineAdminScreen('quiz-day', 'QuizDayEditor', {
     getParams: async admin => ({
         date: (await admin.callApi('GET', '/admin/quiz-schedule')).days[1].date,
     }),
+    requestPath: SCHEDULE_PATH,
+    submit: ({ app }) => app.pressControl('Schedule quiz'),
     states: {
-        bank: ({ app }) => app.pressControl(app.t('quiz:bank.title'), 'tab'),
-        'delete-sheet': pressButton('actions.delete'),
+        bank: pressLabel('quiz:bank.title', 'tab'),
+        'delete-sheet': pressLabel('actions.delete'),
         locked: {
             arrange: overrideSchedule(({ days }) => ({ days: [{ ...days[1], isLocked: true }] })),
         },
@@ -83,18 +82,25 @@ defineAdminScreen('fee-procedure', 'AdminFeeProcedure', {
     requestPath: SCALING_PATH,
 });
 
-defineAdminScreen('fee-procedure-editor', 'FeeProcedureEditor', { getParams: () => SCALING });
+defineAdminScreen('fee-procedure-editor', 'FeeProcedureEditor', {
+    getParams: () => SCALING,
+    requestPath: SCALING_PATH,
+    submit: pressLabel('actions.save'),
+});
 
-defineAdminScreen('fee-new', 'FeeItemEditor', { states: { invalid: pressButton('actions.save') } });
+defineAdminScreen('fee-new', 'FeeItemEditor', { states: { invalid: pressLabel('actions.save') } });
 
 defineAdminScreen('fee-editor', 'FeeItemEditor', {
     async getParams(admin) {
         const { items } = await admin.callApi('GET', '/admin/fee-procedures/U2233');
         return { ...SCALING, itemId: items[0].id };
     },
+    requestPath: SCALING_PATH,
+    submit: pressLabel('actions.save'),
 });
 
 defineAdminScreen('fee-import', 'FeeImport', {
+    submit: pickFeeFile(buildFeeFile('AA100,초진진찰료,의원,17000,2027.1.1')),
     states: {
         preview: pickFeeFile(
             buildFeeFile(
@@ -124,12 +130,14 @@ defineAdminScreen('policies', 'AdminPolicies', {
 });
 
 defineAdminScreen('policy-new', 'PolicyEditor', {
-    states: { invalid: pressButton('policies:editor.publish') },
+    states: { invalid: pressLabel('policies:editor.publish') },
 });
 
 defineAdminScreen('policy-editor', 'PolicyEditor', {
     getParams: async admin => ({
         noteId: (await admin.callApi('GET', '/admin/policy-notes')).items[7].id,
     }),
-    states: { 'preview-sheet': pressButton('actions.preview') },
+    requestPath: /^\/admin\/policy-notes\/.+/,
+    submit: pressLabel('actions.save'),
+    states: { 'preview-sheet': pressLabel('actions.preview') },
 });

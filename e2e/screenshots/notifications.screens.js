@@ -21,6 +21,7 @@ defineScreen('notifications-settings', {
 defineScreen('notifications-email', {
     account: accounts => accounts.createUser(),
     open: ({ app }) => app.openScreen('EmailConfirmation'),
+    submit: ({ app }) => submitAddress(app, 'chaewon@example.com'),
     states: {
         invalid: ({ app }) => submitAddress(app, 'chaewon@'),
         // Codes to one address are rate-limited.

@@ -3,27 +3,8 @@ const {
     createRecruiter,
     createRecruiterWithClinic,
 } = require('../support/recruiting');
+const { openFirstItem, pressLabel, runInOrder, scrollToText } = require('./actions');
 const { defineScreen, EMPTY_PAGE } = require('./defineScreen');
-
-function createPressAction(key, role) {
-    return ({ app }) => app.pressControl(app.t(key), role);
-}
-
-function createScrollAction(key) {
-    return ({ app }) =>
-        app
-            .getText(app.t(key))
-            .first()
-            .evaluate(element => element.scrollIntoView({ block: 'end' }));
-}
-
-/** Opens routeName with the id of the first item at listPath as the parameter idName. */
-function createOpenAction(routeName, idName, listPath) {
-    return async ({ app, account }) => {
-        const [item] = (await account.callApi('GET', listPath)).items;
-        await app.openScreen(routeName, { [idName]: item.id });
-    };
-}
 
 defineScreen('recruiter-verification', {
     account: createRecruiter,
@@ -41,11 +22,12 @@ defineScreen('recruiter-verification', {
 defineScreen('recruiter-verification-form', {
     account: accounts => createRecruiterWithClinic(accounts, []),
     open: ({ app }) => app.openScreen('ClinicVerification'),
+    submit: pressLabel('recruiter:clinic.submit'),
     states: {
-        invalid: { account: createRecruiter, act: createPressAction('recruiter:clinic.submit') },
+        invalid: { account: createRecruiter, act: pressLabel('recruiter:clinic.submit') },
         'no-maps-key': {
             controls: { mapsKey: 'missing' },
-            act: createScrollAction('recruiter:pin.noMapHint'),
+            act: scrollToText('recruiter:pin.noMapHint'),
         },
     },
 });
@@ -53,7 +35,9 @@ defineScreen('recruiter-verification-form', {
 defineScreen('recruiter-clinic-contact', {
     account: 'recruiter',
     open: ({ app }) => app.openScreen('ClinicContact'),
-    states: { pin: createScrollAction('recruiter:pin.mapHint') },
+    requestPath: /^\/clinic$/,
+    submit: pressLabel('actions.save'),
+    states: { pin: scrollToText('recruiter:pin.mapHint') },
 });
 
 defineScreen('recruiter-postings', {
@@ -61,7 +45,7 @@ defineScreen('recruiter-postings', {
     requestPath: /^\/clinic\/postings$/,
     emptyResponse: EMPTY_PAGE,
     states: {
-        closed: createPressAction('career:PostingStatus.closed', 'radio'),
+        closed: pressLabel('career:PostingStatus.closed', 'radio'),
         async draft({ app }) {
             await app.pressControl(app.t('recruiter:postings.create'));
             await app.fillField(
@@ -80,24 +64,26 @@ defineScreen('recruiter-posting', {
         await app.openScreen('ClinicPosting', { postingId });
     },
     requestPath: /^\/clinic\/postings\/.+/,
-    states: { 'close-sheet': createPressAction('recruiter:closing.close.open') },
+    states: { 'close-sheet': pressLabel('recruiter:closing.close.open') },
 });
 
 defineScreen('recruiter-closed-posting', {
     account: 'recruiter',
-    open: createOpenAction('ClinicPosting', 'postingId', '/clinic/postings?status=closed'),
+    open: openFirstItem('ClinicPosting', 'postingId', '/clinic/postings?status=closed'),
     states: {
-        'notify-sheet': createPressAction('recruiter:closing.notify.open'),
-        repost: createPressAction('recruiter:postings.repost'),
+        'notify-sheet': pressLabel('recruiter:closing.notify.open'),
+        repost: pressLabel('recruiter:postings.repost'),
     },
 });
 
 defineScreen('recruiter-posting-editor', {
     account: 'recruiter',
-    open: createOpenAction('EditPosting', 'postingId', '/clinic/postings'),
+    open: openFirstItem('EditPosting', 'postingId', '/clinic/postings'),
+    requestPath: /^\/clinic\/postings\/.+/,
+    submit: pressLabel('actions.save'),
     states: {
-        details: createScrollAction('recruiter:editor.hints.closesOn'),
-        preview: createPressAction('common:actions.preview'),
+        details: scrollToText('recruiter:editor.hints.closesOn'),
+        preview: pressLabel('common:actions.preview'),
         'skills-sheet': ({ app }) =>
             app.pressControl(new RegExp(`^${app.t('recruiter:editor.fields.tags')}, `)),
         'wording-warning': ({ app }) =>
@@ -113,9 +99,10 @@ defineScreen('recruiter-applicants', {
     account: 'recruiter',
     open: ({ app }) => app.openSection('Career', 'applicants'),
     requestPath: /^\/applicants$/,
+    emptyResponse: EMPTY_PAGE,
     states: {
         empty: { account: createRecruiterWithClinic },
-        'no-results': createPressAction('recruiter:stages.withdrawn', 'radio'),
+        'no-results': pressLabel('recruiter:stages.withdrawn', 'radio'),
     },
 });
 
@@ -131,15 +118,16 @@ defineScreen('recruiter-status-sheet', {
         await app.expectText(app.t('recruiter:status.description'));
         await app.pressControl(app.t('recruiter:stages.interview'), 'radio');
     },
+    submit: ({ app }) => app.pressControl('Update invitation'),
     states: {
-        offer: createPressAction('recruiter:stages.offered', 'radio'),
-        rejection: createPressAction('recruiter:stages.rejected', 'radio'),
+        offer: pressLabel('recruiter:stages.offered', 'radio'),
+        rejection: pressLabel('recruiter:stages.rejected', 'radio'),
     },
 });
 
 defineScreen('recruiter-applicant', {
     account: 'recruiter',
-    open: createOpenAction('ApplicantDetail', 'applicationId', '/applicants?status=interview'),
+    open: openFirstItem('ApplicantDetail', 'applicationId', '/applicants?status=interview'),
     requestPath: /^\/applicants\/.+/,
 });
 
@@ -149,13 +137,13 @@ defineScreen('recruiter-withdrawn-applicant', {
         await seeker.callApi('POST', `/applications/${application.id}/withdraw`);
         return recruiter;
     },
-    open: createOpenAction('ApplicantDetail', 'applicationId', '/applicants'),
+    open: openFirstItem('ApplicantDetail', 'applicationId', '/applicants'),
 });
 
 defineScreen('recruiter-report-sheet', {
     async open(context) {
-        await createOpenAction('JobDetail', 'postingId', '/postings')(context);
-        await createPressAction('career:detail.report')(context);
+        await openFirstItem('JobDetail', 'postingId', '/postings')(context);
+        await pressLabel('career:detail.report')(context);
     },
 });
 
@@ -168,10 +156,15 @@ defineScreen('recruiter-admin-clinics', {
 
 defineScreen('recruiter-admin-clinic', {
     account: 'admin',
-    open: createOpenAction('AdminClinicReview', 'clinicId', '/admin/clinics'),
+    open: openFirstItem('AdminClinicReview', 'clinicId', '/admin/clinics'),
+    requestPath: /^\/admin\/clinics\/.+/,
+    submit: runInOrder(
+        pressLabel('recruiter:review.decisions.approved.button'),
+        pressLabel('recruiter:review.decisions.approved.confirm'),
+    ),
     states: {
-        'approve-sheet': createPressAction('recruiter:review.decisions.approved.button'),
-        'reject-sheet': createPressAction('recruiter:review.decisions.rejected.button'),
+        'approve-sheet': pressLabel('recruiter:review.decisions.approved.button'),
+        'reject-sheet': pressLabel('recruiter:review.decisions.rejected.button'),
     },
 });
 
@@ -180,5 +173,5 @@ defineScreen('recruiter-admin-reports', {
     open: ({ app }) => app.openScreen('AdminPostingReports'),
     requestPath: /^\/admin\/posting-reports$/,
     emptyResponse: EMPTY_PAGE,
-    states: { 'remove-sheet': createPressAction('recruiter:reports.uphold.button') },
+    states: { 'remove-sheet': pressLabel('recruiter:reports.uphold.button') },
 });

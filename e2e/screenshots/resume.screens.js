@@ -5,6 +5,7 @@ const {
     uploadResume,
     waitForReview,
 } = require('../support/resume');
+const { pressLabel, runInOrder } = require('./actions');
 const { defineScreen, interceptRequests } = require('./defineScreen');
 
 const RESUME_PATH = /^\/resume$/;
@@ -104,6 +105,7 @@ defineScreen('resume-review', {
 defineScreen('resume-editor', {
     open: ({ app }) => app.openScreen('ResumeEditor'),
     requestPath: RESUME_PATH,
+    submit: runInOrder(editLicence, pressLabel('actions.save')),
     states: {
         empty: { account: createUser },
         scrolled: ({ app }) => scrollTo(app, 'resume:fill.footnote'),

@@ -1,4 +1,5 @@
 const { randomUUID } = require('node:crypto');
+const { fillLabel, pressLabel, runInOrder } = require('./actions');
 const { defineScreen } = require('./defineScreen');
 
 const createUser = accounts => accounts.createUser();
@@ -6,8 +7,7 @@ const openRoute =
     routeName =>
     ({ app }) =>
         app.openScreen(routeName);
-const toggleLocation = ({ app }) =>
-    app.pressControl(app.t('onboarding:region.useLocation'), 'switch');
+const toggleLocation = pressLabel('onboarding:region.useLocation', 'switch');
 
 defineScreen('settings-home', {
     open: openRoute('Settings'),
@@ -15,7 +15,7 @@ defineScreen('settings-home', {
         scrolled: ({ app }) => app.getText(app.t('settings:accountId')).scrollIntoViewIfNeeded(),
         admin: { account: 'admin' },
         'language-sheet': ({ app }) => app.pressControl(/^Language/),
-        'sign-out-sheet': ({ app }) => app.pressControl(app.t('settings:signOut.action')),
+        'sign-out-sheet': pressLabel('settings:signOut.action'),
         'location-saved': { account: createUser, act: toggleLocation },
         'location-denied': {
             account: createUser,
@@ -27,6 +27,7 @@ defineScreen('settings-home', {
 
 defineScreen('settings-profile', {
     open: openRoute('ProfileEditor'),
+    submit: runInOrder(fillLabel('settings:profile.nickname', 'Molar'), pressLabel('actions.save')),
     states: {
         async invalid({ app }) {
             await app.fillField(app.t('settings:profile.nickname'), 'a');
@@ -59,7 +60,7 @@ defineScreen('settings-devices', {
     requestPath: /^\/users\/me\/devices$/,
     states: {
         empty: { account: createUser },
-        'sign-out-sheet': ({ app }) => app.pressControl(app.t('settings:devices.signOutOthers')),
+        'sign-out-sheet': pressLabel('settings:devices.signOutOthers'),
     },
 });
 
@@ -67,5 +68,5 @@ defineScreen('settings-credits', { open: openRoute('Credits') });
 
 defineScreen('settings-delete-account', {
     open: openRoute('DeleteAccount'),
-    states: { 'confirm-sheet': ({ app }) => app.pressControl(app.t('settings:deletion.action')) },
+    states: { 'confirm-sheet': pressLabel('settings:deletion.action') },
 });

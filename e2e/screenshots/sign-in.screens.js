@@ -1,9 +1,10 @@
 const { readFileSync } = require('node:fs');
 const { randomUUID } = require('node:crypto');
+const { pressLabel } = require('./actions');
 const { defineScreen } = require('./defineScreen');
 
 const createNewAccount = accounts => accounts.signIn(randomUUID());
-const pressKakao = ({ app }) => app.pressControl(app.t('auth:buttons.kakao'));
+const pressKakao = pressLabel('auth:buttons.kakao');
 
 defineScreen('auth-sign-in', {
     account: null,
@@ -33,7 +34,7 @@ async function openRegionStep({ app }) {
 
 defineScreen('auth-onboarding-role', {
     account: createNewAccount,
-    states: { 'exit-sheet': ({ app }) => app.pressControl(app.t('actions.close')) },
+    states: { 'exit-sheet': pressLabel('actions.close') },
 });
 
 defineScreen('auth-onboarding-region', { account: createNewAccount, open: openRegionStep });

@@ -1,22 +1,11 @@
+const { openFirstItem, pressLabel, runInOrder } = require('./actions');
 const { defineScreen, EMPTY_PAGE, interceptRequests } = require('./defineScreen');
 
 const POST_PATH = /^\/posts\/[^/]+$/;
 
-const openFirstPost =
-    (query, routeName = 'PostDetail') =>
-    async ({ app, account }) => {
-        const [post] = (await account.callApi('GET', `/posts?${query}`)).items;
-        await app.openScreen(routeName, { postId: post.id });
-    };
-
-/** Presses the buttons with the given translation keys in order. */
-const pressButtons =
-    (...keys) =>
-    async ({ app }) => {
-        for (const key of keys) {
-            await app.pressControl(app.t(key));
-        }
-    };
+const openFirstPost = (query, routeName = 'PostDetail') =>
+    openFirstItem(routeName, 'postId', `/posts?${query}`);
+const pressButtons = (...keys) => runInOrder(...keys.map(key => pressLabel(key)));
 
 /** Merges changes into the responses of pathPattern, which leaves the seeded data as it is. */
 const overrideResponse = (pathPattern, changes) => ({
@@ -34,7 +23,7 @@ defineScreen('together-board', {
     requestPath: /^\/posts$/,
     emptyResponse: EMPTY_PAGE,
     states: {
-        'my-posts': ({ app }) => app.pressControl(app.t('together:BoardFeed.mine'), 'radio'),
+        'my-posts': pressLabel('together:BoardFeed.mine', 'radio'),
         'no-results': ({ app }) => app.fillField(app.t('together:board.search'), 'astronaut'),
         'hidden-post': {
             account: 'admin',
@@ -88,7 +77,11 @@ defineScreen('together-new-post', {
     },
 });
 
-defineScreen('together-edit-post', { open: openFirstPost('feed=mine', 'EditPost') });
+defineScreen('together-edit-post', {
+    open: openFirstPost('feed=mine', 'EditPost'),
+    requestPath: POST_PATH,
+    submit: pressLabel('actions.save'),
+});
 
 defineScreen('together-blocked-users', {
     async account(accounts) {
