@@ -11,8 +11,8 @@ import { ResumeStatusCard } from './overview/ResumeStatusCard';
 import { useResumeDraft } from './useResumeDraft';
 
 const SKELETON = (
-    <SkeletonSections>
-        <SkeletonCard hasLeading blockHeights={[8, 44]} />
+    <SkeletonSections rowCounts={[5]}>
+        <SkeletonCard blockHeights={[52, 44]} />
     </SkeletonSections>
 );
 
