@@ -12,6 +12,9 @@ from hayani.core.database import run_after_commit
 from hayani.core.redis_client import REDIS_TIMEOUT_SECONDS, build_redis_key, get_redis
 from hayani.core.settings import get_settings
 
+# On Redis, Celery's priorities run from 0, the default and highest, to 9.
+LOWEST_PRIORITY = 9
+
 TaskFunction = Callable[..., Coroutine[Any, Any, None]]
 TaskFunctionT = TypeVar("TaskFunctionT", bound=TaskFunction)
 
@@ -79,6 +82,6 @@ def enqueue_after_commit(session: AsyncSession, function: TaskFunction, *argumen
     async def send_task() -> None:
         # Celery has its own connection, so this applies the circuit breaker of get_redis to it.
         await get_redis().ping()
-        await asyncio.to_thread(celery_app.send_task, get_task_name(function), args=arguments)
+        await asyncio.to_thread(celery_app.tasks[get_task_name(function)].delay, *arguments)
 
     run_after_commit(session, send_task)

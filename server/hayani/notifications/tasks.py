@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, delete, select, update
 
 from hayani.core.clock import get_current_time
 from hayani.core.database import open_transaction
-from hayani.core.task_queue import enqueue_after_commit, register_task
+from hayani.core.task_queue import LOWEST_PRIORITY, enqueue_after_commit, register_task
 from hayani.notifications.mail_rendering import render_message
 from hayani.notifications.mail_transport import is_permanent_failure, send_message
 from hayani.notifications.models import OutgoingMail
@@ -51,7 +51,8 @@ async def schedule_retry(mail: OutgoingMail) -> None:
         )
 
 
-@register_task()
+# A backlog from an unresponsive SMTP server must not delay parse jobs.
+@register_task(priority=LOWEST_PRIORITY)
 async def deliver_mail(mail_id: str) -> None:
     mail = await claim_mail(UUID(mail_id))
     if mail is None:

@@ -146,13 +146,14 @@ async def test_refused_or_accepted_mail_is_not_retried(mail_sink, reply_override
 async def test_mail_of_a_lost_worker_is_queued_again_after_its_lease(monkeypatch):
     mail = await queue_status_mail()
     await tasks.claim_mail(mail.id)
-    monkeypatch.setattr(celery_app, "send_task", send_task := Mock())
+    celery_task = celery_app.tasks[get_task_name(tasks.deliver_mail)]
+    monkeypatch.setattr(celery_task, "delay", send_task := Mock())
 
     await tasks.enqueue_due_mail()
     with advance_clock(tasks.LEASE_DURATION):
         await tasks.enqueue_due_mail()
 
-    send_task.assert_called_once_with(get_task_name(tasks.deliver_mail), args=(str(mail.id),))
+    send_task.assert_called_once_with(str(mail.id))
 
 
 async def test_expired_mail_is_deleted_unsent(received_mail):

@@ -1,4 +1,4 @@
-"""A loopback TCP proxy, with which a test cuts a connection without stopping the service."""
+"""Loopback TCP servers with which a test simulates an outage without stopping the service."""
 
 import asyncio
 from contextlib import asynccontextmanager, suppress
@@ -88,3 +88,15 @@ def run_database_proxy():
     else:
         connect_to_target = partial(asyncio.open_connection, host, port)
     return run_tcp_proxy(database_url, connect_to_target)
+
+
+@asynccontextmanager
+async def run_unresponsive_server():
+    """Yield the port of a loopback server that never replies, and its list of connections."""
+    writers = []
+    server = await asyncio.start_server(lambda _, writer: writers.append(writer), "127.0.0.1", 0)
+    try:
+        yield server.sockets[0].getsockname()[1], writers
+    finally:
+        for closeable in (*writers, server):
+            closeable.close()
