@@ -63,12 +63,16 @@ async def load_applicants(
 async def list_applicants(
     session: AsyncSession, query: ApplicantQuery, *, clinic_id: UUID
 ) -> Page[Applicant]:
-    statement = transitions.select_applications(build_access_condition(clinic_id, query.posting_id))
+    """Page the ids first, so that the sort reads no résumé snapshot."""
+    access_condition = build_access_condition(clinic_id, query.posting_id)
+    statement = select(Application.id).join(Application.posting).where(access_condition)
     if query.status:
         statement = statement.where(Application.status == query.status)
     sort_keys = [Application.created_at, Application.id]
     page = await fetch_page(session, statement, query, sort_keys=sort_keys)
-    return Page(items=await load_applicants(session, page.items), next_cursor=page.next_cursor)
+    rows = await session.scalars(transitions.select_applications(Application.id.in_(page.items)))
+    applications = sorted(rows, key=lambda application: page.items.index(application.id))
+    return Page(items=await load_applicants(session, applications), next_cursor=page.next_cursor)
 
 
 async def advance_application(

@@ -18,6 +18,8 @@ class Application(Base):
     __tablename__ = "applications"
     __table_args__ = (
         UniqueConstraint("posting_id", "user_id"),
+        # Applicants are paged and counted from this index, because snapshots make the rows wide.
+        Index(None, "posting_id", "status", postgresql_include=["created_at", "id"]),
         Index(
             "ix_applications_awaiting_reminder",
             "created_at",

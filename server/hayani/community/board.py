@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, select, true
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -14,6 +14,7 @@ from hayani.community.models import Post, PostLike, PostStatus
 from hayani.community.schemas import BoardFeed, BoardQuery, PostDetail
 from hayani.core.clock import get_current_time
 from hayani.core.errors import NotFoundError
+from hayani.core.orm import build_membership_condition
 from hayani.core.pagination import Page, fetch_page
 from hayani.core.search import build_substring_condition, split_search_terms
 from hayani.users.models import User
@@ -26,8 +27,9 @@ def build_readable_condition(viewer: User) -> ColumnElement[bool]:
     return build_visibility_condition(viewer) & ~build_block_condition(viewer.id, Post.author_id)
 
 
-def select_posts(viewer: User, *extra_columns: Any) -> Select[Any]:
-    """Select the PostSummary fields of the posts that viewer may see."""
+def select_posts(*extra_columns: Any) -> Select[Any]:
+    """Select the PostSummary fields for the parameter viewer_id."""
+    viewer_id = bindparam("viewer_id", type_=Uuid)
     summary: Bundle[Any] = Bundle(
         "post",
         Post.id,
@@ -40,14 +42,17 @@ def select_posts(viewer: User, *extra_columns: Any) -> Select[Any]:
         AUTHOR_COLUMN,
         func.left(Post.body, EXCERPT_LENGTH).label("excerpt"),
         (Post.status != PostStatus.VISIBLE).label("hidden"),
-        Post.author_id.is_not_distinct_from(viewer.id).label("is_own"),
+        Post.author_id.is_not_distinct_from(viewer_id).label("is_own"),
         exists()
-        .where(PostLike.post_id == Post.id, PostLike.user_id == viewer.id)
+        .where(PostLike.post_id == Post.id, PostLike.user_id == viewer_id)
         .label("is_liked"),
         *extra_columns,
     )
-    statement = select(summary).outerjoin_from(Post, User, User.id == Post.author_id)
-    return statement.where(build_readable_condition(viewer))
+    return select(summary).outerjoin_from(Post, User, User.id == Post.author_id)
+
+
+SUMMARIES_STATEMENT = select_posts().where(build_membership_condition(Post.id, "post_ids"))
+DETAIL_STATEMENT = select_posts(Post.body, Post.edited_at)
 
 
 def build_feed_condition(feed: BoardFeed, viewer: User) -> ColumnElement[bool]:
@@ -85,14 +90,15 @@ async def list_post_ids(session: AsyncSession, query: BoardQuery, viewer: User) 
 async def list_posts(session: AsyncSession, query: BoardQuery, viewer: User) -> Page[Any]:
     """Page the ids first, so that a sort of many candidates computes no author or excerpt."""
     page = await list_post_ids(session, query, viewer)
-    posts = await session.scalars(select_posts(viewer).where(Post.id.in_(page.items)))
+    parameters = {"viewer_id": viewer.id, "post_ids": page.items}
+    posts = await session.scalars(SUMMARIES_STATEMENT, parameters)
     items = sorted(posts, key=lambda post: page.items.index(post.id))
     return Page(items=items, next_cursor=page.next_cursor)
 
 
 async def get_post_detail(session: AsyncSession, post_id: UUID, viewer: User) -> PostDetail:
-    statement = select_posts(viewer, Post.body, Post.edited_at).where(Post.id == post_id)
-    post = await session.scalar(statement)
+    statement = DETAIL_STATEMENT.where(Post.id == post_id, build_readable_condition(viewer))
+    post = await session.scalar(statement, {"viewer_id": viewer.id})
     if post is None:
         raise NotFoundError(f"post_id={post_id} not found for the caller")
     return PostDetail.model_validate(post)

@@ -7,7 +7,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hayani.core.orm import Base, CreatedAt, OptionalUserId, OwnerId, UuidPrimaryKey
-from hayani.core.search import Searchable
+from hayani.core.search import Searchable, extract_bigrams
 
 # The row is deleted with the post.
 PostId = Annotated[UUID, mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))]
@@ -53,12 +53,13 @@ class Post(Searchable, Base):
     comment_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreatedAt]
     edited_at: Mapped[datetime | None]
+    search_bigrams: Mapped[list[str]] = mapped_column(deferred=True)
 
     def set_content(self, *, category: PostCategory, title: str, body: str) -> None:
         self.category, self.title, self.body = category, title, body
         self.set_search_text(title, body)
         # Single characters are indexed too, because Korean has one-syllable words such as 턱.
-        self.search_bigrams = [*self.search_bigrams, *sorted(set(self.search_text))]
+        self.search_bigrams = [*extract_bigrams(self.search_text), *sorted(set(self.search_text))]
 
 
 class Comment(Base):

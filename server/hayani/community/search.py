@@ -24,7 +24,8 @@ async def are_matches_frequent(session: AsyncSession, terms: list[str]) -> bool:
 
 
 def select_indexed_matches(terms: list[str]) -> CTE:
-    conditions = [
-        Post.build_term_condition(term, extract_bigrams(term) or [term]) for term in terms
-    ]
-    return select(Post.id, Post.created_at).where(*conditions).cte().prefix_with("MATERIALIZED")
+    index_keys = [key for term in terms for key in extract_bigrams(term) or [term]]
+    matches = select(Post.id, Post.created_at).where(
+        Post.search_bigrams.contains(index_keys), build_substring_condition(Post.search_text, terms)
+    )
+    return matches.cte().prefix_with("MATERIALIZED")

@@ -12,7 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 from hayani.core.errors import NotFoundError
 from hayani.core.settings import get_settings
 
-CONNECT_TIMEOUT_SECONDS = 5
+# libpq options. Without the last two, an unresponsive host blocks a connection for 15 minutes.
+CONNECTION_TIMEOUTS = {"connect_timeout": 5, "keepalives_idle": 5, "tcp_user_timeout": 10_000}
 AFTER_COMMIT_KEY = "after_commit_actions"
 
 RowT = TypeVar("RowT")
@@ -29,7 +30,7 @@ def get_engine() -> AsyncEngine:
         max_overflow=0,
         # Statement parameters hold personal data and must not reach exception messages.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_TIMEOUTS,
     )
 
 

@@ -1,13 +1,23 @@
-"""The declarative base and column types that all domains share."""
+"""The declarative base, column types and conditions that all domains share."""
 
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Double,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    any_,
+    bindparam,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, mapped_column
 
 from hayani.core.clock import get_current_time
 
@@ -46,3 +56,10 @@ class Base(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+
+def build_membership_condition(
+    column: InstrumentedAttribute[Any], parameter_name: str
+) -> ColumnElement[bool]:
+    """Match column against a list parameter. Unlike IN, the SQL is the same for every length."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(column.type)))

@@ -1,4 +1,4 @@
-"""Substring search that uses an index for two-syllable Korean words, which pg_trgm cannot."""
+"""Substring search over a column of normalised text."""
 
 import unicodedata
 from typing import Annotated, Any
@@ -16,6 +16,7 @@ def split_search_terms(text: str) -> list[str]:
 
 
 def extract_bigrams(text: str) -> list[str]:
+    """Return the keys of an index that finds two-syllable Korean words, which pg_trgm cannot."""
     return sorted({text[index : index + 2] for index in range(len(text) - 1)})
 
 
@@ -24,25 +25,18 @@ def compact_text(text: str) -> str:
     return "".join(unicodedata.normalize("NFC", text).lower().split())
 
 
-def build_substring_condition(search_text: Any, terms: list[str]) -> ColumnElement[bool]:
-    """Match the rows whose search_text column contains every term, without using an index."""
+def build_substring_condition(search_text: Any, terms: list[Any]) -> ColumnElement[bool]:
+    """Match the rows whose search_text column contains every term, a string or bind parameter."""
     return and_(true(), *(func.strpos(search_text, term) > 0 for term in terms))
 
 
 class Searchable:
-    """Model mixin. A large table also declares a GIN index on search_bigrams."""
+    """Model mixin."""
 
     search_text: Mapped[str] = mapped_column(deferred=True)
-    search_bigrams: Mapped[list[str]] = mapped_column(deferred=True)
 
     def set_search_text(self, *texts: str) -> None:
         self.search_text = " ".join(map(compact_text, texts))
-        self.search_bigrams = extract_bigrams(self.search_text)
-
-    @classmethod
-    def build_term_condition(cls, term: Any, bigrams: Any) -> ColumnElement[bool]:
-        """Match rows that contain term. Both arguments are values or bind parameters."""
-        return and_(cls.search_bigrams.contains(bigrams), func.strpos(cls.search_text, term) > 0)
 
     @classmethod
     def build_search_condition(cls, text: str) -> ColumnElement[bool]:

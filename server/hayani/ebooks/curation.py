@@ -1,6 +1,7 @@
 """The featured pick and the ordered collections."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, true
@@ -8,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.core.database import get_existing_row
+from hayani.core.orm import build_membership_condition
 from hayani.ebooks.admin_schemas import EbookCollectionRequest, EbookCuration
 from hayani.ebooks.errors import CollectionLimitError, CollectionsChangedError, EbookDeletedError
 from hayani.ebooks.models import (
@@ -22,11 +24,23 @@ from hayani.ebooks.schemas import EbookCollectionResponse
 MAX_COLLECTION_COUNT = 12
 PREVIEW_EBOOK_COUNT = 8
 
+IS_REQUESTED = build_membership_condition(EbookPick.id, "ebook_ids")
+EBOOKS_STATEMENT = select(EbookPick).where(IS_REQUESTED)
+FEATURED_EBOOK_STATEMENT = select(EbookPick).join(FeaturedEbook)
+COLLECTIONS_STATEMENT = select(EbookCollection).order_by(
+    EbookCollection.sort_index, EbookCollection.id
+)
 
-async def find_featured_ebook(
-    session: AsyncSession, condition: ColumnElement[bool]
-) -> EbookPick | None:
-    return (await session.scalars(select(EbookPick).join(FeaturedEbook).where(condition))).first()
+
+async def load_ebooks_by_id(
+    session: AsyncSession, ebook_ids: Iterable[UUID]
+) -> dict[UUID, EbookPick]:
+    ebooks = await session.scalars(EBOOKS_STATEMENT, {"ebook_ids": list(ebook_ids)})
+    return {ebook.id: ebook for ebook in ebooks}
+
+
+async def find_featured_ebook(session: AsyncSession) -> EbookPick | None:
+    return (await session.scalars(FEATURED_EBOOK_STATEMENT)).first()
 
 
 async def require_ebooks(session: AsyncSession, ebook_ids: list[UUID]) -> None:
@@ -46,8 +60,7 @@ async def set_featured_ebook(session: AsyncSession, ebook_id: UUID | None) -> No
 
 
 async def list_collections(session: AsyncSession) -> Sequence[EbookCollection]:
-    statement = select(EbookCollection).order_by(EbookCollection.sort_index, EbookCollection.id)
-    return (await session.scalars(statement)).all()
+    return (await session.scalars(COLLECTIONS_STATEMENT)).all()
 
 
 async def get_collection(session: AsyncSession, collection_id: UUID) -> EbookCollection:
@@ -62,17 +75,14 @@ async def load_collection_ebooks(
     limit: int | None = None,
 ) -> list[EbookCollectionResponse]:
     """Return each collection with its first `limit` books that match condition."""
-    member_ids = {ebook_id for collection in collections for ebook_id in collection.ebook_ids}
-    matching_ids = set(
-        await session.scalars(select(EbookPick.id).where(EbookPick.id.in_(member_ids), condition))
-    )
+    member_ids = [ebook_id for collection in collections for ebook_id in collection.ebook_ids]
+    statement = select(EbookPick.id).where(IS_REQUESTED, condition)
+    matching_ids = set(await session.scalars(statement, {"ebook_ids": member_ids}))
     id_lists = [
         [ebook_id for ebook_id in collection.ebook_ids if ebook_id in matching_ids][:limit]
         for collection in collections
     ]
-    selected_ids = {ebook_id for ebook_ids in id_lists for ebook_id in ebook_ids}
-    ebooks = await session.scalars(select(EbookPick).where(EbookPick.id.in_(selected_ids)))
-    ebooks_by_id = {ebook.id: ebook for ebook in ebooks}
+    ebooks_by_id = await load_ebooks_by_id(session, chain.from_iterable(id_lists))
     return [
         EbookCollectionResponse(
             id=collection.id,
@@ -102,7 +112,7 @@ async def get_published_collection(
 
 async def get_curation(session: AsyncSession) -> EbookCuration:
     return EbookCuration(
-        featured_ebook=await find_featured_ebook(session, true()),
+        featured_ebook=await find_featured_ebook(session),
         collections=await load_collection_ebooks(session, await list_collections(session), true()),
     )
 

@@ -10,6 +10,7 @@ from sqlalchemy import (
     Index,
     Uuid,
     func,
+    literal_column,
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -49,7 +50,10 @@ class ReadingStatus(StrEnum):
 
 class ReadingListEntry(Base):
     __tablename__ = "reading_list"
-    __table_args__ = (Index(None, "ebook_id", "rating"),)
+    __table_args__ = (
+        Index(None, "ebook_id"),
+        Index("ix_reading_list_rated", "ebook_id", "rating", postgresql_where="rating IS NOT NULL"),
+    )
 
     user_id: Mapped[OwnerId] = mapped_column(primary_key=True)
     # Without a cascade, the database refuses to delete a book that a reader has saved.
@@ -67,7 +71,7 @@ class ReadingListEntry(Base):
         return 100 if self.status == ReadingStatus.FINISHED else self.partial_progress_percent
 
 
-RATING_COUNT = func.count(ReadingListEntry.rating)
+IS_RATED = ReadingListEntry.rating.is_not(None)
 
 
 class ReadingNote(Base):
@@ -106,8 +110,13 @@ class EbookPick(Searchable, Base):
     __table_args__ = (
         Index(None, "status", "published_at", "id"),
         Index(None, "created_at", "id"),
-        Index(None, "topic"),
-        Index(None, "skills", postgresql_using="gin"),
+        # Covers the queries that choose picks and related books.
+        Index(
+            "ix_ebook_picks_published_topic",
+            "topic",
+            postgresql_include=["id", "published_at", "level", "language", "skills"],
+            postgresql_where="status = 'published'",
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -142,15 +151,15 @@ class EbookPick(Searchable, Base):
     created_at: Mapped[CreatedAt]
 
     rating_count: Mapped[int] = column_property(
-        select(RATING_COUNT)
-        .where(ReadingListEntry.ebook_id == id)
+        select(func.count())
+        .where(ReadingListEntry.ebook_id == id, IS_RATED)
         .correlate_except(ReadingListEntry)
         .scalar_subquery()
     )
     average_rating: Mapped[float | None] = column_property(
         select(func.round(func.avg(ReadingListEntry.rating), 1))
-        .where(ReadingListEntry.ebook_id == id)
-        .having(RATING_COUNT >= MIN_RATINGS_FOR_AVERAGE)
+        .where(ReadingListEntry.ebook_id == id, IS_RATED)
+        .having(func.count() >= MIN_RATINGS_FOR_AVERAGE)
         .correlate_except(ReadingListEntry)
         .scalar_subquery()
     )
@@ -168,7 +177,8 @@ class EbookPick(Searchable, Base):
         self.set_search_text(self.title, self.author, self.publisher, self.keywords, *subject_terms)
 
 
-IS_PUBLISHED = EbookPick.status == EbookStatus.PUBLISHED
+# The status is a literal, because a prepared statement cannot match a partial index otherwise.
+IS_PUBLISHED = EbookPick.status == literal_column("'published'")
 
 
 class EbookCollection(Base):

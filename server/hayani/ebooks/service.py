@@ -17,11 +17,15 @@ from hayani.users.models import User
 
 RELATED_EBOOK_COUNT = 6
 
+PUBLISHED_TOPICS_STATEMENT = select(EbookPick.topic).where(IS_PUBLISHED).distinct()
+
 
 async def get_library(session: AsyncSession, user: User) -> EbookLibrary:
-    featured_ebook = await curation.find_featured_ebook(session, IS_PUBLISHED)
+    featured_ebook = await curation.find_featured_ebook(session)
+    if featured_ebook and not featured_ebook.is_published:
+        featured_ebook = None
     excluded_ids = [featured_ebook.id] if featured_ebook else []
-    topics = set(await session.scalars(select(EbookPick.topic).where(IS_PUBLISHED).distinct()))
+    topics = set(await session.scalars(PUBLISHED_TOPICS_STATEMENT))
     return EbookLibrary(
         featured_ebook=featured_ebook,
         recommendations=await recommend_ebooks(session, user, excluded_ids=excluded_ids),

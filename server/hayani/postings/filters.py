@@ -2,17 +2,17 @@
 
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, Text, any_, bindparam, or_
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import BigInteger, ColumnElement, Text, bindparam, or_
 
-from hayani.core.search import extract_bigrams, split_search_terms
+from hayani.core.orm import build_membership_condition
+from hayani.core.search import build_substring_condition, split_search_terms
 from hayani.postings.models import Posting
 from hayani.postings.schemas import PostingQuery
 from hayani.regions.service import list_district_codes
-from hayani.skills.service import search_tag_ids
+from hayani.skills.service import build_tag_mask, search_tag_ids
 
 CONDITIONS_BY_PARAMETER = {
-    "district_codes": Posting.region == any_(bindparam("district_codes", type_=ARRAY(Text))),
+    "district_codes": build_membership_condition(Posting.region, "district_codes"),
     "job_type": Posting.job_type == bindparam("job_type"),
     "pay_type": Posting.pay_type == bindparam("pay_type"),
     "occupation": Posting.occupation == bindparam("occupation"),
@@ -41,17 +41,15 @@ def parse_filters(query: PostingQuery) -> tuple[FilterSignature, dict[str, Any]]
     signature = FilterSignature(tuple(parameters), len(terms))
     for index, term in enumerate(terms):
         parameters[f"term_{index}"] = term
-        parameters[f"term_bigrams_{index}"] = extract_bigrams(term)
-        parameters[f"term_tag_ids_{index}"] = search_tag_ids(term)
+        parameters[f"term_tag_mask_{index}"] = build_tag_mask(search_tag_ids(term))
     return signature, parameters
 
 
 def build_term_condition(index: int) -> ColumnElement[bool]:
+    tag_mask = bindparam(f"term_tag_mask_{index}", type_=BigInteger)
     return or_(
-        Posting.tags.overlap(bindparam(f"term_tag_ids_{index}")),
-        Posting.build_term_condition(
-            bindparam(f"term_{index}", type_=Text), bindparam(f"term_bigrams_{index}")
-        ),
+        Posting.tag_mask.bitwise_and(tag_mask) != 0,
+        build_substring_condition(Posting.search_text, [bindparam(f"term_{index}", type_=Text)]),
     )
 
 

@@ -34,6 +34,11 @@ class Weekday(StrEnum):
 
 
 OPEN_ROWS = text("status = 'open'")
+# With region, lat and lng, these are all that ranking reads, so that it never visits the table.
+RANKING_COLUMN_NAMES = [
+    *["id", "clinic_id", "tag_mask", "posted_at"],
+    *["job_type", "pay_type", "occupation", "benefits", "search_text"],
+]
 
 
 class Posting(Searchable, Base):
@@ -42,18 +47,16 @@ class Posting(Searchable, Base):
         Index(
             "ix_postings_open_region",
             "region",
-            postgresql_include=["id", "lat", "lng", "tag_mask", "posted_at", "clinic_id"],
+            postgresql_include=["lat", "lng", *RANKING_COLUMN_NAMES],
             postgresql_where=OPEN_ROWS,
         ),
         Index(
             "ix_postings_open_position",
             "lat",
             "lng",
-            postgresql_include=["id", "region", "tag_mask", "posted_at", "clinic_id"],
+            postgresql_include=[*RANKING_COLUMN_NAMES, "region"],
             postgresql_where=OPEN_ROWS,
         ),
-        Index(None, "search_bigrams", postgresql_using="gin", postgresql_where=OPEN_ROWS),
-        Index(None, "tags", postgresql_using="gin", postgresql_where=OPEN_ROWS),
         Index(None, "clinic_id", "posted_at"),
     )
 

@@ -1,7 +1,7 @@
 """Ranks open postings by score without scoring all of them.
 
-The score is applied to widening candidate sets (tiers). A page is final once its lowest score is
-strictly above the highest score that a posting outside the tier can have.
+The best rows of successive candidate sets (tiers) are merged. A page is final once its lowest score
+is strictly above the highest score that a posting outside the tiers read so far can have.
 """
 
 import math
@@ -10,7 +10,7 @@ from functools import lru_cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, Select, bindparam, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, Double, Row, Select, bindparam, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.core.pagination import Page, decode_cursor, encode_cursor
@@ -29,7 +29,7 @@ class Tier(NamedTuple):
 
 TIERS = (
     Tier(scoring.IS_IN_SEEKER_REGION, scoring.TAG_WEIGHT + scoring.DISTANCE_WEIGHT),
-    Tier(or_(scoring.IS_IN_SEEKER_REGION, scoring.IS_IN_BOUNDING_BOX), scoring.TAG_WEIGHT),
+    Tier(scoring.IS_IN_BOUNDING_BOX, scoring.TAG_WEIGHT),
     Tier(true(), -math.inf),
 )
 
@@ -61,30 +61,31 @@ def build_ranking_statement(
     )
 
 
+def get_sort_key(row: Row[*tuple[Any, ...]]) -> tuple[float, datetime, UUID]:
+    return row.score, row.posted_at, row.id
+
+
 async def rank_postings(
     session: AsyncSession, seeker: User, query: PostingQuery
 ) -> Page[ScoredPosting]:
     signature, parameters = parse_filters(query)
     parameters |= scoring.build_seeker_parameters(seeker) | {"row_limit": query.limit + 1}
-    cursor_score = math.inf
     if query.cursor:
-        cursor_score, posted_at, posting_id = decode_cursor(query.cursor, (float, datetime, UUID))
-        parameters.update(
-            cursor_score=cursor_score, cursor_posted_at=posted_at, cursor_id=posting_id
-        )
+        score, posted_at, posting_id = decode_cursor(query.cursor, (float, datetime, UUID))
+        parameters.update(cursor_score=score, cursor_posted_at=posted_at, cursor_id=posting_id)
 
+    # Tiers overlap, so a posting can be read more than once.
+    rows_by_id = {}
     for tier_index, tier in enumerate(TIERS):
-        if cursor_score <= tier.max_excluded_score:
-            continue
         statement = build_ranking_statement(tier_index, signature, bool(query.cursor))
-        rows = (await session.execute(statement, parameters)).all()
-        page_rows = rows[: query.limit]
-        has_next_page = len(rows) > query.limit
+        for row in await session.execute(statement, parameters):
+            rows_by_id[row.id] = row
+        page_rows = sorted(rows_by_id.values(), key=get_sort_key, reverse=True)[: query.limit]
+        has_next_page = len(rows_by_id) > query.limit
         if has_next_page and page_rows[-1].score > tier.max_excluded_score:
             break
 
-    items = [build_scored_posting(row, seeker.skill_mask) for row in page_rows]
-    next_cursor = None
-    if has_next_page:
-        next_cursor = encode_cursor([items[-1].score, items[-1].posted_at, items[-1].id])
-    return Page[ScoredPosting](items=items, next_cursor=next_cursor)
+    return Page[ScoredPosting](
+        items=[build_scored_posting(row, seeker.skill_mask) for row in page_rows],
+        next_cursor=encode_cursor(get_sort_key(page_rows[-1])) if has_next_page else None,
+    )

@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hayani.core.orm import build_membership_condition
 from hayani.postings.models import Posting
 from hayani.postings.schemas import PostingSummary, ScoredPosting
 from hayani.postings.scoring import SCORE, build_seeker_parameters
@@ -15,14 +15,16 @@ from hayani.skills.service import filter_tags_by_mask
 from hayani.users.models import User
 
 SUMMARY_COLUMNS = [Posting.__table__.c[name] for name in PostingSummary.model_fields]
+SCORED_COLUMN_NAMES = [*PostingSummary.model_fields, "score"]
 
 SCORED_POSTINGS_STATEMENT = select(*SUMMARY_COLUMNS, SCORE.label("score")).where(
-    Posting.id == any_(bindparam("posting_ids", type_=ARRAY(Uuid)))
+    build_membership_condition(Posting.id, "posting_ids")
 )
 
 
 def build_scored_posting(row: Row[*tuple[Any, ...]], skill_mask: int) -> ScoredPosting:
-    return ScoredPosting(**row._asdict(), matched_tags=filter_tags_by_mask(row.tags, skill_mask))
+    values = dict(zip(SCORED_COLUMN_NAMES, row, strict=True))
+    return ScoredPosting(**values, matched_tags=filter_tags_by_mask(values["tags"], skill_mask))
 
 
 async def load_scored_postings(
