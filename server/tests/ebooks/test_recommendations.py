@@ -55,6 +55,13 @@ async def test_skill_gap_counts_only_open_nearby_postings(reader):
     }
 
 
+async def test_skill_gap_counts_a_nearby_posting_of_another_district(reader):
+    await create_ebook(title="Claims", topic="claims", skills=["insurance_claims"])
+    await create_posting(region="11410", tags=["insurance_claims"])
+
+    assert (await get_reasons_by_title(reader))["Claims"]["postingCount"] == 1
+
+
 async def test_a_skill_on_the_resume_is_no_gap(reader):
     await create_ebook(topic="claims", skills=["insurance_claims"])
     await create_posting(tags=["insurance_claims"])

@@ -39,6 +39,16 @@ async def test_nearby_response_is_bounded(client, headers):
     assert (len(body["items"]), body["isTruncated"]) == (MAX_NEARBY_POSTINGS, True)
 
 
+async def test_nearby_is_truncated_by_a_posting_outside_a_full_inner_circle(client, headers):
+    clinic = await create_clinic()
+    await insert_rows([build_posting(clinic) for _ in range(MAX_NEARBY_POSTINGS)])
+    await create_posting(lat=MAPO.lat + 2.99 * LAT_DEGREES_PER_KM)
+
+    body = (await client.get(NEARBY_PATH, headers=headers)).json()
+
+    assert body["isTruncated"] is True
+
+
 @pytest.mark.parametrize("path", ["/postings", NEARBY_PATH])
 async def test_hidden_clinic_is_excluded(client, headers, path):
     posting = await create_posting()
