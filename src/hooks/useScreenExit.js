@@ -1,14 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-/** Returns [isExiting, exitScreen]. Going back waits for the render that lifts DiscardGuard. */
+/**
+ * Returns [isExiting, exitScreen] for leaving after a request. exitScreen(action) goes back by
+ * default. The action waits for the render that lifts DiscardGuard, and for this screen to be
+ * focused, because the navigator applies it to whichever screen is on top.
+ */
 export function useScreenExit() {
     const navigation = useNavigation();
-    const [isExiting, setIsExiting] = useState(false);
+    const isFocused = useIsFocused();
+    const [exitAction, setExitAction] = useState(null);
     useEffect(() => {
-        if (isExiting) {
-            navigation.goBack();
+        if (exitAction && isFocused) {
+            navigation.dispatch(exitAction);
         }
-    }, [isExiting, navigation]);
-    return [isExiting, () => setIsExiting(true)];
+    }, [exitAction, isFocused, navigation]);
+    return [exitAction !== null, (action = CommonActions.goBack()) => setExitAction(action)];
 }

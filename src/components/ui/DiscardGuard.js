@@ -5,7 +5,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 
 /**
  * Asks before the screen is left while hasChanges is true, including by gesture or back button.
- * A form that leaves after saving passes `formState.isDirty && !formState.isSubmitting`.
+ * A form that leaves after saving takes hasChanges from useEditorExit.
  */
 export function DiscardGuard({ hasChanges, onDiscard }) {
     const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function DiscardGuard({ hasChanges, onDiscard }) {
 
     return (
         <ConfirmSheet
-            isOpen={blockedAction !== null}
+            isOpen={hasChanges && blockedAction !== null}
             title={t('discard.title')}
             description={t('discard.description')}
             confirmLabel={t('discard.confirm')}

@@ -12,6 +12,7 @@ import {
     VStack,
 } from '../../components/ui';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import {
     useConfirmEmailMutation,
     useSendEmailCodeMutation,
@@ -108,7 +109,8 @@ function CodeStep({ address, onResend, onChangeAddress, onConfirmed }) {
     );
 }
 
-export function EmailConfirmationScreen({ navigation }) {
+export function EmailConfirmationScreen() {
+    const [, exitScreen] = useScreenExit();
     const [sendEmailCode] = useSendEmailCodeMutation();
     const [pendingAddress, setPendingAddress] = useState(null);
     const addressForm = useForm({ defaultValues: { address: '' } });
@@ -126,7 +128,7 @@ export function EmailConfirmationScreen({ navigation }) {
             address={pendingAddress}
             onResend={() => sendCode(pendingAddress)}
             onChangeAddress={() => setPendingAddress(null)}
-            onConfirmed={navigation.goBack}
+            onConfirmed={exitScreen}
         />
     );
 }

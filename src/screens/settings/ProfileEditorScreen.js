@@ -11,11 +11,12 @@ import {
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useEnumOptions } from '../../hooks/useEnumOptions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useUpdateProfileMutation } from '../../services/generated/endpoints';
 import { CONSTRAINTS } from '../../services/generated/schemas';
 import { showToast } from '../../services/toast.service';
 
-export function ProfileEditorScreen({ navigation }) {
+export function ProfileEditorScreen() {
     const { t } = useTranslation('settings');
     const { nickname, occupation, region, role } = useCurrentUser();
     const occupationOptions = useEnumOptions('Occupation');
@@ -26,12 +27,12 @@ export function ProfileEditorScreen({ navigation }) {
         resetOptions: { keepDirtyValues: true },
     });
     const { control, formState } = form;
-    const { dirtyFields, isSubmitting } = formState;
+    const [isExiting, exitScreen] = useScreenExit();
 
     const saveProfile = useFormSubmit(form, async profileRequest => {
         await updateProfile({ profileRequest }).unwrap();
         showToast(t('profile.saved'));
-        navigation.goBack();
+        exitScreen();
     });
 
     return (
@@ -67,7 +68,9 @@ export function ProfileEditorScreen({ navigation }) {
                 hint={role === 'recruiter' ? undefined : t('profile.regionHint')}
                 isRequired
             />
-            <DiscardGuard hasChanges={Object.keys(dirtyFields).length > 0 && !isSubmitting} />
+            <DiscardGuard
+                hasChanges={Object.keys(formState.dirtyFields).length > 0 && !isExiting}
+            />
         </ScreenLayout>
     );
 }

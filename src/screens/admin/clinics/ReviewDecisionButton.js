@@ -29,7 +29,9 @@ export function ReviewDecisionButton({ clinic, status }) {
         await reviewClinic({ clinicId: clinic.id, clinicReviewRequest }).unwrap();
         setIsOpen(false);
         showToast(getText('done'));
-        navigation.goBack();
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
     });
 
     return (

@@ -12,6 +12,7 @@ import {
     TextButton,
 } from '../../../components/ui';
 import { useAdapters } from '../../../hooks/useAdapters';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { useServices } from '../../../hooks/useServices';
 import { ApiError } from '../../../services/apiError';
 import { generatedApi } from '../../../services/generated/endpoints';
@@ -42,12 +43,13 @@ function FormatGuide() {
     );
 }
 
-export function FeeImportScreen({ navigation }) {
+export function FeeImportScreen() {
     const { t } = useTranslation('fees');
     const dispatch = useDispatch();
     const { documentPicker, files } = useAdapters();
     const { media } = useServices();
     const [{ file, report, error }, setPreview] = useState({});
+    const [, exitScreen] = useScreenExit();
 
     async function requestPreview(pickedFile) {
         if ((await files.getFileSize(pickedFile.uri)) > MAX_FILE_BYTES) {
@@ -74,7 +76,7 @@ export function FeeImportScreen({ navigation }) {
         const { newCount, changedCount } = await media.postFile('/admin/fee-imports', file);
         dispatch(generatedApi.util.invalidateTags(['fees']));
         showToast(t('import.done', { newCount, changedCount }));
-        navigation.goBack();
+        exitScreen();
     }
 
     const isReading = Boolean(file) && !report && !error;

@@ -15,7 +15,7 @@ export function NewPostingScreen() {
     const [isDraftRestored, setIsDraftRestored] = useState(Boolean(draft));
     const [isConfirmingReset, setIsConfirmingReset] = useState(false);
     const form = useForm({ defaultValues: draft ?? addIdempotencyKey(buildDefaultValues()) });
-    const publishPosting = usePublishPosting(form);
+    const { publishPosting } = usePublishPosting(form);
 
     // The store freezes its state, so it receives a copy of the form's values.
     useFormChange(form, values => setDraft(JSON.parse(JSON.stringify(values))));

@@ -10,8 +10,7 @@ function RepostForm({ title, posting }) {
     const { t } = useTranslation('recruiter');
     const values = { ...buildFormValues(posting), closesOn: getDefaultDeadline() };
     const form = useForm({ defaultValues: addIdempotencyKey(values) });
-    const publishPosting = usePublishPosting(form);
-    const { isDirty, isSubmitting } = form.formState;
+    const { publishPosting, isPublished } = usePublishPosting(form);
     return (
         <PostingFormLayout
             title={title}
@@ -20,7 +19,7 @@ function RepostForm({ title, posting }) {
             onSubmit={publishPosting}
         >
             <InlineBanner message={t('editor.repostNotice')} />
-            <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+            <DiscardGuard hasChanges={form.formState.isDirty && !isPublished} />
         </PostingFormLayout>
     );
 }

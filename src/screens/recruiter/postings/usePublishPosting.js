@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { nanoid } from 'nanoid';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../hooks/useAdapters';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { useCreatePostingMutation } from '../../../services/generated/endpoints';
 import { showToast } from '../../../services/toast.service';
 import { buildPostingRequest } from './postingFormValues';
@@ -11,14 +12,14 @@ export function addIdempotencyKey(values) {
     return { ...values, idempotencyKey: nanoid() };
 }
 
-/** Returns a function that publishes the values of form and opens the new posting. */
+/** publishPosting(values) publishes the values of form and opens the new posting. */
 export function usePublishPosting(form) {
     const { t } = useTranslation('recruiter');
-    const navigation = useNavigation();
+    const [isPublished, exitScreen] = useScreenExit();
     const { haptics } = useAdapters();
     const [createPosting] = useCreatePostingMutation();
 
-    return async function publishPosting(values) {
+    async function publishPosting(values) {
         const newPostingRequest = buildPostingRequest(values);
         const { data: posting, error } = await createPosting({ newPostingRequest });
         // An earlier request succeeded but its response was lost. The next one is a new posting.
@@ -30,9 +31,8 @@ export function usePublishPosting(form) {
         }
         haptics.playSuccess();
         showToast(t('editor.published'));
-        // popTo replaces the focused screen, which is another one if the user has left the form.
-        if (navigation.isFocused()) {
-            navigation.popTo('ClinicPosting', { postingId: posting.id });
-        }
-    };
+        exitScreen(StackActions.popTo('ClinicPosting', { postingId: posting.id }));
+    }
+
+    return { publishPosting, isPublished };
 }

@@ -1,9 +1,11 @@
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDraft } from '../../../components/together/useDraft';
 import { AppIcon, AppText, ConfirmSheet, HStack, TextButton, VStack } from '../../../components/ui';
 import { useFormChange } from '../../../hooks/useFormChange';
+import { useScreenExit } from '../../../hooks/useScreenExit';
 import { useCreatePostMutation } from '../../../services/generated/endpoints';
 import { showToast } from '../../../services/toast.service';
 import { PostForm } from './PostForm';
@@ -26,9 +28,10 @@ function DraftStatus({ onDiscard }) {
     );
 }
 
-export function NewPostScreen({ navigation, route }) {
+export function NewPostScreen({ route }) {
     const { t } = useTranslation('together');
     const [createPost] = useCreatePostMutation();
+    const [, exitScreen] = useScreenExit();
     const [isDiscarding, setIsDiscarding] = useState(false);
     const { draft, saveDraft, deleteSentDraft } = useDraft('postDraft');
     const hasDraftText = Boolean(draft?.values.title || draft?.values.body);
@@ -41,7 +44,7 @@ export function NewPostScreen({ navigation, route }) {
         const post = await createPost({ newPostRequest }).unwrap();
         deleteSentDraft();
         showToast(t('editor.published'));
-        navigation.replace('PostDetail', { postId: post.id });
+        exitScreen(StackActions.replace('PostDetail', { postId: post.id }));
     }
 
     return (

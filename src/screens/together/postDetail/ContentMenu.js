@@ -21,7 +21,7 @@ export function ContentMenu({ targetType, content, isOpen, onClose }) {
         await sendRequest().unwrap();
         showToast(t(`menu.${name}.done`));
         // Deleting a post or blocking its author leaves nothing to show.
-        if (targetType === 'post') {
+        if (targetType === 'post' && navigation.isFocused()) {
             navigation.goBack();
         }
     }

@@ -1,5 +1,5 @@
 // Shows the upload, parsing or failure of AI fill, and opens the editor when it is done.
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -105,14 +105,15 @@ function FailureView({ fill: { source, errorCode } }) {
 export function ResumeFillScreen({ navigation, route }) {
     const dispatch = useDispatch();
     const fill = useSelector(selectFill);
+    const isFocused = useIsFocused();
     const uploadProgress = usePdfUpload(route.params?.file);
     const status = uploadProgress === null ? fill?.status : 'uploading';
 
     useEffect(() => {
-        if (status === 'done') {
+        if (status === 'done' && isFocused) {
             navigation.popTo('ResumeEditor', { scrollRequest: { path: 'review' } });
         }
-    }, [navigation, status]);
+    }, [isFocused, navigation, status]);
     useEffect(() => () => dispatch(dismissFillFailure()), [dispatch]);
 
     if (status === 'uploading') {
