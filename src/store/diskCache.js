@@ -23,13 +23,23 @@ function serializeValue(value) {
 const listChunkKeys = (storageKey, length) =>
     Array.from({ length: countChunks(length) }, (_, index) => getChunkKey(storageKey, index));
 
-/** Returns the newest of entries, a list of [key, length] from oldest to newest, that fit the cache. */
-function dropOldestEntries(entries) {
+/** Returns those of entries, a list of [storageKey, length] from oldest to newest, that fit. */
+function evictEntries(entries, isEssential) {
     const totalLength = entries.reduce((sum, [, length]) => sum + length, 0);
-    return totalLength > MAX_TOTAL_LENGTH ? dropOldestEntries(entries.slice(1)) : entries;
+    if (totalLength <= MAX_TOTAL_LENGTH) {
+        return entries;
+    }
+    const evictedEntry =
+        entries.find(([storageKey]) => !isEssential(storageKey.slice(KEY_PREFIX.length))) ??
+        entries[0];
+    return evictEntries(
+        entries.filter(entry => entry !== evictedEntry),
+        isEssential,
+    );
 }
 
-export function createDiskCache(storage) {
+/** A value whose key satisfies isEssential(key) is evicted only after all the others. */
+export function createDiskCache(storage, isEssential = () => false) {
     // Updates that arrive during a write form the next batch. A null text deletes its key.
     let pendingTextsByKey = new Map();
     let latestWrite = Promise.resolve();
@@ -52,7 +62,7 @@ export function createDiskCache(storage) {
         const texts = [...textsByKey].filter(([, text]) => text && text.length <= MAX_VALUE_LENGTH);
         const newEntries = texts.map(([key, text]) => [key, text.length]);
         const unchangedEntries = storedEntries.filter(([key]) => !textsByKey.has(key));
-        const entries = dropOldestEntries([...unchangedEntries, ...newEntries]);
+        const entries = evictEntries([...unchangedEntries, ...newEntries], isEssential);
         const retainedKeys = new Set(entries.flatMap(entry => listChunkKeys(...entry)));
         const obsoleteKeys = storedEntries
             .flatMap(entry => listChunkKeys(...entry))

@@ -7,6 +7,9 @@ import { createDiskCache } from './diskCache';
 // Results with these tags hold other people's data or are transient, and never reach the disk.
 const UNPERSISTED_TAGS = ['admin', 'applicants', 'parseJobs'];
 
+// These queries are few and include the user, regions and skills, which an offline launch needs.
+const hasNoArguments = cacheKey => cacheKey.endsWith('(undefined)');
+
 const restoreQueryResult = createAction('queryPersistence/restoreQueryResult');
 
 export function reduceApiState(state, action) {
@@ -24,7 +27,7 @@ export function reduceApiState(state, action) {
 
 /** Starts observing store and returns the function that stops. */
 export function startQueryPersistence(store, storage) {
-    const cache = createDiskCache(storage);
+    const cache = createDiskCache(storage, hasNoArguments);
     let previousQueries = {};
 
     async function restoreResult(cacheKey) {
