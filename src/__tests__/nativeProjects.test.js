@@ -26,3 +26,7 @@ test('both projects register the URL scheme of shared links', () => {
 test('Android does not declare CAMERA, which would make the photo picker require it', () => {
     expect(androidManifest).not.toContain('android.permission.CAMERA');
 });
+
+test("iOS has the permission text without which a web view's Save to Photos crashes", () => {
+    expect(infoPlist).toContain('NSPhotoLibraryAddUsageDescription');
+});

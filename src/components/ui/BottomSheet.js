@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ActionSheet, { useScrollHandlers } from 'react-native-actions-sheet';
 import { LegacyScrollView } from 'react-native-gesture-handler';
 import { createStyles, radii, spacing } from '../../theme';
@@ -22,6 +22,7 @@ function useSheetVisibility(isOpen) {
         if (!isOpen) {
             return undefined;
         }
+        Keyboard.dismiss();
         const timer = setTimeout(
             () => sheetRef.current.show(),
             Math.max(0, earliestOpenTime - Date.now()),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useAdapters } from '../../hooks/useAdapters';
 import { formatDate, formatTime } from '../../utils/formatting';
 import { getKstDate } from '../../utils/kstDate';
@@ -30,7 +30,8 @@ export function DateTimeField({
     function togglePicker() {
         Keyboard.dismiss();
         // The iOS wheel reports no value until it moves, so its initial value is adopted here.
-        if (!value) {
+        // Android's dialog reports it on OK, and Cancel must leave the field empty.
+        if (!value && Platform.OS !== 'android') {
             onChange(defaultValue);
         }
         setIsOpen(!isOpen);

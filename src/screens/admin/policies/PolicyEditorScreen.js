@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useEditorExit } from '../../../hooks/useEditorExit';
 import { PolicyArticle } from '../../../components/policies/PolicyArticle';
@@ -63,11 +62,6 @@ function PolicyForm({ note }) {
         exitEditor(t('editor.deleted'));
     }
 
-    function openPreview() {
-        Keyboard.dismiss();
-        setIsPreviewOpen(true);
-    }
-
     return (
         <ScreenLayout
             title={t(noteId ? 'editor.edit' : 'editor.new')}
@@ -76,7 +70,7 @@ function PolicyForm({ note }) {
                     <IconButton
                         icon="eye-outline"
                         label={t('actions.preview')}
-                        onPress={openPreview}
+                        onPress={() => setIsPreviewOpen(true)}
                     />
                     {noteId ? (
                         <DeleteAction

@@ -3,7 +3,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, BackHandler, StyleSheet, View } from 'react-native';
-import { IconButton, ProgressMeter, ScreenLayout, VStack } from '../../../components/ui';
+import {
+    IconButton,
+    ProgressMeter,
+    ScreenLayout,
+    useBottomInset,
+    VStack,
+} from '../../../components/ui';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { createStyles, useTheme } from '../../../theme';
 import { getHostname } from '../../../utils/urls';
@@ -31,6 +37,7 @@ function SourcePage({ url, onUrlChange, onFailure }) {
     const { colors } = useTheme();
     const styles = useStyles();
     const { WebPageView } = useAdapters();
+    const paddingBottom = useBottomInset();
     const pageRef = useRef(null);
     // Passing a later url back to the view would load that page a second time.
     const [initialUrl] = useState(url);
@@ -44,7 +51,7 @@ function SourcePage({ url, onUrlChange, onFailure }) {
     }
 
     return (
-        <VStack isFlexible>
+        <VStack isFlexible style={{ paddingBottom }}>
             <WebPageView
                 ref={pageRef}
                 url={initialUrl}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { SkillChoices } from '../../../../components/skills/SkillChoices';
 import { ActionButton, BottomSheet } from '../../../../components/ui';
 import { useSkills } from '../../../../hooks/useSkills';
@@ -16,7 +15,6 @@ export function DutyComposer({ duties, resumeSkills, onChange }) {
 
     function openSheet() {
         const isDutySkill = skill => DUTY_SKILL_KINDS.includes(skillLookup.skills[skill]?.kind);
-        Keyboard.dismiss();
         setSkillIds(duties.trim() === '' ? resumeSkills.filter(isDutySkill) : []);
         setIsOpen(true);
     }

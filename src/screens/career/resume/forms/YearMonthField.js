@@ -1,7 +1,7 @@
 // Neither system has a picker for a month without a day, so this one asks for the year, then the month.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import {
     ActionButton,
     AppText,
@@ -69,7 +69,6 @@ export function YearMonthField({ label, error, value, futureYearCount = 0, onCha
     const [year, setYear] = useState(null);
 
     function openSheet() {
-        Keyboard.dismiss();
         setYear(value ? value.slice(0, 4) : null);
         setIsOpen(true);
     }
