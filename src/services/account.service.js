@@ -56,7 +56,6 @@ export function createAccountServices({ adapters, session, userId }) {
         journal,
         store,
         persistor,
-        accountStorage,
         eraseLocalData: () => eraseAccountData({ adapters, userId, accountStorage }),
         dispose,
     };

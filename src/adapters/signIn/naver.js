@@ -2,7 +2,7 @@ import NaverLogin from '@react-native-seoul/naver-login';
 import appConfig from '../../../app.json';
 import { requireTokens } from './requireTokens';
 
-// Also declared in Info.plist, AppDelegate.swift and Naver's console.
+// Also declared in Info.plist, SceneDelegate.swift and Naver's console.
 export const NAVER_URL_SCHEME = 'hayaninaver';
 
 export function createNaverAdapter({ clientId, clientSecret }) {

@@ -16,6 +16,7 @@ export function ReportSheet({ reasonOptions, noteField, onSend, onClose, ...shee
         await onSend(values);
         showToast(t('report.sent'));
         onClose();
+        form.reset();
     });
 
     return (

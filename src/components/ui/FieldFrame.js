@@ -2,6 +2,7 @@ import { useContext, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 import { ScrollToViewContext } from './ScrollBody';
 import { HStack } from './Stack';
 
@@ -25,11 +26,7 @@ export function FieldFrame({ label, hint, error, accessory, ref, children }) {
                 {accessory}
             </HStack>
             {children}
-            {error ? (
-                <AppText variant="secondary" color="critical" role="alert" aria-live="polite">
-                    {error}
-                </AppText>
-            ) : null}
+            <ErrorText message={error} />
             {hint ? <AppText variant="caption">{hint}</AppText> : null}
         </View>
     );

@@ -17,7 +17,7 @@ export function FormField({
     patternMessage,
     ...fieldProps
 }) {
-    function validate(value) {
+    function validateValue(value) {
         const violation = findViolation(value, constraints, isRequired);
         if (violation?.code === 'string_pattern_mismatch' && patternMessage) {
             return patternMessage;
@@ -25,7 +25,11 @@ export function FormField({
         return violation ? getFieldErrorMessage(violation) : true;
     }
 
-    const { field, fieldState } = useController({ control, name, rules: { validate } });
+    const { field, fieldState } = useController({
+        control,
+        name,
+        rules: { validate: validateValue },
+    });
     return (
         <Field
             ref={field.ref}

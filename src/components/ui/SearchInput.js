@@ -26,11 +26,11 @@ export function SearchInput({ placeholder, debounceMs = DEFAULT_DEBOUNCE_MS, onS
         scheduleSearch(nextText.trim());
     }
 
-    function clear() {
+    function clearText() {
         changeText('');
         scheduleSearch.flush();
     }
-    useImperativeHandle(ref, () => ({ clear }));
+    useImperativeHandle(ref, () => ({ clear: clearText }));
 
     return (
         <HStack gap="sm" style={styles.field}>
@@ -54,7 +54,7 @@ export function SearchInput({ placeholder, debounceMs = DEFAULT_DEBOUNCE_MS, onS
                     label={t('actions.clearSearch')}
                     size={18}
                     color="foregroundTertiary"
-                    onPress={clear}
+                    onPress={clearText}
                 />
             )}
         </HStack>

@@ -14,6 +14,7 @@ export * from './DeleteAction';
 export * from './DetailRow';
 export * from './DiscardGuard';
 export * from './ErrorPlaceholder';
+export * from './ErrorText';
 export * from './FailureBanner';
 export * from './FieldFrame';
 export * from './FilterChip';

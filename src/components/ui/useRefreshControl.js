@@ -5,14 +5,14 @@ import { useTheme } from '../../theme';
 /** Returns the pull-to-refresh element of a scroll view, or undefined without onRefresh. */
 export function useRefreshControl(onRefresh) {
     const { colors } = useTheme();
-    const [refresh, isRefreshing] = useAsyncAction(onRefresh);
+    const [startRefresh, isRefreshing] = useAsyncAction(onRefresh);
     if (!onRefresh) {
         return undefined;
     }
     return (
         <RefreshControl
             refreshing={isRefreshing}
-            onRefresh={refresh}
+            onRefresh={startRefresh}
             tintColor={colors.brand}
             colors={[colors.brand]}
             progressBackgroundColor={colors.cardBackground}

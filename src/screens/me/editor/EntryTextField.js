@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { AppText, HStack, UncontrolledInput, VStack } from '../../../components/ui';
+import { AppText, ErrorText, HStack, UncontrolledInput, VStack } from '../../../components/ui';
 import { createStyles, spacing } from '../../../theme';
 import { entryInputStyle } from '../../../theme/journalTokens';
 import { MAX_ENTRY_LENGTH } from '../../../utils/entryValidation';
@@ -25,15 +25,7 @@ export function EntryTextField({ inputKey, inputProps, text, violation }) {
             />
             <HStack gap="md" justify="flex-end" align="flex-start">
                 {violation && (
-                    <AppText
-                        variant="secondary"
-                        color="critical"
-                        role="alert"
-                        aria-live="polite"
-                        style={styles.error}
-                    >
-                        {getFieldErrorMessage(violation)}
-                    </AppText>
+                    <ErrorText message={getFieldErrorMessage(violation)} style={styles.error} />
                 )}
                 <AppText
                     variant="caption"

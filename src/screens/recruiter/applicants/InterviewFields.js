@@ -5,6 +5,7 @@ import {
     AppIcon,
     AppText,
     DateTimeField,
+    ErrorText,
     FormField,
     HStack,
     ListSection,
@@ -27,11 +28,7 @@ function FieldRow({ icon, label, error, children }) {
             </AppText>
             <VStack isFlexible>
                 {children}
-                {error ? (
-                    <AppText variant="secondary" color="critical" role="alert" aria-live="polite">
-                        {error}
-                    </AppText>
-                ) : null}
+                <ErrorText message={error} />
             </VStack>
         </HStack>
     );

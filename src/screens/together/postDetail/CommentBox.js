@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SuspensionBanner } from '../../../components/together/SuspensionBanner';
 import { useDraft } from '../../../components/together/useDraft';
-import { AppText, HStack, IconButton, UncontrolledInput } from '../../../components/ui';
+import { ErrorText, HStack, IconButton, UncontrolledInput } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useCreateCommentMutation } from '../../../services/generated/endpoints';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
@@ -32,9 +32,7 @@ export function CommentBox({ postId, onSent }) {
     return (
         <>
             {violation && violation.code !== 'missing' && (
-                <AppText variant="secondary" color="critical" role="alert">
-                    {getFieldErrorMessage(violation)}
-                </AppText>
+                <ErrorText message={getFieldErrorMessage(violation)} />
             )}
             <HStack gap="sm" align="flex-end">
                 <UncontrolledInput
