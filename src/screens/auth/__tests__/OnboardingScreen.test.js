@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { waitForRequestBodies } from '../../../__tests__/support/formActions';
 import { pressControl } from '../../../__tests__/support/pressControl';
 import { buildUser } from '../../../__tests__/support/referenceData';
 import { mockApi, renderApp } from '../../../__tests__/support/renderApp';
@@ -26,8 +27,8 @@ async function submitAnswers() {
     await pressControl(/terms/, 'checkbox');
     await pressControl(/privacy policy/, 'checkbox');
     await pressControl('Get started');
-    await waitFor(() => expect(mockApi.history.post).toHaveLength(1));
-    return JSON.parse(mockApi.history.post[0].data);
+    const [body] = await waitForRequestBodies('post');
+    return body;
 }
 
 const enableLocation = () => fireEvent(screen.getByRole('switch'), 'valueChange', true);

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildDailyQuiz } from '../../../__tests__/support/growData';
 import { pressControl } from '../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../__tests__/support/renderApp';
@@ -17,8 +17,8 @@ function mockQuiz(initialAnswers = []) {
 }
 
 async function checkOption(name) {
-    await userEvent.press(await screen.findByRole('radio', { name }));
-    await userEvent.press(screen.getByRole('button', { name: 'Check' }));
+    await pressControl(name, 'radio');
+    await pressControl('Check');
 }
 
 test('shows the key and the explanation after an incorrect answer', async () => {

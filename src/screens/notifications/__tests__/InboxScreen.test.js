@@ -16,13 +16,16 @@ const notification = {
     createdAt: '2027-01-09T01:00:00Z',
 };
 
-test.each(ENUMS.NotificationKind)('%s has a title and opens a registered screen', kind => {
+test.each(ENUMS.NotificationKind)('%s has a title', kind => {
+    expect(messages.titles).toHaveProperty(kind);
+});
+
+test.each(ENUMS.NotificationKind)('%s opens a registered screen', kind => {
     const [routeName] = describeNotification({ ...notification, kind }).route;
     const routeNames = Object.values(ROUTES_BY_ROLE)
         .flat()
         .map(route => route.name);
 
-    expect(messages.titles).toHaveProperty(kind);
     expect(routeNames.filter(name => name !== 'Inbox')).toContain(routeName);
 });
 
@@ -54,13 +57,21 @@ test('an unknown kind has a neutral title', async () => {
     expect(await screen.findByText('You have a new notification')).toBeOnTheScreen();
 });
 
-test('notification.new updates the badge, which stops at 99+', async () => {
-    mockApi.onGet('/notifications/unread-count').reply(200, { unreadCount: 99 });
+test('notification.new updates the badge', async () => {
+    mockApi.onGet('/notifications/unread-count').reply(200, { unreadCount: 1 });
     const { emitEvent } = await renderScreen(InboxButton);
-    await screen.findByText('99');
-    mockApi.onGet('/notifications/unread-count').reply(200, { unreadCount: 100 });
+    await screen.findByText('1');
+    mockApi.onGet('/notifications/unread-count').reply(200, { unreadCount: 2 });
 
     emitEvent({ type: 'notification.new', notificationId: notification.id });
+
+    expect(await screen.findByText('2')).toBeOnTheScreen();
+});
+
+test('the badge stops at 99+', async () => {
+    mockApi.onGet('/notifications/unread-count').reply(200, { unreadCount: 100 });
+
+    await renderScreen(InboxButton);
 
     expect(await screen.findByText('99+')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { pressControl } from '../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../__tests__/support/renderApp';
 import { EmailConfirmationScreen } from '../EmailConfirmationScreen';
 import { NotificationSettingsScreen } from '../NotificationSettingsScreen';
@@ -27,10 +28,10 @@ test('an incorrect code is explained under its field', async () => {
         .reply(422, { code: 'validation_failed', fields: { code: { code: 'code_incorrect' } } });
     await renderScreen(EmailConfirmationScreen);
     await userEvent.paste(screen.getByLabelText('Email address'), 'chaewon@example.com');
-    await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+    await pressControl('Send code');
 
     await userEvent.paste(await screen.findByLabelText('Six-digit code'), '123456');
-    await userEvent.press(screen.getByRole('button', { name: 'Confirm' }));
+    await pressControl('Confirm');
 
     expect(await screen.findByText(/That code doesn't match/)).toBeOnTheScreen();
 });

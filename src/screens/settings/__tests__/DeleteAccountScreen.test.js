@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { deferResponse } from '../../../__tests__/support/deferResponse';
 import { pressControl } from '../../../__tests__/support/pressControl';
 import { mockApi, renderApp } from '../../../__tests__/support/renderApp';
 import { navigationRef } from '../../../navigation/navigationRef';
@@ -41,14 +42,13 @@ test('deletes posts and comments when the option is ticked', async () => {
 });
 
 test('erases local data even if the revocation arrives before the response', async () => {
-    let sendResponse;
-    mockApi.onDelete('/users/me').reply(() => new Promise(resolve => (sendResponse = resolve)));
+    const sendResponse = deferResponse(mockApi.onDelete('/users/me'));
     mockApi.onPost('/auth/refresh').reply(401, { code: 'unauthenticated' });
     await confirmDeletion();
     act(() => adapters.sockets.at(-1).onclose({ code: 4401 }));
     await findSignInButton();
 
-    await act(async () => sendResponse([200, {}]));
+    await sendResponse(200, {});
 
     await waitFor(() => expect(adapters.files.deletePath).toHaveBeenCalledWith('documents/user-1'));
     expect(await listAccountKeys()).toEqual([]);

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { waitForRequestBodies } from '../../../__tests__/support/formActions';
 import { pressControl } from '../../../__tests__/support/pressControl';
 import { buildUser } from '../../../__tests__/support/referenceData';
 import { mockApi, renderScreen } from '../../../__tests__/support/renderApp';
@@ -35,8 +36,8 @@ test('combines an edit with a newer value from another device', async () => {
 
     await pressControl('Save');
 
-    await waitFor(() => expect(mockApi.history.patch).toHaveLength(1));
-    expect(JSON.parse(mockApi.history.patch[0].data)).toMatchObject({
+    const [body] = await waitForRequestBodies('patch');
+    expect(body).toMatchObject({
         nickname: 'pearlyfloss',
         region: '41130',
     });

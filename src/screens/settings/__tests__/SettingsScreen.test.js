@@ -80,18 +80,31 @@ test('sign-out warns about pending journal changes', async () => {
     expect(await screen.findByText(/2 journal changes haven't uploaded/)).toBeOnTheScreen();
 });
 
-test("offline sign-out clears the app's and the SDKs' tokens but no files", async () => {
-    mockApi.onPost('/auth/sign-out').networkError();
-    const adapters = await openSettingsInApp();
-    await pressControl('Sign out');
-    await screen.findByText('Sign out of Hayani?');
+describe('signing out offline', () => {
+    let adapters;
 
-    await userEvent.press(screen.getByLabelText('Sign out'));
+    beforeEach(async () => {
+        mockApi.onPost('/auth/sign-out').networkError();
+        adapters = await openSettingsInApp();
+        await pressControl('Sign out');
+        await screen.findByText('Sign out of Hayani?');
 
-    await screen.findByRole('button', { name: 'Login with Kakao' });
-    expect(await adapters.secureStorage.readSecret()).toBeNull();
-    expect(adapters.signIn.naver.signOut).toHaveBeenCalled();
-    expect(adapters.files.deletePath).not.toHaveBeenCalled();
+        await userEvent.press(screen.getByLabelText('Sign out'));
+
+        await screen.findByRole('button', { name: 'Login with Kakao' });
+    });
+
+    test("deletes the app's tokens", async () => {
+        expect(await adapters.secureStorage.readSecret()).toBeNull();
+    });
+
+    test("deletes the SDKs' tokens", () => {
+        expect(adapters.signIn.naver.signOut).toHaveBeenCalled();
+    });
+
+    test("keeps the account's files", () => {
+        expect(adapters.files.deletePath).not.toHaveBeenCalled();
+    });
 });
 
 test('a language chosen offline is sent again after a reconnect', async () => {

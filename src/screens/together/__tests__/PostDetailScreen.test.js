@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildComment, buildPost } from '../../../__tests__/support/communityData';
+import { waitForRequestBodies } from '../../../__tests__/support/formActions';
 import { pressControl } from '../../../__tests__/support/pressControl';
 import { buildUser } from '../../../__tests__/support/referenceData';
 import { buildPage, mockApi, renderScreen } from '../../../__tests__/support/renderApp';
@@ -121,8 +122,8 @@ test('reports a comment with the chosen reason', async () => {
     await pressControl('Insults or harassment', 'radio');
     await pressControl('Send report');
 
-    await waitFor(() => expect(mockApi.history.post).toHaveLength(1));
-    expect(JSON.parse(mockApi.history.post[0].data)).toEqual({
+    const [body] = await waitForRequestBodies('post');
+    expect(body).toEqual({
         targetType: 'comment',
         targetId: comment.id,
         reason: 'abuse',

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildEbook } from '../../../../__tests__/support/ebookData';
+import { fillField } from '../../../../__tests__/support/formActions';
 import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { CollectionEditorScreen } from '../CollectionEditorScreen';
@@ -11,7 +12,6 @@ const pick = { ebook, openCount: 0, saveCount: 0, reportCount: 1 };
 const ebooks = [ebook, buildEbook({ id: 'ebook-2', title: 'Microbiology' })];
 const collections = ['A', 'B'].map(id => ({ id, title: id, description: '', ebooks }));
 
-const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 const getSentBody = () => JSON.parse(mockApi.history.put[0].data);
 const renderEbookEditor = () => renderScreen(EbookEditorScreen, { params: { ebookId: ebook.id } });
 

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { FeeImportScreen } from '../FeeImportScreen';
 
@@ -8,7 +9,7 @@ async function chooseFile(size = 1000) {
     const { adapters } = await renderScreen(FeeImportScreen);
     adapters.documentPicker.pickDocument.mockResolvedValue({ uri: 'file:///a', name: 'fees.csv' });
     adapters.files.getFileSize.mockResolvedValue(size);
-    await userEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
+    await pressControl('Choose a file');
 }
 
 test('names the row and column of a problem and offers no import', async () => {

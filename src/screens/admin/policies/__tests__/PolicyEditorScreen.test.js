@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { waitForRequestBodies } from '../../../../__tests__/support/formActions';
 import { buildPolicyNote } from '../../../../__tests__/support/growData';
 import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
@@ -12,7 +13,7 @@ beforeEach(async () => {
 test('previews unsaved Markdown', async () => {
     await userEvent.paste(await screen.findByLabelText('Body'), '## Unsaved heading');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Preview' }));
+    await pressControl('Preview');
 
     expect(await screen.findByText('Unsaved heading')).toBeOnTheScreen();
 });
@@ -23,6 +24,6 @@ test.each([
 ])('%s sends isPublished=%s', async (name, isPublished) => {
     await pressControl(name);
 
-    await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
-    expect(JSON.parse(mockApi.history.put[0].data)).toMatchObject({ isPublished });
+    const [body] = await waitForRequestBodies('put');
+    expect(body).toMatchObject({ isPublished });
 });

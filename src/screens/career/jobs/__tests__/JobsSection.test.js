@@ -38,7 +38,7 @@ test('loads postings when the user retries a failed request', async () => {
 test('sends the chosen job type as a filter', async () => {
     await renderScreen(JobsSection);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Job type' }));
+    await pressControl('Job type');
     await pressControl('Part-time', 'radio');
 
     await waitFor(() =>

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { deferResponse } from '../../../../__tests__/support/deferResponse';
 import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi } from '../../../../__tests__/support/renderApp';
 import { buildCompleteResume } from '../../../../__tests__/support/resumeData';
@@ -99,12 +100,11 @@ describe('with an unsaved change to a complete résumé', () => {
     });
 
     test('keeps an edit made while the save is in flight', async () => {
-        let sendResponse;
-        mockApi.onPut('/resume').reply(() => new Promise(resolve => (sendResponse = resolve)));
+        const sendResponse = deferResponse(mockApi.onPut('/resume'));
         await pressControl('Save');
         await editProfileField('Name', 'Han Seoyeon');
 
-        sendResponse([200, buildCompleteResume({ name: 'Han Seo' })]);
+        await sendResponse(200, buildCompleteResume({ name: 'Han Seo' }));
 
         await screen.findByText('Changes not saved');
         expect(screen.getByRole('heading', { name: 'Han Seoyeon' })).toBeOnTheScreen();

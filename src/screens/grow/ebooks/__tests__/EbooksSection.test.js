@@ -55,7 +55,7 @@ test('combines the topic with another filter', async () => {
     await renderLibrary();
 
     await pressControl('Periodontics', 'radio');
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Free only' }));
+    await pressControl('Free only', 'checkbox');
 
     await waitFor(() =>
         expect(mockApi.history.get.at(-1).params).toMatchObject({

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildEbook, buildEntry } from '../../../../__tests__/support/ebookData';
+import { pressControl } from '../../../../__tests__/support/pressControl';
 import { mockApi, renderScreen } from '../../../../__tests__/support/renderApp';
 import { buildKstInstant, getKstDate } from '../../../../utils/kstDate';
 import { EbookDetailScreen } from '../detail/EbookDetailScreen';
@@ -59,10 +60,10 @@ test('a retry after a failed save sends the same note under the same id', async 
     mockApi.onPut().networkError();
     await renderScreen(ReadingNoteEditorScreen, { params });
     await userEvent.paste(screen.getByLabelText('Note'), note.text);
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressControl('Save');
     await screen.findByText("You're offline.");
 
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressControl('Save');
 
     const [firstRequest, retry] = mockApi.history.put;
     expect([retry.url, JSON.parse(retry.data)]).toEqual([
