@@ -109,13 +109,19 @@ export function QueryList({
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+            contentContainerStyle={[
+                styles.content,
+                !visibleItems?.length && styles.placeholderContent,
+                { paddingBottom },
+            ]}
             {...listProps}
         />
     );
 }
 
 const useStyles = createStyles(() => ({
+    content: { paddingHorizontal: spacing.lg },
+    placeholderContent: { flexGrow: 1 },
     header: { gap: spacing.md, paddingTop: spacing.lg },
     filledHeader: { paddingBottom: spacing.md },
     separateCell: { paddingBottom: spacing.md },

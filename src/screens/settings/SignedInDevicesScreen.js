@@ -7,7 +7,7 @@ import {
     ListSection,
     QueryContent,
     ScreenLayout,
-    SkeletonRows,
+    SkeletonSections,
     StatePlaceholder,
     StatusLabel,
 } from '../../components/ui';
@@ -113,7 +113,7 @@ export function SignedInDevicesScreen() {
     );
     return (
         <ScreenLayout title={t('devices.title')} footer={footer} onRefresh={devicesQuery.refetch}>
-            <QueryContent query={devicesQuery} skeleton={<SkeletonRows rowCount={3} />}>
+            <QueryContent query={devicesQuery} skeleton={<SkeletonSections rowCounts={[1, 1]} />}>
                 {devices => (
                     <>
                         <ListSection title={t('devices.current')}>

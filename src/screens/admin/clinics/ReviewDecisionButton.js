@@ -47,7 +47,15 @@ export function ReviewDecisionButton({ clinic, status }) {
                 title={getText('title')}
                 description={getText('description')}
                 footer={
-                    <ActionButton label={getText('confirm')} tone={tone} onPress={submitForm} />
+                    <>
+                        <ActionButton label={getText('confirm')} tone={tone} onPress={submitForm} />
+                        <ActionButton
+                            label={t('actions.cancel')}
+                            variant="tinted"
+                            tone="neutral"
+                            onPress={() => setIsOpen(false)}
+                        />
+                    </>
                 }
                 onClose={() => setIsOpen(false)}
             >

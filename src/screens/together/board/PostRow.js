@@ -30,7 +30,10 @@ export const PostRow = memo(function PostRow({ post }) {
             onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
             style={styles.row}
         >
-            <PostBadges post={post} />
+            <HStack gap="sm" justify="space-between">
+                <PostBadges post={post} />
+                <AppText variant="caption">{formatRelativeTime(post.createdAt)}</AppText>
+            </HStack>
             <AppText variant="title" numberOfLines={2}>
                 {post.title}
             </AppText>
@@ -39,11 +42,7 @@ export const PostRow = memo(function PostRow({ post }) {
             </AppText>
             <HStack gap="md" align="flex-end">
                 <AppText variant="caption" style={styles.byline}>
-                    {joinDetails(
-                        formatNickname(author),
-                        formatOccupation(author),
-                        formatRelativeTime(post.createdAt),
-                    )}
+                    {joinDetails(formatNickname(author), formatOccupation(author))}
                 </AppText>
                 <IconCount
                     icon={isLiked ? 'heart' : 'heart-outline'}
