@@ -4,7 +4,8 @@ import { logError } from '../utils/logger';
 import { ApiError } from './apiError';
 import { createRequestSender } from './http.service';
 
-export function createSessionService(adapters) {
+/** onRevoked is called when the server's refusal ends the session. */
+export function createSessionService(adapters, { onRevoked } = {}) {
     const { secureStorage } = adapters;
     const sendRequest = createRequestSender(adapters);
     const changes = createEmitter();
@@ -64,6 +65,7 @@ export function createSessionService(adapters) {
         } catch (error) {
             // Only a refusal ends the session; a network error never does.
             if (error.status === 401 && isSameSession()) {
+                onRevoked?.();
                 await end();
             }
             throw error;

@@ -4,12 +4,19 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { useAdapters } from '../../hooks/useAdapters';
 import { ServicesContext } from '../../hooks/useServices';
+import { i18n } from '../../i18n';
 import { createAccountServices } from '../../services/account.service';
 import { createSessionService } from '../../services/session.service';
+import { showToast } from '../../services/toast.service';
+
+// A toast at the bottom would cover the sign-in buttons.
+const announceSignOut = () => showToast(i18n.t('auth:signedOut'), 'info', 'top');
 
 export function ServicesProvider({ children }) {
     const adapters = useAdapters();
-    const [session] = useState(() => createSessionService(adapters));
+    const [session] = useState(() =>
+        createSessionService(adapters, { onRevoked: announceSignOut }),
+    );
     const [isRestored, setIsRestored] = useState(false);
     const [services, setServices] = useState(null);
     const userId = useSyncExternalStore(session.subscribe, session.getUserId);
