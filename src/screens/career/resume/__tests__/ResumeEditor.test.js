@@ -152,3 +152,9 @@ test('explains a refused export', async () => {
 
     expect(await screen.findByText(/The PDF can't show emoji/)).toBeOnTheScreen();
 });
+
+test('an empty résumé points a new graduate to that option', async () => {
+    await renderResume();
+
+    expect(await screen.findByText('None yet? Choose “New graduate”')).toBeOnTheScreen();
+});

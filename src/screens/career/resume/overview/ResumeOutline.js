@@ -62,10 +62,11 @@ function useSectionSummaries(draft) {
     return {
         profile: joinDetails(draft.name, draft.phone),
         licence: draft.licenceNo,
-        experiences: joinDetails(
-            draft.newGraduate && t('fields.newGraduate'),
-            summarizeNames(draft.experiences.map(row => row.clinicName)),
-        ),
+        experiences:
+            joinDetails(
+                draft.newGraduate && t('fields.newGraduate'),
+                summarizeNames(draft.experiences.map(row => row.clinicName)),
+            ) || t('overview.noExperienceHint'),
         education: summarizeNames(draft.education.map(row => row.school)),
         skills: summarizeNames(draft.skills.map(getSkillLabel)),
     };
