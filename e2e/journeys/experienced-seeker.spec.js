@@ -136,6 +136,7 @@ defineJourney(
             await app.pressControl(t('career:apply.button.available'));
             await app.expectText(t('career:apply.viewStatus'));
             await app.goBack();
+            await app.expectRow(posting.title, t('career:apply.button.applied'));
             await updatePosting(recruiter, posting, { payMax: 3900000 });
             await app.expectRow(posting.title, /390만원|3\.9M/);
             await app.pressControl(t('career:sections.applications'), 'tab');
@@ -154,7 +155,6 @@ defineJourney(
             await app.submitSheet(t('career:reply.confirmDecline'));
             await app.expectText(t('career:reply.offered.declined'));
             await app.goBack();
-            await app.pressControl(t('notifications:inbox.markAllRead'));
             await app.expectText(t('notifications:inbox.recent'));
             await app.goBack();
             await app.expectText(t('career:reply.offered.declined'));

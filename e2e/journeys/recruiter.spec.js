@@ -63,6 +63,8 @@ defineJourney(
             await app.expectText(t('recruiter:verification.pending.title'));
             await reviewClinic(admin, await findClinic(), 'approved');
             await app.pressRow(t('notifications:inbox.title'));
+            await app.pressControl(t('notifications:inbox.markAllRead'));
+            await app.expectText(t('notifications:inbox.recent'));
             await app.pressRow(t('notifications:titles.clinic_verification.approved'));
             await app.expectText(t('recruiter:postings.empty.open.title'));
         });

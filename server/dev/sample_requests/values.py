@@ -39,6 +39,8 @@ ID_QUERIES = {
     " ORDER BY date DESC",
     "quiz_id": "SELECT id FROM quizzes ORDER BY date DESC",
     "report_id": "SELECT id FROM posting_reports",
+    "target_id": f"SELECT target_id FROM notifications WHERE user_id = {SEEKER}"
+    " AND read_at IS NULL",
     "user_id": f"SELECT {SEEKER}",
 }
 

@@ -11,6 +11,7 @@ from hayani.applications.schemas import (
     ApplicationDetail,
     ApplicationRequest,
     ApplicationResponse,
+    AppliedPostingIds,
     ReplyRequest,
     StatusCounts,
 )
@@ -39,6 +40,14 @@ async def list_applications(
 @router.get("/counts")
 async def count_applications(seeker: CurrentSeeker, session: DatabaseSession) -> StatusCounts:
     return await transitions.count_by_status(session, Application.user_id == seeker.id)
+
+
+@router.get("/posting-ids")
+async def get_applied_posting_ids(
+    seeker: CurrentSeeker, session: DatabaseSession
+) -> AppliedPostingIds:
+    """List the open postings that the seeker has applied to."""
+    return AppliedPostingIds(posting_ids=await service.list_applied_posting_ids(session, seeker.id))
 
 
 @router.get("/{application_id}", tags=["resume"])

@@ -61,3 +61,7 @@ class ApplicationResponse(ApplicationProgress):
 class ApplicationDetail(ApplicationResponse):
     resume_snapshot: ResumeContent | None
     can_update_resume: bool
+
+
+class AppliedPostingIds(ApiModel):
+    posting_ids: list[UUID]

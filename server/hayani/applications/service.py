@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import case
+from sqlalchemy import case, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,7 +17,7 @@ from hayani.core.database import get_existing_row
 from hayani.core.orm import JsonObject
 from hayani.core.pagination import Page, PageQuery, fetch_page
 from hayani.notifications.models import NotificationKind
-from hayani.postings.models import Posting, PostingStatus
+from hayani.postings.models import IS_OPEN, Posting, PostingStatus
 from hayani.postings.schemas import PostingTerms
 from hayani.realtime.schemas import NewApplicationEvent
 from hayani.realtime.service import publish_after_commit
@@ -99,6 +99,13 @@ async def list_applications(
     statement = transitions.select_applications(Application.user_id == seeker_id)
     sort_keys = [STATUS_PRIORITY, Application.updated_at, Application.id]
     return await fetch_page(session, statement, query, sort_keys=sort_keys)
+
+
+async def list_applied_posting_ids(session: AsyncSession, seeker_id: UUID) -> list[UUID]:
+    statement = (
+        select(Posting.id).join(Application).where(Application.user_id == seeker_id, IS_OPEN)
+    )
+    return list(await session.scalars(statement))
 
 
 async def get_application_detail(

@@ -37,3 +37,11 @@ async def mark_notification_read(
     notification_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> None:
     await service.mark_as_read(session, user.id, Notification.id == notification_id)
+
+
+@router.post("/targets/{target_id}/read", status_code=204)
+async def mark_target_notifications_read(
+    target_id: UUID, user: CurrentUser, session: DatabaseSession
+) -> None:
+    """Mark the caller's items about one application or post as read."""
+    await service.mark_as_read(session, user.id, Notification.target_id == target_id)

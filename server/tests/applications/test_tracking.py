@@ -114,3 +114,12 @@ async def test_reply_to_a_superseded_invitation_returns_409(client, seeker):
     )
 
     assert response.status_code == 409
+
+
+async def test_applied_posting_ids_exclude_other_seekers_applications(client, seeker):
+    application = await create_application(seeker)
+    await create_application()
+
+    response = await client.get("/applications/posting-ids")
+
+    assert response.json() == {"postingIds": [str(application.posting_id)]}

@@ -41,6 +41,17 @@ async def test_reading_one_item_leaves_the_other_unread(client):
     assert await get_unread_count(client, user) == 1
 
 
+async def test_reading_a_target_leaves_items_about_other_targets_unread(client):
+    user = await create_user_with_two_items()
+    item, _ = await fetch_items(client, user, "/notifications")
+
+    await client.post(
+        f"/notifications/targets/{item['targetId']}/read", headers=build_auth_headers(user)
+    )
+
+    assert await get_unread_count(client, user) == 1
+
+
 async def test_another_user_cannot_mark_an_item_read(client):
     user, other_user = await create_user_with_two_items(), await create_user()
     item, _ = await fetch_items(client, user, "/notifications")

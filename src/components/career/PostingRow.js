@@ -21,13 +21,16 @@ import {
     VStack,
 } from '../ui';
 import { BookmarkButton } from './BookmarkButton';
+import { useHasApplied } from './useHasApplied';
 
 const MAX_TAG_BADGES = 2;
 
 export const POSTING_ROWS_SKELETON = <SkeletonRows rowCount={4} lineCount={4} hasLeading />;
 
 function PostingBadges({ posting }) {
+    const { t } = useTranslation('career');
     const { getSkillLabel } = useSkills();
+    const hasApplied = useHasApplied(posting.id);
     const styles = useStyles();
     // Badges that wrap past the first line are clipped, which keeps the rows even.
     const lineHeight =
@@ -37,6 +40,9 @@ function PostingBadges({ posting }) {
     const tagIds = [...new Set([...posting.matchedTags, ...posting.tags])].slice(0, MAX_TAG_BADGES);
     return (
         <HStack isWrapping style={[styles.badges, { height: lineHeight }]}>
+            {hasApplied && (
+                <Badge icon="check" label={t('apply.button.applied')} tone="information" />
+            )}
             {[...tagIds, ...posting.benefits.slice(0, 1)].map(id => (
                 <Badge
                     key={id}

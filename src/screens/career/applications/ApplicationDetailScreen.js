@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { InterviewNotice } from '../../../components/career/InterviewNotice';
 import { StatusTimeline } from '../../../components/career/StatusTimeline';
+import { useMarkTargetRead } from '../../../components/notifications/useMarkTargetRead';
 import {
     Card,
     InlineBanner,
@@ -106,6 +107,7 @@ function ApplicationBody({ application }) {
 export function ApplicationDetailScreen({ route }) {
     const { t } = useTranslation('career');
     const applicationQuery = useGetApplicationQuery({ applicationId: route.params.applicationId });
+    useMarkTargetRead(route.params.applicationId);
     return (
         <ScreenLayout title={t('applications.detailTitle')} onRefresh={applicationQuery.refetch}>
             <QueryContent query={applicationQuery} skeleton={SKELETON}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/app/ButtonRow';
 import { InterviewNotice } from '../../../components/career/InterviewNotice';
 import { StatusTimeline } from '../../../components/career/StatusTimeline';
+import { useMarkTargetRead } from '../../../components/notifications/useMarkTargetRead';
 import { ResumeView } from '../../../components/resume/ResumeView';
 import {
     ActionButton,
@@ -63,6 +64,7 @@ export function ApplicantDetailScreen({ route }) {
     const { links } = useAdapters();
     const [isChangingStatus, setIsChangingStatus] = useState(false);
     const applicantQuery = useGetApplicantQuery({ applicationId: route.params.applicationId });
+    useMarkTargetRead(route.params.applicationId);
     const applicant = getVisibleData(applicantQuery);
     const phone = applicant?.resumeSnapshot?.phone;
     const canChangeStatus = applicant?.allowedStatuses.length > 0;

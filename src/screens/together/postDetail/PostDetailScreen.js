@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMarkTargetRead } from '../../../components/notifications/useMarkTargetRead';
 import {
     AppText,
     CharacterView,
@@ -82,6 +83,7 @@ function PostThread({ post, postQuery, commentsQuery }) {
 export function PostDetailScreen({ route }) {
     const { t } = useTranslation('together');
     const { postQuery, commentsQuery } = usePostThread(route.params.postId);
+    useMarkTargetRead(route.params.postId);
     const post = getVisibleData(postQuery);
     if (post) {
         return <PostThread post={post} postQuery={postQuery} commentsQuery={commentsQuery} />;

@@ -91,3 +91,11 @@ test('removes a posting once its detail screen finds it closed', async () => {
 
     expect(await screen.findByText('No open postings yet')).toBeOnTheScreen();
 });
+
+test('marks a posting that the user has applied to', async () => {
+    mockApi.onGet('/applications/posting-ids').reply(200, { postingIds: [posting.id] });
+
+    await renderApp();
+
+    expect(await screen.findByText('Applied')).toBeOnTheScreen();
+});
