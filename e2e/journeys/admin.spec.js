@@ -159,7 +159,7 @@ defineJourney(
             for (const [index, option] of ['20개', '24개', '28개', '32개'].entries()) {
                 await app.fillField(t('quiz:editor.option', { number: index + 1 }), option);
             }
-            await app.pressControl(t('quiz:editor.option', { number: 4 }), 'radio');
+            await app.pressControl('32개', 'radio');
             await app.fillField(t('quiz:editor.explanation'), '사랑니를 포함하면 32개예요.');
             await app.pressControl(t('StudyTopic.anatomy'), 'radio');
             await app.pressControl(t('actions.save'));
