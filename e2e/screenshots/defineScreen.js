@@ -53,6 +53,15 @@ function interceptRequests(page, pathPattern, handleRoute) {
     return page.route(url => pathPattern.test(url.pathname.replace(/^\/api/, '')), handleRoute);
 }
 
+/** Returns a state in which changes are merged into the responses from pathPattern. */
+const overrideResponse = (pathPattern, changes) => ({
+    arrange: ({ app }) =>
+        interceptRequests(app.page, pathPattern, async route => {
+            const body = await (await route.fetch()).json();
+            await route.fulfill({ json: { ...body, ...changes } });
+        }),
+});
+
 /** Shortens the first page, so that the list's footer is in view, and never answers the second. */
 async function withholdSecondPage(route) {
     if (!new URL(route.request().url()).searchParams.has('cursor')) {
@@ -164,4 +173,4 @@ function defineScreen(
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
-module.exports = { defineScreen, EMPTY_PAGE, interceptRequests };
+module.exports = { defineScreen, EMPTY_PAGE, interceptRequests, overrideResponse };

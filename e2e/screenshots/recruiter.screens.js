@@ -4,7 +4,9 @@ const {
     createRecruiterWithClinic,
 } = require('../support/recruiting');
 const { openFirstItem, pressLabel, runInOrder, scrollToText } = require('./actions');
-const { defineScreen, EMPTY_PAGE } = require('./defineScreen');
+const { defineScreen, EMPTY_PAGE, overrideResponse } = require('./defineScreen');
+
+const REMOVED_STATE = overrideResponse(/^\/clinic\/postings\/.+/, { removalReason: 'false_terms' });
 
 defineScreen('recruiter-verification', {
     account: createRecruiter,
@@ -73,6 +75,8 @@ defineScreen('recruiter-closed-posting', {
     states: {
         'notify-sheet': pressLabel('recruiter:closing.notify.open'),
         repost: pressLabel('recruiter:postings.repost'),
+        removed: REMOVED_STATE,
+        'removed-repost': { ...REMOVED_STATE, act: pressLabel('recruiter:postings.repost') },
     },
 });
 

@@ -1,5 +1,5 @@
 const { openFirstItem, pressLabel, runInOrder } = require('./actions');
-const { defineScreen, EMPTY_PAGE, interceptRequests } = require('./defineScreen');
+const { defineScreen, EMPTY_PAGE, interceptRequests, overrideResponse } = require('./defineScreen');
 
 const POST_PATH = /^\/posts\/[^/]+$/;
 
@@ -8,14 +8,6 @@ const openFirstPost = (query, routeName = 'PostDetail') =>
 const pressButtons = (...keys) => runInOrder(...keys.map(key => pressLabel(key)));
 
 /** Merges changes into the responses of pathPattern, which leaves the seeded data as it is. */
-const overrideResponse = (pathPattern, changes) => ({
-    arrange: ({ app }) =>
-        interceptRequests(app.page, pathPattern, async route => {
-            const body = await (await route.fetch()).json();
-            await route.fulfill({ json: { ...body, ...changes } });
-        }),
-});
-
 const SUSPENDED_STATE = overrideResponse(/^\/users\/me$/, { isSuspended: true });
 
 defineScreen('together-board', {

@@ -9,6 +9,7 @@ import { ClinicPostingScreen } from '../postings/ClinicPostingScreen';
 import { EditPostingScreen } from '../postings/EditPostingScreen';
 import { NewPostingScreen } from '../postings/NewPostingScreen';
 import { POSTING_DRAFT_KEY } from '../postings/postingFormValues';
+import { RepostScreen } from '../postings/RepostScreen';
 
 function NewPostingWithStoredDraft() {
     const [draft] = useStoredValue(POSTING_DRAFT_KEY);
@@ -143,4 +144,10 @@ test('application.new updates the applicant counts without a notification', asyn
     await emitEvent({ type: 'application.new', postingId: 'posting-1' });
 
     expect(await screen.findByText('17')).toBeOnTheScreen();
+});
+
+test('asks for a correction before a removed posting is reposted', async () => {
+    await renderPostingScreen(RepostScreen, { status: 'closed', removalReason: 'false_terms' });
+
+    expect(await screen.findByText(/Correct it before you publish/)).toBeOnTheScreen();
 });

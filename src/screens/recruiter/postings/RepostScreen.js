@@ -18,7 +18,15 @@ function RepostForm({ title, posting }) {
             submitLabel={t('editor.publish')}
             onSubmit={publishPosting}
         >
-            <InlineBanner message={t('editor.repostNotice')} />
+            {posting.removalReason ? (
+                <InlineBanner
+                    tone="critical"
+                    icon="flag-outline"
+                    message={t('errors.same_as_removed_posting')}
+                />
+            ) : (
+                <InlineBanner message={t('editor.repostNotice')} />
+            )}
             <DiscardGuard hasChanges={form.formState.isDirty && !isPublished} />
         </PostingFormLayout>
     );
