@@ -175,7 +175,7 @@ defineScreen('me-goal-sheet', {
 defineScreen('me-project-editor', {
     async open({ app }) {
         await openGoals({ app });
-        await app.pressControl(/D-3/);
+        await app.pressControl(/D-\d/);
     },
     states: {
         async invalid({ app }) {

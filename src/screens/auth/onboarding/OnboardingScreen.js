@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { CharacterHeading } from '../../../components/auth/CharacterHeading';
-import { ActionButton, ConfirmSheet, ProgressMeter, ScreenLayout } from '../../../components/ui';
+import {
+    ActionButton,
+    AppText,
+    ConfirmSheet,
+    ProgressMeter,
+    ScreenLayout,
+} from '../../../components/ui';
 import { IS_FIRST_VISIT_KEY } from '../../../config/storedValueKeys';
 import { useDeleteAccount } from '../../../hooks/useDeleteAccount';
 import { useStoredValue } from '../../../hooks/useStoredValue';
@@ -88,11 +94,18 @@ export function OnboardingScreen() {
             onDismiss={isFirstStep ? () => setIsExitSheetOpen(true) : showPreviousStep}
             title={`${stepIndex + 1} / ${STEPS.length}`}
             footer={
-                <ActionButton
-                    label={t(isLastStep ? 'finish' : 'actions.next')}
-                    isDisabled={!isComplete(answers)}
-                    onPress={isLastStep ? submitAnswers : showNextStep}
-                />
+                <>
+                    {!isComplete(answers) && (
+                        <AppText variant="caption" align="center">
+                            {t(`${name}.requirement`)}
+                        </AppText>
+                    )}
+                    <ActionButton
+                        label={t(isLastStep ? 'finish' : 'actions.next')}
+                        isDisabled={!isComplete(answers)}
+                        onPress={isLastStep ? submitAnswers : showNextStep}
+                    />
+                </>
             }
         >
             <ProgressMeter
