@@ -17,7 +17,7 @@ from hayani.applications.errors import InvalidTransitionError
 from hayani.applications.models import Application
 from hayani.applications.notices import notify_seeker
 from hayani.applications.schemas import ApplicationProgress
-from hayani.applications.statuses import RECRUITER_TRANSITIONS, ApplicationStatus
+from hayani.applications.statuses import RECRUITER_TRANSITIONS, ApplicationStatus, SeekerReply
 from hayani.core.clock import get_current_time
 from hayani.core.errors import InvalidFieldError
 from hayani.core.pagination import Page, fetch_page
@@ -100,6 +100,25 @@ def validate_interview_time(interview_at: datetime) -> None:
         raise InvalidFieldError("interviewAt", "time_too_distant", days=MAX_INTERVIEW_LEAD_DAYS)
 
 
+async def invite_to_interview(
+    session: AsyncSession, application: Application, request: StatusRequest
+) -> None:
+    """Send or reschedule the invitation. A retry of the standing invitation changes nothing."""
+    is_retry = (
+        application.status == ApplicationStatus.INTERVIEW
+        and application.reply != SeekerReply.DECLINED
+        and application.interview_at == request.interview_at
+        and application.interview_note == request.interview_note
+    )
+    if is_retry:
+        return
+    if request.interview_at:
+        validate_interview_time(request.interview_at)
+    application.interview_at = request.interview_at
+    application.interview_note = request.interview_note
+    await advance_application(session, application, ApplicationStatus.INTERVIEW)
+
+
 async def change_status(
     session: AsyncSession, application_id: UUID, request: StatusRequest, *, clinic_id: UUID
 ) -> Applicant:
@@ -108,10 +127,8 @@ async def change_status(
     if request.status not in RECRUITER_TRANSITIONS[application.status]:
         raise InvalidTransitionError(f"status={application.status} cannot become {request.status}")
     if request.status == ApplicationStatus.INTERVIEW:
-        if request.interview_at:
-            validate_interview_time(request.interview_at)
-        application.interview_at = request.interview_at
-        application.interview_note = request.interview_note
-    await advance_application(session, application, request.status)
+        await invite_to_interview(session, application, request)
+    else:
+        await advance_application(session, application, request.status)
     [applicant] = await load_applicants(session, [application])
     return applicant

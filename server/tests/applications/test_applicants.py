@@ -66,6 +66,24 @@ async def test_interview_time_in_the_past_is_refused(client, posting):
     assert get_field_error_codes(response) == {"interviewAt": "time_in_past"}
 
 
+@pytest.mark.parametrize(
+    ("reply", "note", "expected_reply"),
+    [
+        ("accepted", "", "accepted"),
+        ("accepted", "Bring your licence", None),
+        ("declined", "", None),
+    ],
+)
+async def test_only_a_retried_invitation_keeps_the_reply(
+    client, posting, reply, note, expected_reply
+):
+    application = await create_application(posting=posting, status="interview", reply=reply)
+
+    response = await change_status(client, application, "interview", interviewNote=note)
+
+    assert response.json()["reply"] == expected_reply
+
+
 async def test_opening_a_resume_sets_viewed(client, posting):
     application = await create_application(posting=posting)
 
