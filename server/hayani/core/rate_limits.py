@@ -20,9 +20,10 @@ async def enforce_rate_limit(
     window_index, elapsed_seconds = divmod(int(get_current_time().timestamp()), window_seconds)
     key = build_redis_key("rate", scope, subject, window_index)
     try:
-        request_count = await get_redis().incr(key)
-        if request_count == 1:
-            await get_redis().expire(key, window_seconds)
+        pipeline = get_redis().pipeline(transaction=False)
+        pipeline.incr(key)
+        pipeline.expire(key, window_seconds)
+        request_count, _ = await pipeline.execute()
     except RedisError as error:
         logger.warning("Rate limit scope=%s is not enforced: %s", scope, error)
         return
