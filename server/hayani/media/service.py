@@ -1,10 +1,10 @@
 import asyncio
 import logging
 from collections.abc import Collection
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import UUID, uuid4
 
+from anyio import CapacityLimiter, to_process
 from sqlalchemy import ColumnElement, delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
@@ -25,8 +25,8 @@ PDF_HEADER_SEARCH_BYTES = 1024
 UNREFERENCED_MEDIA_RETENTION = timedelta(days=1)
 
 logger = logging.getLogger(__name__)
-# One thread bounds the memory of concurrent uploads: a 2 MB file can decode to 100 MB.
-image_executor = ThreadPoolExecutor(max_workers=1)
+# A 2 MB file can take 400 MB to decode, so images are decoded one at a time in a child process.
+image_limiter = CapacityLimiter(1)
 
 
 def validate_pdf(content: bytes) -> None:
@@ -43,8 +43,9 @@ async def store_media(
         validate_pdf(content)
         contents_by_size = {MediaSize.ORIGINAL: content}
     else:
-        loop = asyncio.get_running_loop()
-        contents_by_size = await loop.run_in_executor(image_executor, render_image_sizes, content)
+        contents_by_size = await to_process.run_sync(
+            render_image_sizes, content, limiter=image_limiter
+        )
 
     media_file = MediaFile(key=uuid4(), owner_id=owner_id, purpose=purpose)
     try:
