@@ -1,5 +1,5 @@
 // Previews a CSV or XLSX fee table, then imports the same file.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import {
@@ -18,6 +18,7 @@ import { ApiError } from '../../../services/apiError';
 import { generatedApi } from '../../../services/generated/endpoints';
 import { showToast } from '../../../services/toast.service';
 import { getErrorMessage } from '../../../utils/errorMessages';
+import { logError } from '../../../utils/logger';
 import { ImportReport } from './ImportReport';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
@@ -50,6 +51,17 @@ export function FeeImportScreen() {
     const { media } = useServices();
     const [{ file, report, error }, setPreview] = useState({});
     const [, exitScreen] = useScreenExit();
+
+    useEffect(
+        () => () => {
+            if (file) {
+                documentPicker
+                    .deleteCopy(file)
+                    .catch(deleteError => logError('Deleting the picked copy failed', deleteError));
+            }
+        },
+        [documentPicker, file],
+    );
 
     async function requestPreview(pickedFile) {
         if ((await files.getFileSize(pickedFile.uri)) > MAX_FILE_BYTES) {

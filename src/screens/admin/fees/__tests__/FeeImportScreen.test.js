@@ -10,6 +10,7 @@ async function chooseFile(size = 1000) {
     adapters.documentPicker.pickDocument.mockResolvedValue({ uri: 'file:///a', name: 'fees.csv' });
     adapters.files.getFileSize.mockResolvedValue(size);
     await pressControl('Choose a file');
+    return adapters;
 }
 
 test('names the row and column of a problem and offers no import', async () => {
@@ -42,4 +43,13 @@ test('refuses a file over 10 MB before uploading it', async () => {
 
     expect(await screen.findByText(/A file can have up to 10 MB/)).toBeOnTheScreen();
     expect(mockApi.history.post.map(request => request.url)).not.toContain(PREVIEW_PATH);
+});
+
+test('deletes the picked copy when the screen closes', async () => {
+    const { documentPicker } = await chooseFile();
+    await screen.findByText('fees.csv');
+
+    await pressControl('Back');
+
+    expect(documentPicker.deleteCopy).toHaveBeenCalledTimes(1);
 });
