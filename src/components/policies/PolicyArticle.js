@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatPolicyDate } from '../../utils/policyFormatting';
-import { getHostname } from '../../utils/urls';
+import { formatHostname } from '../../utils/urls';
 import { AppText, HStack, InlineBanner, ListRow, ListSection, VStack } from '../ui';
 import { MarkdownView } from './MarkdownView';
 import { PolicyStatusBadge } from './PolicyStatusBadge';
@@ -14,7 +14,7 @@ function SourceRow({ name, url, onOpenLink }) {
         <ListRow
             role="link"
             title={name}
-            description={getHostname(url)}
+            description={formatHostname(url)}
             icon="web"
             onPress={() => onOpenLink(url)}
         />

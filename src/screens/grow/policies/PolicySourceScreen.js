@@ -12,7 +12,7 @@ import {
 } from '../../../components/ui';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { createStyles, useTheme } from '../../../theme';
-import { getHostname } from '../../../utils/urls';
+import { formatHostname } from '../../../utils/urls';
 import { SourceFailure } from './SourceFailure';
 
 // Both engines report about 0.1 until the server responds, and the view is blank until then.
@@ -88,7 +88,7 @@ export function PolicySourceScreen({ route }) {
 
     return (
         <ScreenLayout
-            title={getHostname(url)}
+            title={formatHostname(url)}
             dismissType="close"
             isScrollable={false}
             hasCardBackground
