@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import ActionSheet, { useScrollHandlers } from 'react-native-actions-sheet';
 import { LegacyScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { ScrollToViewContext } from './ScrollBody';
@@ -58,6 +60,16 @@ function SheetBody({ children }) {
     );
 }
 
+// The sheet library's keyboard handler relies on React Native's events, which Android derives from
+// the activity's window. The keyboard controller also observes the window of a modal.
+function KeyboardSpacer() {
+    const { bottom } = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+    return (
+        <View testID="keyboard-spacer" style={{ height: Math.max(0, keyboardHeight - bottom) }} />
+    );
+}
+
 /**
  * A dialog that the parent shows with isOpen. onClose reports a dismissal by the user.
  * children mount on each opening and scroll between header and footer, which stay fixed.
@@ -86,6 +98,7 @@ export function BottomSheet({
         <ActionSheet
             ref={sheetRef}
             gestureEnabled
+            keyboardHandlerEnabled={false}
             defaultOverlayOpacity={0.45}
             containerStyle={[styles.sheet, isFullHeight && styles.fullHeight]}
             indicatorStyle={styles.handle}
@@ -106,6 +119,7 @@ export function BottomSheet({
             </View>
             {children ? <SheetBody>{children}</SheetBody> : null}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
+            <KeyboardSpacer />
         </ActionSheet>
     );
 }
