@@ -1,20 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import ActionSheet, { useScrollHandlers } from 'react-native-actions-sheet';
-import { LegacyScrollView } from 'react-native-gesture-handler';
+import ActionSheet from 'react-native-actions-sheet';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
-import { ScrollToViewContext } from './ScrollBody';
+import { SheetBody } from './SheetBody';
 import { ToastHost } from './ToastHost';
 
 // iOS cannot present a modal while another is closing, so the next sheet waits this long.
 const CLOSE_DURATION_MS = 300;
 let earliestOpenTime = 0;
-
-const ignoreScrollRequest = () => {};
 
 function useSheetVisibility(isOpen) {
     const sheetRef = useRef(null);
@@ -41,23 +38,6 @@ function useSheetVisibility(isOpen) {
         };
     }, [isOpen]);
     return { sheetRef, isOpenRef };
-}
-
-// The sheet library's own ScrollView passes simultaneousHandlers, which Gesture Handler 3 reads
-// only on LegacyScrollView. Without it, the sheet's pan gesture cancels scrolling.
-function SheetBody({ children }) {
-    const styles = useStyles();
-    const scrollHandlers = useScrollHandlers();
-    return (
-        <LegacyScrollView
-            {...scrollHandlers}
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-        >
-            <ScrollToViewContext value={ignoreScrollRequest}>{children}</ScrollToViewContext>
-        </LegacyScrollView>
-    );
 }
 
 // The sheet library's keyboard handler relies on React Native's events, which Android derives from
@@ -134,12 +114,6 @@ const useStyles = createStyles(colors => ({
     handle: { width: 36, height: 4, marginTop: spacing.sm, backgroundColor: colors.chipBorder },
     header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     titles: { gap: spacing.xs },
-    content: {
-        gap: spacing.lg,
-        paddingHorizontal: spacing.lg,
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.md,
-    },
     footer: {
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,
