@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
 const { expect, test } = require('./support/fixtures');
 const { writeMinimalResume } = require('./support/resume');
+const { buildUniqueName } = require('./support/uniqueNames');
 
 async function findRecruiterPosting(seeker) {
     return (await seeker.callApi('GET', '/postings?search=Onyu+Graduate')).items[0];
@@ -41,7 +42,7 @@ test('a new user writes a résumé, applies and sees the interview arrive', asyn
     secondApp: recruiterApp,
     accounts,
 }) => {
-    const name = `Seeker ${randomUUID().slice(0, 8)}`;
+    const name = buildUniqueName('Seeker');
     await completeOnboarding(app);
     await writeMinimalResume(app, { name });
     await app.pressControl('Jobs', 'tab');

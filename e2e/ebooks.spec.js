@@ -1,15 +1,13 @@
-const { randomUUID } = require('node:crypto');
 const { expect, test } = require('./support/fixtures');
 const { waitUntilStored } = require('./support/storage');
+const { buildUniqueName } = require('./support/uniqueNames');
 
 const BOOK_URL = 'https://books.example/probing';
-
-const buildUniqueTitle = () => `Probing ${randomUUID().slice(0, 8)}`;
 
 async function publishEbook(accounts) {
     const admin = await accounts.signIn('admin');
     const body = {
-        title: buildUniqueTitle(),
+        title: buildUniqueName('Probing'),
         author: 'Kim Minji',
         publisher: 'Molar Press',
         summary: 'A chairside guide.',
@@ -60,8 +58,7 @@ async function openLinkAndReturn(app) {
     await browserPage.getByText('Book').waitFor();
     const openedUrl = browserPage.url();
     await browserPage.close();
-    // A headless page never becomes hidden, so AppState needs this event to report "active".
-    await app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await app.returnToForeground();
     return openedUrl;
 }
 
@@ -85,7 +82,7 @@ test('a seeker finds, opens, saves and annotates a new pick, and sees it offline
     accounts,
 }) => {
     test.slow();
-    const title = buildUniqueTitle();
+    const title = buildUniqueName('Probing');
     await publishPickInApp(secondApp, accounts, title);
 
     await app.launch(await accounts.createUser());

@@ -8,10 +8,9 @@ const {
     createRecruiter,
     createRecruiterWithClinic,
 } = require('./support/recruiting');
+const { buildUniqueName } = require('./support/uniqueNames');
 
 const POSTING_TITLE = 'Hygienist, recall team';
-
-const buildUniqueName = () => `Clinic ${randomUUID().slice(0, 8)}`;
 
 async function fillVerificationForm(app, clinicName) {
     await app.pressControl('Verify my clinic');
@@ -53,7 +52,7 @@ test('a new recruiter is verified, posts, invites and offers, and the seeker acc
     browser,
 }) => {
     test.slow();
-    const clinicName = buildUniqueName();
+    const clinicName = buildUniqueName('Clinic');
 
     await test.step('the recruiter requests verification', async () => {
         await recruiterApp.launch(await createRecruiter(accounts));
@@ -104,7 +103,7 @@ test('a clinic is submitted without a Maps key or location permission', async ({
 }) => {
     const controls = { mapsKey: 'missing', locationPermission: 'denied' };
     await app.launch(await createRecruiter(accounts), controls);
-    await fillVerificationForm(app, buildUniqueName());
+    await fillVerificationForm(app, buildUniqueName('Clinic'));
 
     await app.pressControl('District centre');
     await app.pressControl('Request verification');

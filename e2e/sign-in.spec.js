@@ -19,20 +19,16 @@ async function openSetting(app, name) {
     await app.pressControl(name);
 }
 
-function confirmSheet(app, name) {
-    return app.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
-
 async function signOut(app) {
     await app.openScreen('Settings');
     await app.pressControl('Sign out');
-    await confirmSheet(app, 'Sign out');
+    await app.submitSheet('Sign out');
 }
 
 async function deleteAccount(app) {
     await openSetting(app, 'Delete account');
     await app.pressControl('Delete my account');
-    await confirmSheet(app, 'Delete for good');
+    await app.submitSheet('Delete for good');
 }
 
 for (const [provider, buttonName] of Object.entries(BUTTONS_BY_PROVIDER)) {
@@ -110,7 +106,7 @@ test('every provider but the last can be unlinked', async ({ app, accounts }) =>
     await app.pressControl('Link Apple');
 
     await app.pressControl('Unlink Google');
-    await confirmSheet(app, 'Unlink');
+    await app.submitSheet('Unlink');
 
     await expect(app.getControl('Link Google')).toBeVisible();
     await expect(app.getControl('Unlink Apple')).toHaveCount(0);
@@ -128,7 +124,7 @@ test('remote sign-out returns the other phone to the sign-in screen', async ({
     await openSetting(app, 'Signed-in devices');
 
     await app.pressControl('Sign out Galaxy S26');
-    await confirmSheet(app, 'Sign out');
+    await app.submitSheet('Sign out');
 
     await expectSignInScreen(secondApp);
     await app.expectText('No other devices');

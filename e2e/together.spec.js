@@ -1,10 +1,6 @@
-const {
-    createComment,
-    createPost,
-    createUniqueTitle,
-    reportAsNewUsers,
-} = require('./support/community');
+const { createComment, createPost, reportAsNewUsers } = require('./support/community');
 const { expect, test } = require('./support/fixtures');
+const { buildUniqueName } = require('./support/uniqueNames');
 
 async function openBoard(app, account) {
     await app.launch(account);
@@ -25,7 +21,7 @@ async function writePost(app, title, body) {
 }
 
 test('a published post shows its markup as text and joins the board', async ({ app, accounts }) => {
-    const title = createUniqueTitle();
+    const title = buildUniqueName('Night shift question');
     const body = '<b>Gracey 11/12</b> or **13/14**?';
     await openBoard(app, await accounts.createUser());
     await writePost(app, title, body);
@@ -39,7 +35,7 @@ test('a published post shows its markup as text and joins the board', async ({ a
 });
 
 test('posting offline keeps the draft across a restart', async ({ app, accounts }) => {
-    const title = createUniqueTitle();
+    const title = buildUniqueName('Night shift question');
     await openBoard(app, await accounts.createUser());
     await writePost(app, title, 'Written on the subway.');
     await app.setControls({ network: 'offline' });

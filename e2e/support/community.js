@@ -1,16 +1,12 @@
 // Arranges community content through the real API.
 const { randomUUID } = require('node:crypto');
-
-/** Returns a title that no other test uses. */
-function createUniqueTitle() {
-    return `Night shift question ${randomUUID().slice(0, 8)}`;
-}
+const { buildUniqueName } = require('./uniqueNames');
 
 function createPost(account, overrides = {}) {
     return account.callApi('POST', '/posts', {
         clientId: randomUUID(),
         category: 'career',
-        title: createUniqueTitle(),
+        title: buildUniqueName('Night shift question'),
         body: 'How many late evenings a week are usual where you work?',
         ...overrides,
     });
@@ -28,4 +24,4 @@ async function reportAsNewUsers(accounts, post, userCount) {
     }
 }
 
-module.exports = { createComment, createPost, createUniqueTitle, reportAsNewUsers };
+module.exports = { createComment, createPost, reportAsNewUsers };
