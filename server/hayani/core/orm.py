@@ -59,7 +59,7 @@ class Base(DeclarativeBase):
 
 
 def build_membership_condition(
-    column: InstrumentedAttribute[Any], parameter_name: str
+    column: ColumnElement[Any] | InstrumentedAttribute[Any], parameter_name: str
 ) -> ColumnElement[bool]:
     """Match column against a list parameter. Unlike IN, the SQL is the same for every length."""
     return column == any_(bindparam(parameter_name, type_=ARRAY(column.type)))

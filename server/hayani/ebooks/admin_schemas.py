@@ -7,7 +7,7 @@ from pydantic_core import PydanticCustomError
 from hayani.core.pagination import PageQuery
 from hayani.core.schemas import ApiModel, RequestModel
 from hayani.core.search import SearchText
-from hayani.ebooks.models import EbookLanguage, EbookLevel, EbookStatus
+from hayani.ebooks.models import MAX_SKILLS_PER_EBOOK, EbookLanguage, EbookLevel, EbookStatus
 from hayani.ebooks.schemas import Ebook, EbookCollectionResponse
 from hayani.skills.service import TagId
 from hayani.skills.topics import StudyTopic
@@ -30,7 +30,7 @@ class EbookRequest(RequestModel):
     level: EbookLevel
     language: EbookLanguage
     is_free: bool
-    skills: list[TagId] = Field(default=[], max_length=5)
+    skills: list[TagId] = Field(default=[], max_length=MAX_SKILLS_PER_EBOOK)
     keywords: str = Field(default="", max_length=200)
     recommender: str = Field(default="", max_length=80)
     recommendation: str = Field(default="", max_length=400)

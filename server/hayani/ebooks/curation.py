@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,7 +14,6 @@ from hayani.ebooks.admin_schemas import EbookCollectionRequest, EbookCuration
 from hayani.ebooks.errors import CollectionLimitError, CollectionsChangedError, EbookDeletedError
 from hayani.ebooks.models import (
     FEATURED_ROW_ID,
-    IS_PUBLISHED,
     EbookCollection,
     EbookPick,
     FeaturedEbook,
@@ -22,10 +21,8 @@ from hayani.ebooks.models import (
 from hayani.ebooks.schemas import EbookCollectionResponse
 
 MAX_COLLECTION_COUNT = 12
-PREVIEW_EBOOK_COUNT = 8
 
-IS_REQUESTED = build_membership_condition(EbookPick.id, "ebook_ids")
-EBOOKS_STATEMENT = select(EbookPick).where(IS_REQUESTED)
+EBOOKS_STATEMENT = select(EbookPick).where(build_membership_condition(EbookPick.id, "ebook_ids"))
 FEATURED_EBOOK_STATEMENT = select(EbookPick).join(FeaturedEbook)
 COLLECTIONS_STATEMENT = select(EbookCollection).order_by(
     EbookCollection.sort_index, EbookCollection.id
@@ -37,10 +34,6 @@ async def load_ebooks_by_id(
 ) -> dict[UUID, EbookPick]:
     ebooks = await session.scalars(EBOOKS_STATEMENT, {"ebook_ids": list(ebook_ids)})
     return {ebook.id: ebook for ebook in ebooks}
-
-
-async def find_featured_ebook(session: AsyncSession) -> EbookPick | None:
-    return (await session.scalars(FEATURED_EBOOK_STATEMENT)).first()
 
 
 async def require_ebooks(session: AsyncSession, ebook_ids: list[UUID]) -> None:
@@ -67,53 +60,34 @@ async def get_collection(session: AsyncSession, collection_id: UUID) -> EbookCol
     return await get_existing_row(session, EbookCollection, collection_id)
 
 
-async def load_collection_ebooks(
-    session: AsyncSession,
-    collections: Sequence[EbookCollection],
-    condition: ColumnElement[bool],
-    *,
-    limit: int | None = None,
-) -> list[EbookCollectionResponse]:
-    """Return each collection with its first `limit` books that match condition."""
-    member_ids = [ebook_id for collection in collections for ebook_id in collection.ebook_ids]
-    statement = select(EbookPick.id).where(IS_REQUESTED, condition)
-    matching_ids = set(await session.scalars(statement, {"ebook_ids": member_ids}))
-    id_lists = [
-        [ebook_id for ebook_id in collection.ebook_ids if ebook_id in matching_ids][:limit]
-        for collection in collections
-    ]
-    ebooks_by_id = await load_ebooks_by_id(session, chain.from_iterable(id_lists))
-    return [
-        EbookCollectionResponse(
-            id=collection.id,
-            title=collection.title,
-            description=collection.description,
-            ebooks=[ebooks_by_id[ebook_id] for ebook_id in ebook_ids],
-        )
-        for collection, ebook_ids in zip(collections, id_lists, strict=True)
-    ]
-
-
-async def list_collection_previews(session: AsyncSession) -> list[EbookCollectionResponse]:
-    """Return the collections that have a published book."""
-    previews = await load_collection_ebooks(
-        session, await list_collections(session), IS_PUBLISHED, limit=PREVIEW_EBOOK_COUNT
+def build_collection_response(
+    collection: EbookCollection, ebooks: Iterable[EbookPick]
+) -> EbookCollectionResponse:
+    """Return collection with those of ebooks that belong to it, in its order."""
+    ebooks_by_id = {ebook.id: ebook for ebook in ebooks}
+    return EbookCollectionResponse(
+        id=collection.id,
+        title=collection.title,
+        description=collection.description,
+        ebooks=[ebooks_by_id[each] for each in collection.ebook_ids if each in ebooks_by_id],
     )
-    return [preview for preview in previews if preview.ebooks]
 
 
 async def get_published_collection(
     session: AsyncSession, collection_id: UUID
 ) -> EbookCollectionResponse:
     collection = await get_collection(session, collection_id)
-    [response] = await load_collection_ebooks(session, [collection], IS_PUBLISHED)
-    return response
+    ebooks = (await load_ebooks_by_id(session, collection.ebook_ids)).values()
+    return build_collection_response(collection, (each for each in ebooks if each.is_published))
 
 
 async def get_curation(session: AsyncSession) -> EbookCuration:
+    collections = await list_collections(session)
+    member_ids = chain.from_iterable(collection.ebook_ids for collection in collections)
+    ebooks = (await load_ebooks_by_id(session, member_ids)).values()
     return EbookCuration(
-        featured_ebook=await find_featured_ebook(session),
-        collections=await load_collection_ebooks(session, await list_collections(session), true()),
+        featured_ebook=await session.scalar(FEATURED_EBOOK_STATEMENT),
+        collections=[build_collection_response(collection, ebooks) for collection in collections],
     )
 
 

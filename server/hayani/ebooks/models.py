@@ -21,6 +21,7 @@ from hayani.core.search import Searchable
 from hayani.ebooks.search_terms import list_subject_terms
 from hayani.skills.topics import StudyTopic
 
+MAX_SKILLS_PER_EBOOK = 5
 MIN_RATINGS_FOR_AVERAGE = 3
 FEATURED_ROW_ID = 1
 
@@ -110,6 +111,7 @@ class EbookPick(Searchable, Base):
     __table_args__ = (
         Index(None, "status", "published_at", "id"),
         Index(None, "created_at", "id"),
+        Index(None, "skills", postgresql_using="gin"),
         # Covers the queries that choose picks and related books.
         Index(
             "ix_ebook_picks_published_topic",

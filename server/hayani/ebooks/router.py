@@ -8,7 +8,7 @@ from fastapi import APIRouter, Query
 from hayani.auth.dependencies import CurrentUser
 from hayani.core.database import DatabaseSession
 from hayani.core.pagination import Page
-from hayani.ebooks import curation, service
+from hayani.ebooks import curation, library, service
 from hayani.ebooks.schemas import (
     Ebook,
     EbookCollectionResponse,
@@ -28,7 +28,7 @@ async def get_ebook_library(user: CurrentUser, session: DatabaseSession) -> Eboo
     # Skill gaps come from nearby postings, and a recruiter gets none.
     if user.role != Role.RECRUITER:
         await record_location_use(session, user)
-    return await service.get_library(session, user)
+    return await library.get_library(session, user)
 
 
 @router.get("/ebook-collections/{collection_id}", tags=["ebooks"])

@@ -8,30 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.core.errors import NotFoundError
 from hayani.core.pagination import Page, fetch_page
-from hayani.ebooks import curation
 from hayani.ebooks.models import IS_PUBLISHED, BrokenLinkReport, EbookPick, ReadingListEntry
-from hayani.ebooks.recommendations import recommend_ebooks
-from hayani.ebooks.schemas import Ebook, EbookDetail, EbookLibrary, EbookQuery
-from hayani.skills.topics import StudyTopic
-from hayani.users.models import User
+from hayani.ebooks.schemas import Ebook, EbookDetail, EbookQuery
 
 RELATED_EBOOK_COUNT = 6
-
-PUBLISHED_TOPICS_STATEMENT = select(EbookPick.topic).where(IS_PUBLISHED).distinct()
-
-
-async def get_library(session: AsyncSession, user: User) -> EbookLibrary:
-    featured_ebook = await curation.find_featured_ebook(session)
-    if featured_ebook and not featured_ebook.is_published:
-        featured_ebook = None
-    excluded_ids = [featured_ebook.id] if featured_ebook else []
-    topics = set(await session.scalars(PUBLISHED_TOPICS_STATEMENT))
-    return EbookLibrary(
-        featured_ebook=featured_ebook,
-        recommendations=await recommend_ebooks(session, user, excluded_ids=excluded_ids),
-        collections=await curation.list_collection_previews(session),
-        topics=[topic for topic in StudyTopic if topic in topics],
-    )
 
 
 async def list_ebooks(session: AsyncSession, query: EbookQuery) -> Page[Ebook]:

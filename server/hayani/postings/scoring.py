@@ -56,17 +56,19 @@ IS_NOT_HIDDEN = Posting.clinic_id.not_in(
     select(HiddenClinic.clinic_id).where(HiddenClinic.user_id == bindparam("seeker_id"))
 )
 DISTANCE_KM = build_distance_expression()
+IS_WITHIN_RADIUS = and_(IS_IN_BOUNDING_BOX, bindparam("radius_km") >= DISTANCE_KM)
 SCORE = build_score_expression()
 
 
 def build_area_parameters(lat: float, lng: float, radius_km: float) -> dict[str, Any]:
-    """Return the parameters of DISTANCE_KM and IS_IN_BOUNDING_BOX for a circle."""
+    """Return the parameters of DISTANCE_KM, IS_IN_BOUNDING_BOX and IS_WITHIN_RADIUS."""
     lat_delta = math.degrees(radius_km / EARTH_RADIUS_KM)
     # Degrees of longitude are shortest at the edge that is nearer to the pole.
     lng_delta = lat_delta / math.cos(math.radians(min(abs(lat) + lat_delta, 90)))
     return {
         "origin_lat": lat,
         "origin_lng": lng,
+        "radius_km": radius_km,
         "min_lat": lat - lat_delta,
         "max_lat": lat + lat_delta,
         "min_lng": lng - lng_delta,

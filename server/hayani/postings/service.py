@@ -2,20 +2,31 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.applications.models import Application
 from hayani.clinics.models import Clinic, ClinicStatus
 from hayani.core.database import get_existing_row
+from hayani.core.errors import NotFoundError
 from hayani.postings.employer_match import is_current_employer
-from hayani.postings.models import IS_OPEN, HiddenClinic, Posting
+from hayani.postings.models import IS_OPEN, Posting
 from hayani.postings.schemas import PayComparison, PostingDetail, PostingResponse, SharedPosting
-from hayani.postings.summaries import load_scored_postings
+from hayani.postings.scoring import IS_NOT_HIDDEN, SCORE, build_seeker_parameters
 from hayani.resumes.service import get_or_create_resume
+from hayani.skills.service import filter_tags_by_mask
 from hayani.users.models import User
 
 MIN_COMPARABLE_POSTINGS = 10
+
+SEEKER_APPLICATION_ID = select(Application.id).filter_by(
+    posting_id=Posting.id, user_id=bindparam("seeker_id")
+)
+DETAIL_STATEMENT = (
+    select(Posting, Clinic, SCORE, ~IS_NOT_HIDDEN, SEEKER_APPLICATION_ID.scalar_subquery())
+    .join_from(Posting, Clinic)
+    .where(Posting.id == bindparam("posting_id"))
+)
 
 
 async def get_posting(session: AsyncSession, posting_id: UUID) -> Posting:
@@ -42,20 +53,19 @@ async def compare_pay(session: AsyncSession, posting: Posting) -> PayComparison 
 async def get_posting_detail(
     session: AsyncSession, posting_id: UUID, seeker: User
 ) -> PostingDetail:
-    posting = await get_posting(session, posting_id)
-    [scored_posting] = await load_scored_postings(session, [posting_id], seeker)
-    clinic = await session.get_one(Clinic, posting.clinic_id)
+    parameters = build_seeker_parameters(seeker) | {"posting_id": posting_id}
+    row = (await session.execute(DETAIL_STATEMENT, parameters)).first()
+    if row is None:
+        raise NotFoundError(f"posting_id={posting_id} not found")
+    posting, clinic, score, is_clinic_hidden, application_id = row
     resume = await get_or_create_resume(session, seeker.id)
-    application_id = await session.scalar(
-        select(Application.id).filter_by(posting_id=posting_id, user_id=seeker.id)
-    )
     return PostingDetail(
         **dict(PostingResponse.model_validate(posting)),
-        score=scored_posting.score,
-        matched_tags=scored_posting.matched_tags,
+        score=score,
+        matched_tags=filter_tags_by_mask(posting.tags, seeker.skill_mask),
         clinic_phone=clinic.phone,
         is_clinic_verified=clinic.status == ClinicStatus.APPROVED,
-        is_clinic_hidden=await session.get(HiddenClinic, (seeker.id, clinic.id)) is not None,
+        is_clinic_hidden=is_clinic_hidden,
         is_current_employer=is_current_employer(resume, posting.clinic_name),
         pay_comparison=await compare_pay(session, posting),
         application_id=application_id,

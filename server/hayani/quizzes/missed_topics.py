@@ -1,16 +1,17 @@
+"""A user's incorrect answers by topic in the last 7 KST days, including today."""
+
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.core.clock import get_kst_date
 from hayani.quizzes.models import Question, Quiz, QuizAnswer
-from hayani.skills.topics import StudyTopic
 
 RECENT_DAY_COUNT = 7
 
-MISSED_TOPICS_STATEMENT = (
+MISSED_TOPIC_COUNTS = (
     select(Question.topic, func.count())
     .select_from(QuizAnswer)
     .join(Question)
@@ -24,9 +25,6 @@ MISSED_TOPICS_STATEMENT = (
 )
 
 
-async def count_missed_topics(session: AsyncSession, user_id: UUID) -> dict[StudyTopic, int]:
-    """Count the user's incorrect answers by topic in the last 7 KST days, including today."""
+def build_missed_topic_parameters(user_id: UUID) -> dict[str, Any]:
     first_date = get_kst_date() - timedelta(days=RECENT_DAY_COUNT - 1)
-    parameters = {"user_id": user_id, "first_date": first_date}
-    result = await session.execute(MISSED_TOPICS_STATEMENT, parameters)
-    return dict(result.all())
+    return {"user_id": user_id, "first_date": first_date}

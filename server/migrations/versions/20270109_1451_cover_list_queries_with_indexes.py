@@ -36,7 +36,6 @@ def replace_ranking_indexes(included_columns: list[str]) -> None:
 def upgrade() -> None:
     op.drop_index("ix_postings_search_bigrams")
     op.drop_index("ix_postings_tags")
-    op.drop_index("ix_ebook_picks_skills")
     op.drop_index("ix_ebook_picks_topic")
     op.drop_index("ix_reading_list_ebook_id_rating")
     for table_name in BIGRAM_TABLES:
@@ -83,7 +82,6 @@ def downgrade() -> None:
         op.alter_column(table_name, "search_bigrams", nullable=False)
     op.create_index("ix_reading_list_ebook_id_rating", "reading_list", ["ebook_id", "rating"])
     op.create_index("ix_ebook_picks_topic", "ebook_picks", ["topic"])
-    op.create_index("ix_ebook_picks_skills", "ebook_picks", ["skills"], postgresql_using="gin")
     for column_name in ("tags", "search_bigrams"):
         op.create_index(
             f"ix_postings_{column_name}",

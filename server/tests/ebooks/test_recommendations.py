@@ -1,12 +1,11 @@
 import pytest
 
-from hayani.ebooks import recommendations
 from hayani.resumes.models import Resume
-from hayani.skills.service import build_tag_mask
-from hayani.skills.topics import StudyTopic
+from hayani.skills.service import build_tag_mask, load_tag_bits
 from tests.support.career import create_clinic, create_posting
 from tests.support.database import insert_row, update_row
 from tests.support.ebooks import create_ebook, create_entry
+from tests.support.quizzes import INCORRECT_INDEX, create_attempt, create_questions
 
 BUSAN_POSITION = {"region": "26110", "lat": 35.1, "lng": 129.03}
 
@@ -62,6 +61,16 @@ async def test_skill_gap_counts_a_nearby_posting_of_another_district(reader):
     assert (await get_reasons_by_title(reader))["Claims"]["postingCount"] == 1
 
 
+async def test_a_book_that_teaches_five_missing_skills_leaves_room_for_a_second_pick(reader):
+    *common_skills, rare_skill = list(load_tag_bits())[:6]
+    await create_ebook(title="Common", topic="claims", skills=common_skills)
+    await create_ebook(title="Rare", topic="claims", skills=[rare_skill])
+    await create_posting(tags=common_skills)
+    await create_posting(tags=[*common_skills, rare_skill])
+
+    assert list(await get_reasons_by_title(reader)) == ["Common", "Rare"]
+
+
 async def test_a_skill_on_the_resume_is_no_gap(reader):
     await create_ebook(topic="claims", skills=["insurance_claims"])
     await create_posting(tags=["insurance_claims"])
@@ -70,11 +79,11 @@ async def test_a_skill_on_the_resume_is_no_gap(reader):
     assert await get_reasons_by_title(reader) == {}
 
 
-async def test_most_missed_topics_that_have_a_book_come_first(reader, monkeypatch):
-    async def count_missed_topics(session, user_id):
-        return {StudyTopic.CLAIMS: 1, StudyTopic.ANATOMY: 3, StudyTopic.SURGERY: 4}
-
-    monkeypatch.setattr(recommendations, "count_missed_topics", count_missed_topics)
+async def test_most_missed_topics_that_have_a_book_come_first(reader):
+    for days_ago, topic in enumerate(["claims", *["anatomy"] * 2, *["surgery"] * 3]):
+        await create_attempt(
+            reader.user, await create_questions(topic=topic), days_ago, INCORRECT_INDEX
+        )
     for topic in ("periodontics", "claims", "anatomy"):
         await create_ebook(title=topic, topic=topic)
 
@@ -84,7 +93,7 @@ async def test_most_missed_topics_that_have_a_book_come_first(reader, monkeypatc
     assert reasons_by_title["anatomy"] == {
         "kind": "missed_topic",
         "topic": "anatomy",
-        "questionCount": 3,
+        "questionCount": 2,
     }
 
 

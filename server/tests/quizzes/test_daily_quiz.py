@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from hayani.core.database import open_transaction
-from hayani.quizzes.missed_topics import count_missed_topics
+from hayani.quizzes.missed_topics import MISSED_TOPIC_COUNTS, build_missed_topic_parameters
 from hayani.quizzes.models import Quiz, QuizAnswer
 from hayani.quizzes.streaks import get_streak
 from hayani.quizzes.tasks import publish_daily_quiz
@@ -191,4 +191,6 @@ async def test_missed_topics_count_incorrect_answers_of_seven_days(learner, ques
         await create_attempt(learner, questions, days_ago, INCORRECT_INDEX)
 
     async with open_transaction() as session:
-        assert await count_missed_topics(session, learner.id) == {"periodontics": 2}
+        rows = await session.execute(MISSED_TOPIC_COUNTS, build_missed_topic_parameters(learner.id))
+
+    assert dict(rows.all()) == {"periodontics": 2}
