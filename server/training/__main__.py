@@ -44,7 +44,7 @@ def generate_examples(seed: int, section_count: int) -> Iterator[tuple[list[list
             Label.DATE if token.period else example.character_labels[token.cell][token.start_index]
             for token in tokens
         ]
-        yield extract_features(tokens, example.section), encode_labels(tokens, labels)
+        yield list(extract_features(tokens, example.section)), encode_labels(tokens, labels)
 
 
 def train_model(seed: int = 1, section_count: int = 6000, output_path: Path = MODEL_PATH) -> None:

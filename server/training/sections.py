@@ -99,6 +99,9 @@ class SectionGenerator:
         parts = [part for part in template.parts if part.key not in omitted_keys]
         for index, part in enumerate(parts):
             separator = part.separator if index else "row"
+            if separator == "row" and index and template.has_duty_column:
+                self.output.start_cell(is_bulleted=template.has_bulleted_body)
+                self.output.write_text(self.generate_duty_list(), Label.DUTY)
             if separator == "row":
                 self.output.start_row(LINE_GAP if index else template.entry_gap)
             if separator in ("row", "cell"):
@@ -136,7 +139,9 @@ class SectionGenerator:
             text = self.phrases.generate_phrase(f"secondary_{part.key}")
         else:
             text = self.phrases.generate_phrase(part.key)
-        if part.key == "major" and self.random.random() < (0.02 if self.phrases.is_korean else 0.8):
+        if part.key == "major" and self.random.random() < (
+            0.02 if self.phrases.is_korean else 0.65
+        ):
             self.output.write_text(self.phrases.generate_phrase("degree_prefix"))
         text = text.upper() if part.key == self.upper_case_key else text
         self.output.write_text(text, LABELS.get(part.key, Label.OTHER))

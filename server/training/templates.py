@@ -54,6 +54,8 @@ class Template:
     has_captions: bool
     has_bulleted_header: bool
     has_bulleted_body: bool
+    # True if the duties stand in a column beside the header rows.
+    has_duty_column: bool
     entry_gap: float
 
 
@@ -86,6 +88,7 @@ def draw_template(random: Random, *, is_korean: bool, is_education: bool) -> Tem
         has_captions=random.random() < (0.7 if is_table else 0.05),
         has_bulleted_header=not is_table and random.random() < (0.2 if is_korean else 0.08),
         has_bulleted_body=random.random() < 0.6,
+        has_duty_column=not (is_table or is_education) and random.random() < 0.1,
         entry_gap=random.choice((3, 10, 14, 20)),
     )
 

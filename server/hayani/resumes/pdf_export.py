@@ -1,6 +1,6 @@
 """Lays out a résumé as an A4 PDF with selectable text and embedded fonts.
 
-Values have captions, so the parsing engine reads them back whatever words the user chose.
+resume_parsing/engine/own_export.py reads this layout back by its captions and colours.
 """
 
 import re
@@ -15,7 +15,7 @@ from reportlab.platypus import Flowable, HRFlowable, SimpleDocTemplate, Table
 from hayani.core.settings import Language
 from hayani.resumes import pdf_typography as typography
 from hayani.resumes.errors import ResumeTooLongError
-from hayani.resumes.pdf_labels import LABELS, Labels
+from hayani.resumes.pdf_labels import LABELS, LAYOUT_KEYWORD, Labels
 from hayani.resumes.pdf_typography import build_paragraph
 from hayani.resumes.schemas import DatedRow, Education, Experience, ResumeContent
 from hayani.skills.service import load_skills
@@ -55,6 +55,7 @@ def render_resume_pdf(resume: ResumeContent, language: Language) -> bytes:
         title=f"{resume.name} {LABELS[language]['title']}",
         author=resume.name,
         creator="Hayani",
+        keywords=LAYOUT_KEYWORD,
         lang=language,
         initialFontName=typography.REGULAR_FONT,
     )
@@ -68,8 +69,8 @@ def build_flowables(resume: ResumeContent, language: Language) -> list[Flowable]
     labels = LABELS[language]
     experiences = [each for row in resume.experiences for each in build_experience(row, labels)]
     education = [each for row in resume.education for each in build_education(row, labels)]
-    skill_list = ", ".join(get_skill_name(skill, language) for skill in resume.skills)
-    skills = [build_paragraph(skill_list, typography.BODY)] if skill_list else []
+    skill_names = [get_skill_name(skill, language) for skill in resume.skills]
+    skills = [typography.build_inline_list(skill_names, typography.BODY)] if skill_names else []
     return [
         build_paragraph(labels["title"], typography.DOCUMENT_TITLE),
         build_paragraph(resume.name, typography.NAME),
@@ -138,13 +139,14 @@ def list_duty_lines(row: Experience) -> list[str]:
 def format_dates(row: DatedRow, labels: Labels) -> str:
     start = row.start and row.start.replace("-", ".")
     end = row.end and row.end.replace("-", ".")
+    kind = "job" if isinstance(row, Experience) else "study"
     if isinstance(row, Experience) and row.is_current:
-        end = labels["current"]
+        return " – ".join(filter(None, (start, labels["current"])))
     if start and end:
         return f"{start} – {end}"
     if start:
-        return labels["job_start" if isinstance(row, Experience) else "study_start"].format(start)
-    return end or ""
+        return labels[f"{kind}_start"].format(start)
+    return labels[f"{kind}_end"].format(end) if end else ""
 
 
 def get_skill_name(skill: str, language: Language) -> str:

@@ -2,6 +2,9 @@
 
 from hayani.core.settings import Language
 
+# Identifies the layout in the PDF's metadata. Change it if older exports need different reading.
+LAYOUT_KEYWORD = "hayani-resume-1"
+
 Labels = dict[str, str]
 LABELS: dict[Language, Labels] = {
     "ko": {
@@ -22,6 +25,8 @@ LABELS: dict[Language, Labels] = {
         "current": "재직 중",
         "job_start": "{} 입사",
         "study_start": "{} 입학",
+        "job_end": "{} 퇴사",
+        "study_end": "~ {}",
     },
     "en": {
         "title": "Résumé",
@@ -41,5 +46,7 @@ LABELS: dict[Language, Labels] = {
         "current": "Present",
         "job_start": "From {}",
         "study_start": "Start: {}",
+        "job_end": "Until {}",
+        "study_end": "End: {}",
     },
 }

@@ -11,7 +11,8 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
 from hayani.resume_parsing.engine.errors import TooManyPagesError, UnreadablePdfError
-from hayani.resume_parsing.engine.geometry import Box, Document, Fragment, Graphics, Page, Style
+from hayani.resume_parsing.engine.geometry import Box, Document, Fragment, Graphics, Page
+from hayani.resume_parsing.engine.styles import StyleReader
 from hayani.resume_parsing.engine.text import normalize_characters
 
 MAX_PAGE_COUNT = 30
@@ -23,8 +24,6 @@ MAX_RULE_THICKNESS = 3
 MAX_BULLET_SIZE = 6
 REPLACEMENT_CHARACTER = "\ufffd"
 READABLE_CHARACTER = re.compile(r"[ -~가-힣·\u2010-\u27bf\u4e00-\u9fff]")
-ITALIC_FONT_NAME = re.compile(rb"ital|oblique|cmti", re.IGNORECASE)
-BOLD_FONT_NAME = re.compile(rb"bold|demi|black|heavy|cmbx|-medi\b", re.IGNORECASE)
 
 
 def extract_document(content: bytes) -> Document:
@@ -33,6 +32,7 @@ def extract_document(content: bytes) -> Document:
         with closing(pdfium.PdfDocument(content)) as pdf:
             if len(pdf) > MAX_PAGE_COUNT:
                 raise TooManyPagesError(f"page_count={len(pdf)} exceeds {MAX_PAGE_COUNT}")
+            document.keywords = pdf.get_metadata_value("Keywords")
             page_top = 0.0
             for pdf_page in pdf:
                 left, bottom, right, top = pdf_page.get_bbox()
@@ -42,6 +42,7 @@ def extract_document(content: bytes) -> Document:
                 document.pages.append(Page(box, read_words(pdf_page.get_textpage(), y_origin)))
                 read_graphics(pdf_page, y_origin, document.graphics)
                 page_top = box.bottom
+                pdf_page.close()
     except pdfium.PdfiumError as error:
         raise UnreadablePdfError(f"PDFium rejected the content: {error}") from error
     validate_readability(document)
@@ -91,7 +92,7 @@ def validate_readability(document: Document) -> None:
 
 def read_words(text_page: pdfium.PdfTextPage, y_origin: float) -> list[Fragment]:
     """Group glyphs by position. The line breaks that PDFium infers are unreliable and ignored."""
-    handle = text_page.raw
+    handle, style_reader = text_page.raw, StyleReader(text_page)
     box, x, y = pdfium_c.FS_RECTF(), ctypes.c_double(), ctypes.c_double()
     words: list[Fragment] = []
     word: Fragment | None = None
@@ -109,7 +110,7 @@ def read_words(text_page: pdfium.PdfTextPage, y_origin: float) -> list[Fragment]
         if word and continues_word(word, x.value, baseline):
             word.text += character
             word.right = max(word.right, box.right)
-        elif style := read_style(handle, index):
+        elif style := style_reader.read_style(index):
             top, bottom = baseline - 0.8 * style.size, baseline + 0.2 * style.size
             word = Fragment(x.value, top, box.right, bottom, character, style)
             words.append(word)
@@ -135,22 +136,6 @@ def continues_word(word: Fragment, x: float, baseline: float) -> bool:
         and -size < x - word.right < WORD_GAP_RATIO * size
         and abs(word.bottom - 0.2 * size - baseline) < 0.3 * size
     )
-
-
-def read_style(handle: object, index: int) -> Style | None:
-    """Return the style of a glyph, or None if it is rotated or too small to read."""
-    matrix = pdfium_c.FS_MATRIX()
-    pdfium_c.FPDFText_GetMatrix(handle, index, matrix)
-    size = abs(pdfium_c.FPDFText_GetFontSize(handle, index) * matrix.d)
-    if size < 2 or abs(matrix.b) > 0.2 * abs(matrix.a):
-        return None
-    font_name = ctypes.create_string_buffer(128)
-    pdfium_c.FPDFText_GetFontInfo(handle, index, font_name, len(font_name), None)
-    red, green, blue, alpha = (ctypes.c_uint() for _ in range(4))
-    pdfium_c.FPDFText_GetFillColor(handle, index, red, green, blue, alpha)
-    is_italic = bool(ITALIC_FONT_NAME.search(font_name.value))
-    is_bold = bool(BOLD_FONT_NAME.search(font_name.value))
-    return Style(round(size, 1), is_bold, (red.value, green.value, blue.value), is_italic)
 
 
 def read_graphics(pdf_page: pdfium.PdfPage, y_origin: float, graphics: Graphics) -> None:

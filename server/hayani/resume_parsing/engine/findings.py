@@ -16,6 +16,8 @@ MAX_SKILL_LENGTH = 60
 MAX_EXPERIENCE_COUNT = 30
 MAX_EDUCATION_COUNT = 10
 MAX_SKILL_COUNT = 100
+# Joins the parts of an excerpt that are not adjacent in the source.
+OMISSION = " … "
 VALID_DATE = re.compile(r"(19|20)[0-9]{2}(-(0[1-9]|1[0-2]))?")
 
 
@@ -46,7 +48,7 @@ class Entry:
         self.is_current = self.is_current or other.is_current
         self.duties = self.duties or other.duties
         if other.source not in self.source:
-            self.source += f" {other.source}"
+            self.source += OMISSION + other.source
 
 
 @dataclass(slots=True)

@@ -7,6 +7,7 @@ from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 
 # Joins words of one fragment that differ in style or stand unusually far apart.
 SOFT_BREAK = "  "
+MAX_ALIGNMENT_OFFSET = 3
 
 
 class Style(NamedTuple):
@@ -42,6 +43,10 @@ class Box:
     def overlaps_horizontally(self, other: "Box") -> bool:
         return self.left < other.right and other.left < self.right
 
+    def is_aligned_with(self, other: "Box") -> bool:
+        offset = min(abs(self.left - other.left), abs(self.center_x - other.center_x))
+        return offset < MAX_ALIGNMENT_OFFSET
+
     def shares_line(self, other: "Box") -> bool:
         if self.bottom <= other.top or other.bottom <= self.top:
             return False
@@ -61,6 +66,8 @@ class Fragment(Box):
     # The form label or column header that describes the text, and the field that it names.
     caption: str = ""
     field_kind: FieldKind | None = None
+    # The style of the last word, if there are several.
+    end_style: Style | None = None
 
     @property
     def is_bulleted(self) -> bool:
@@ -71,6 +78,7 @@ class Fragment(Box):
         self.left, self.right = min(self.left, other.left), max(self.right, other.right)
         self.top, self.bottom = min(self.top, other.top), max(self.bottom, other.bottom)
         self.has_trailing_space = other.has_trailing_space
+        self.end_style = other.end_style or other.style
 
 
 @dataclass(slots=True)
@@ -100,6 +108,8 @@ class Page:
 class Document:
     pages: list[Page]
     graphics: Graphics
+    # The Keywords entry of the PDF's metadata.
+    keywords: str = ""
 
 
 @dataclass(slots=True)

@@ -13,7 +13,9 @@ from hayani.resume_parsing.engine.findings import Findings, build_result
 from hayani.resume_parsing.engine.labelling.model import label_with_model
 from hayani.resume_parsing.engine.layout.sections import build_sections
 from hayani.resume_parsing.engine.notes.reader import read_note
+from hayani.resume_parsing.engine.own_export import read_own_export
 from hayani.resume_parsing.engine.results import ParsedResume
+from hayani.resumes.pdf_labels import LAYOUT_KEYWORD
 
 
 def parse_pdf(
@@ -23,7 +25,10 @@ def parse_pdf(
 
     Raises UnreadablePdfError, TooManyPagesError or NoResumeContentError.
     """
-    sections = build_sections(extract_document(content))
+    document = extract_document(content)
+    if document.keywords == LAYOUT_KEYWORD and (findings := read_own_export(document)).name:
+        return build_result(findings)
+    sections = build_sections(document)
     entries = find_entries(sections, labeller, reference_date)
     findings = Findings(
         name=find_name(sections),

@@ -5,10 +5,10 @@ import re
 from hayani.resume_parsing.engine.dates import has_date
 from hayani.resume_parsing.engine.identifiers import EMAIL, PHONE
 from hayani.resume_parsing.engine.text import join_alternatives, trim_value
-from hayani.resume_parsing.engine.vocabulary.terms import KOREAN_TASK, SENTENCE_ENDING
+from hayani.resume_parsing.engine.vocabulary.terms import SENTENCE_ENDING, TASK
 
 MAX_SKILL_WORD_COUNT = 6
-MIN_KNOWN_TASK_RATIO = 0.4
+MIN_KNOWN_TASK_RATIO = 0.3
 LEVEL_WORD = join_alternatives(
     r"""최?상 중상? 중?하 [상중초고]급 능숙함? 숙련 우수 보통 기초 능통 (?:사용\s|활용\s)?가능
     숙달 경험\s?(?:있음|다수|보유|많음)
@@ -18,7 +18,7 @@ LEVEL_WORD = join_alternatives(
 )
 LEVEL = re.compile(rf"{LEVEL_WORD}(?!\w)", re.IGNORECASE)
 TRAILING_LEVEL = re.compile(
-    rf"\s*\(\s*{LEVEL_WORD}\s*\)$|(?:^|[\s:-]+){LEVEL_WORD}$|[★☆●○■□\s]+$",
+    rf"\s*\((?:[^(),]* )?{LEVEL_WORD}(?:[ ,][^()]*)?\)$|(?:^|[\s:-]+){LEVEL_WORD}$|[★☆●○■□\s]+$",
     re.IGNORECASE,
 )
 INTRODUCTION = re.compile(
@@ -26,8 +26,12 @@ INTRODUCTION = re.compile(
     r"|(?:working )?knowledge) (?:in|with|of))\s",
     re.IGNORECASE,
 )
+CATEGORY_PREFIX = re.compile(r"([^:,]{1,32}?)\s*(?::|\s[-–—]\s|\])\s*(.+)")
+MASTERY = re.compile(
+    r"[^,]*(?:[가-힣]하게|실무|단독|독립적|혼자|수준|매일|후배|평균|\d ?[건명회])[^,]*"
+)
 ITEM_SEPARATOR = re.compile(r"(?:[,;|•▪✓✔☑♦◦]|\s[·/]\s|\s{2}|(?:^|\s)#|\n)(?![^()]*\))")
-GRADE_OR_LINK = re.compile(r"\d\s?[급종]|\d{4,}\s?호|\d{5}|\b0\d$|https?:|www\.|\.com\b")
+NUMBER_OR_LINK = re.compile(r"\d{4,}\s?호|\d{5}|\b0\d$|https?:|www\.|\.com\b")
 
 
 def split_skill_list(text: str) -> list[str]:
@@ -40,18 +44,37 @@ def split_skill_list(text: str) -> list[str]:
     return [skill for item in items if (skill := trim_value(TRAILING_LEVEL.sub("", item)))]
 
 
+def read_skills(text: str) -> list[str]:
+    """Read "category: a, b", "skill: level or description" or a plain list."""
+    if prefix := CATEGORY_PREFIX.fullmatch(text):
+        title, rest = prefix.groups()
+        is_level = LEVEL.match(rest) and not INTRODUCTION.match(rest)
+        text = title if is_level or is_description(rest) else rest
+    if SENTENCE_ENDING.search(text):
+        return []
+    return [skill for skill in split_skill_list(text) if is_skill(skill)]
+
+
+def is_description(text: str) -> bool:
+    """Recognise text that says how well a skill is mastered and names no skill itself."""
+    return bool(SENTENCE_ENDING.search(text) or MASTERY.fullmatch(text))
+
+
 def is_skill_list(texts: list[str]) -> bool:
     """Recognise undated phrases of which many name a known task or tool."""
-    if any(has_date(text) or SENTENCE_ENDING.search(text) for text in texts):
-        return False
-    items = [item for text in texts for item in split_skill_list(text)]
-    task_count = sum(bool(re.search(KOREAN_TASK, item)) and is_skill(item) for item in items)
-    return task_count >= max(2, MIN_KNOWN_TASK_RATIO * len(items))
+    skills = [skill for text in texts for skill in read_skills(text)]
+    is_prose = any(SENTENCE_ENDING.search(text) and not read_skills(text) for text in texts)
+    task_count = sum(bool(TASK.search(skill)) for skill in skills)
+    return (
+        task_count >= max(2, MIN_KNOWN_TASK_RATIO * len(skills))
+        and not is_prose
+        and not any(map(has_date, texts))
+    )
 
 
 def is_skill(text: str) -> bool:
     return (
         bool(re.search("[A-Za-z]|[가-힣]{2}", text))
         and len(text.split()) <= MAX_SKILL_WORD_COUNT
-        and not any(pattern.search(text) for pattern in (GRADE_OR_LINK, EMAIL, PHONE))
+        and not any(pattern.search(text) for pattern in (NUMBER_OR_LINK, EMAIL, PHONE))
     )

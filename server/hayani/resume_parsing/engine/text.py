@@ -8,6 +8,7 @@ import regex
 INVISIBLE_CHARACTER = regex.compile(r"(?![\n\t])[\p{Cc}\p{Cf}\p{Cs}\ufe0f\ufffe\uffff]")
 BULLET_CHARACTER = regex.compile(r"[\p{Co}①-⑳]")
 PUNCTUATION_VARIANTS = str.maketrans("∼〜ㆍ・･∙‧⋅−‐‑‒―│┃ㅣ’‘〈〉「」", "~~······----—|||''<>[]")
+HANGUL = re.compile("[가-힣]")
 EDGE_PUNCTUATION = " \t\n,;:|/·•-–—~"
 BRACKET_PAIRS = (("(", ")"), ("[", "]"))
 
@@ -28,7 +29,7 @@ def collapse_spaces(text: str) -> str:
 
 
 def has_hangul(text: str) -> bool:
-    return bool(re.search("[가-힣]", text))
+    return HANGUL.search(text) is not None
 
 
 def trim_value(text: str) -> str:

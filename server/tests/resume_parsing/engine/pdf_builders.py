@@ -12,6 +12,7 @@ from reportlab.pdfgen.canvas import Canvas
 from hayani.resume_parsing.engine.parser import parse_pdf
 
 FONT_NAME = "HYGothic-Medium"
+BOLD_FONT_NAME = "Helvetica-Bold"
 PAGE_HEIGHT = A4[1]
 REFERENCE_DATE = date(2026, 10, 15)
 LINE_PITCH = 16
@@ -24,6 +25,7 @@ class Text(NamedTuple):
     y: float
     content: str
     size: float = 10
+    font_name: str = FONT_NAME
 
 
 def stack_lines(*lines, x=50, y=80):
@@ -41,7 +43,7 @@ def build_pdf(*pages, rules=(), encrypt=None):
     canvas = Canvas(output, pagesize=A4, encrypt=encrypt)
     for texts in pages:
         for text in texts:
-            canvas.setFont(FONT_NAME, text.size)
+            canvas.setFont(text.font_name, text.size)
             canvas.drawString(text.x, PAGE_HEIGHT - text.y, text.content)
         for left, top, right, bottom in rules:
             canvas.line(left, PAGE_HEIGHT - top, right, PAGE_HEIGHT - bottom)

@@ -1,6 +1,17 @@
 import pytest
 
-from tests.resume_parsing.engine.pdf_builders import list_jobs, parse_lines
+from hayani.resume_parsing.engine.labelling.rules import label_with_rules
+from hayani.resume_parsing.engine.parser import parse_pdf
+from tests.resume_parsing.engine.pdf_builders import (
+    BOLD_FONT_NAME,
+    REFERENCE_DATE,
+    Text,
+    build_pdf,
+    list_jobs,
+    parse_lines,
+    parse_pages,
+    stack_lines,
+)
 
 EXPERIENCE = ("# 경력", "2020.03 ~ 2022.02 봄빛치과 팀장")
 EDUCATION = ("# 학력", "2017.03 ~ 2020.02 마산대학교 치위생과 졸업")
@@ -141,3 +152,101 @@ def test_private_details_beside_a_value_stay_out_of_the_result():
 )
 def test_skills_are_listed_without_categories_and_levels(line, expected):
     assert parse_lines(*EXPERIENCE, "# 보유 기술", line).skills == expected
+
+
+def test_graded_certificate_in_a_skill_list_is_a_skill():
+    resume = parse_lines(*EXPERIENCE, "# 보유 기술", "스케일링, 치과보험청구사 2급")
+
+    assert resume.skills == ["스케일링", "치과보험청구사 2급"]
+
+
+def test_graded_certificate_under_a_heading_that_names_certificates_is_no_skill():
+    resume = parse_lines(*EXPERIENCE, "# 기술 및 자격", "스케일링, 컴퓨터활용능력 2급")
+
+    assert resume.skills == ["스케일링"]
+
+
+def test_level_in_brackets_is_removed_with_the_words_around_it():
+    assert parse_lines(*EXPERIENCE, "# 보유 기술", "덴트웹 (3년 이상)").skills == ["덴트웹"]
+
+
+def test_bold_title_before_a_skill_list_is_no_skill():
+    title, skills = Text(50, 128, "Core", font_name=BOLD_FONT_NAME), Text(76, 128, "SQL, Excel")
+
+    resume = parse_pages([*stack_lines(*EXPERIENCE, "# Skills"), title, skills])
+
+    assert resume.skills == ["SQL", "Excel"]
+
+
+def test_contact_line_below_the_skills_adds_no_skill():
+    resume = parse_lines(*EXPERIENCE, "# 보유 기술", "덴트웹", "010-0123-4567 | daily_smile")
+
+    assert resume.skills == ["덴트웹"]
+
+
+def test_closing_declaration_ends_the_last_section():
+    resume = parse_lines(*EXPERIENCE, "위 내용은 사실과 같습니다.", "2026.10.02 달빛치과 원장")
+
+    assert list_jobs(resume) == [JOB]
+
+
+def test_caption_of_the_next_number_does_not_disown_the_phone():
+    resume = parse_lines("(본인) 010-0123-4567 (비상연락처) 010-0999-0000", *EXPERIENCE)
+
+    assert resume.phone == "010-0123-4567"
+
+
+def test_seal_mark_is_not_part_of_the_name():
+    assert parse_lines("성명: 마 혜 진 인", *EXPERIENCE).name == "마혜진"
+
+
+def test_dated_project_within_a_job_adds_to_its_duties():
+    resume = parse_lines(*EXPERIENCE, "- 재고 관리", "2021.01 ~ 2021.06", "- 감염관리 지침 개정")
+
+    assert [job.duties for job in resume.experiences] == ["재고 관리\n감염관리 지침 개정"]
+
+
+def test_title_that_opens_the_duties_is_the_role():
+    resume = parse_lines("# 경력", "2020.03 ~ 2022.02 봄빛치과", "업무: [팀장] 재고 관리")
+
+    assert list_jobs(resume) == [JOB]
+
+
+def test_mark_of_a_former_job_is_not_part_of_the_employer():
+    assert list_jobs(parse_lines("# 경력", "前 봄빛치과 팀장 (2020.03 ~ 2022.02)")) == [JOB]
+
+
+def test_department_named_like_a_clinic_starts_no_job():
+    resume = parse_lines("# 경력", "2020.03 ~ 2022.02 봄빛병원", "소속/직위: 치과 / 팀장")
+
+    assert list_jobs(resume) == [("봄빛병원", *JOB[1:])]
+
+
+def test_list_item_with_enrolment_and_graduation_dates_the_course():
+    resume = parse_lines("# 학력", "마산대학교", "- 치위생과", "- 2017.03 입학 / 2020.02 졸업")
+
+    assert [(course.start, course.end) for course in resume.education] == [("2017-03", "2020-02")]
+
+
+def test_unlabelled_cell_takes_the_label_of_the_cells_set_like_it():
+    content = build_pdf(stack_lines(*EXPERIENCE) + stack_lines("재고 관리", "OJT", x=70, y=112))
+
+    resume = parse_pdf(content, reference_date=REFERENCE_DATE, labeller=label_with_rules)
+
+    assert resume.experiences[0].duties == "재고 관리\nOJT"
+
+
+def test_supervising_students_is_no_practicum():
+    assert list_jobs(parse_lines(*EXPERIENCE, "- 재고 관리", "- 실습생 지도")) == [JOB]
+
+
+def test_licence_below_a_job_is_no_duty():
+    resume = parse_lines(*EXPERIENCE, "- 재고 관리", "- 치과위생사 면허 제73318호")
+
+    assert resume.experiences[0].duties == "재고 관리"
+
+
+def test_date_of_availability_starts_no_job():
+    resume = parse_lines("지원부문: 치과위생사", "입사가능일 2027.01.04", *EDUCATION)
+
+    assert resume.experiences == []

@@ -85,3 +85,28 @@ def test_entry_continues_at_the_top_of_the_next_column():
     right = stack_lines("- 스케일링", "# 스킬", "SPSS", x=330, y=72)
 
     assert parse_pages(stack_lines(*EXPERIENCE) + right).experiences[0].duties == "스케일링"
+
+
+def test_heading_wrapped_into_two_known_headings_keeps_its_entry_whole():
+    heading = stack_lines("# WORK", "# EXPERIENCE")
+    entry = stack_lines("봄빛치과", "팀장 2020.03 ~ 2022.02", x=200)
+
+    assert list_jobs(parse_pages(heading + entry)) == [JOB]
+
+
+def test_narrow_heading_cells_of_a_ruled_form_are_no_page_column():
+    headings = [Text(54, 96, "학력", 13), Text(54, 126, "경력", 13), Text(54, 156, "특기", 13)]
+    values = [Text(100, 96, "마산대학교"), Text(100, 126, EXPERIENCE[1]), Text(100, 156, "SPSS")]
+    hobby = [Text(300, 156, "취미", 13), Text(350, 156, "등산")]
+    rules = [(50, y, 545, y) for y in (78, 108, 138, 168)]
+
+    resume = parse_pages(headings + values + hobby, rules=rules)
+
+    assert (list_jobs(resume), resume.skills) == ([JOB], ["SPSS"])
+
+
+def test_section_whose_heading_ends_a_column_continues_in_the_next():
+    left = stack_lines(*EXPERIENCE, "- 스케일링", "# 학력")
+    right = stack_lines("마산대학교", "# 스킬", "SPSS", x=330, y=72)
+
+    assert [course.school for course in parse_pages(left + right).education] == ["마산대학교"]

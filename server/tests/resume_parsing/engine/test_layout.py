@@ -1,3 +1,4 @@
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -106,3 +107,14 @@ def test_entry_continues_across_a_footer_and_a_header():
     )
 
     assert [job.duties for job in resume.experiences] == ["재고 관리\n신입 교육"]
+
+
+@pytest.mark.parametrize(
+    ("parts", "expected_end"), [(("'20.03 -", "'22.02"), "2022-02"), (("2020.03", "- NOW"), None)]
+)
+def test_wrapped_date_range_is_rejoined_in_any_format(parts, expected_end):
+    texts = [*stack_lines("# 경력", *parts), Text(200, 96, "봄빛치과 팀장")]
+
+    [job] = parse_pages(texts).experiences
+
+    assert (job.start, job.end, job.is_current) == ("2020-03", expected_end, not expected_end)

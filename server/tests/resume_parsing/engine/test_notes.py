@@ -98,7 +98,7 @@ def test_number_of_a_relative_is_not_the_phone():
 def test_english_note_is_parsed():
     resume = parse_text("I've been a dental hygienist at Harbor Smile Dental since May 2022.")
 
-    assert list_jobs(resume) == [("Harbor Smile Dental", "dental hygienist", "2022-05", None)]
+    assert list_jobs(resume) == [("Harbor Smile Dental", "Dental hygienist", "2022-05", None)]
 
 
 @pytest.mark.parametrize(
@@ -116,7 +116,7 @@ def test_new_graduate_is_recognised(text, expected):
 def test_excerpt_quotes_the_job_without_private_details():
     resume = parse_text("봄빛치과에서 97년생 970101-2345678 기혼 2020년 3월부터 실장으로 일해요")
 
-    assert resume.experiences[0].excerpt == "봄빛치과에서 2020년 3월부터 실장으로"
+    assert resume.experiences[0].excerpt == "봄빛치과에서 … 2020년 3월부터 실장으로"
 
 
 @pytest.mark.parametrize("text", ["", " \n", "뭘 써야 할지 모르겠어요", "😀\x00\ud800"])
@@ -153,3 +153,46 @@ def test_following_month_resolves_against_the_previous_date():
 
 def test_contract_is_the_role_of_a_job_without_a_title():
     assert parse_text("가람구보건소에서 공무직으로 일했어요").experiences[0].role == "공무직"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_start"),
+    [
+        ("2021년 3월, 아니 4월부터 봄빛치과 다녀요", "2021-04"),
+        ("2021년 3월 아니고 2월부터 봄빛치과 다녀요", "2021-02"),
+        ("봄빛치과 2021년 3월 입사... 아 아니다 4월이요", "2021-04"),
+        ("I joined Harbor Dental in March 2021, sorry, April 2021", "2021-04"),
+    ],
+)
+def test_corrected_date_replaces_the_first(text, expected_start):
+    assert [(job.start, job.end) for job in parse_text(text).experiences] == [
+        (expected_start, None)
+    ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["달빛치과, 아니 봄빛치과에서 팀장으로 일해요", "봄빛치과에서 실장 말고 팀장으로 일해요"],
+)
+def test_corrected_name_replaces_the_first(text):
+    assert list_jobs(parse_text(text)) == [("봄빛치과", "팀장", None, None)]
+
+
+def test_public_health_centre_includes_its_city():
+    resume = parse_text("가람시 봄빛보건소에서 일했어요")
+
+    assert resume.experiences[0].clinic_name == "가람시 봄빛보건소"
+
+
+def test_lower_case_english_values_are_capitalized():
+    [job] = parse_text("hygienist at harbor dental, mostly scaling and charting").experiences
+
+    assert (job.clinic_name, job.role, job.duties) == (
+        "Harbor Dental",
+        "Hygienist",
+        "Scaling, charting",
+    )
+
+
+def test_word_with_its_own_capitals_is_kept():
+    assert parse_text("skills: iTero, whitening").skills == ["iTero", "Whitening"]

@@ -11,6 +11,7 @@ from hayani.resume_parsing.engine.results import ParsedResume
 from hayani.resume_parsing.engine.text import build_key, normalize_characters
 from hayani.resumes.schemas import ResumeContent
 from tests.resume_parsing.engine.pdf_builders import (
+    FONT_NAME,
     REFERENCE_DATE,
     Text,
     list_jobs,
@@ -38,6 +39,7 @@ pages = st.lists(
         st.integers(2, 24).map(lambda row: row * 14),
         lines,
         st.sampled_from((10, 13)),
+        st.just(FONT_NAME),
     ),
     min_size=6,
     max_size=25,

@@ -16,10 +16,14 @@ from hayani.resume_parsing.engine.vocabulary.names import (
     is_korean_name,
     is_typical_korean_name,
 )
-from hayani.resume_parsing.engine.vocabulary.terms import classify_word
+from hayani.resume_parsing.engine.vocabulary.terms import COMPOUND_SURNAME, classify_word
 
 SEPARATOR = re.compile(r"[|/·•,()\[\]:_]|\s[-–—]\s")
-KOREAN_SUFFIX = re.compile(r"(?:입니다|이에요|예요|이?라고|님의|님)[.!]?$|(?<=[가-힣]{2})의$")
+# A copula, an honorific, a particle, or the 인 that marks the position of a seal.
+KOREAN_SUFFIX = re.compile(
+    r"(?:입니다|이에요|예요|이?라고|님의|님)[.!]?$|(?<=[가-힣]{2})의$"
+    rf"|(?<=[가-힣]{{3}})(?<!{COMPOUND_SURNAME}.)인$"
+)
 KOREAN_NEIGHBOR = re.compile(
     r"이력서?|경력기술서|(?:자기)?소개서|(?:입사)?지원서|프로필|포트폴리오"
     r"|선생님|작성자|지원자|성명|이름|한글|[남여][자성]?|신입|경력|님|입니다\.?|[^가-힣].*"
@@ -103,7 +107,7 @@ def find_korean_names(text: str, is_captioned: bool) -> Iterator[tuple[str, floa
 
 
 def find_english_names(text: str) -> Iterator[tuple[str, float]]:
-    text = ENGLISH_PREFIX.sub("", text).strip()
+    text = ENGLISH_PREFIX.sub("", text).replace(" .", ".").strip()
     for name in (" ".join(text.split()), text.split(SOFT_BREAK)[0]):
         if is_english_name(name):
             yield name, 0.3

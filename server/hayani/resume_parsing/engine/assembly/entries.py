@@ -11,11 +11,16 @@ from hayani.resume_parsing.engine.assembly.grouping import (
     build_labelled_rows,
     group_rows,
 )
-from hayani.resume_parsing.engine.dates import has_date
+from hayani.resume_parsing.engine.dates import has_date, has_date_range
 from hayani.resume_parsing.engine.duplicates import merge_repeated_entries
 from hayani.resume_parsing.engine.findings import Entry
 from hayani.resume_parsing.engine.labelling.corrections import correct_labels
-from hayani.resume_parsing.engine.labelling.tokens import TOKEN, Label, Token, tokenize_rows
+from hayani.resume_parsing.engine.labelling.tokens import (
+    Label,
+    Token,
+    list_word_classes,
+    tokenize_rows,
+)
 from hayani.resume_parsing.engine.layout.headings import ENTRY_KINDS
 from hayani.resume_parsing.engine.layout.sections import Section
 from hayani.resume_parsing.engine.notes.reader import read_note
@@ -26,7 +31,6 @@ from hayani.resume_parsing.engine.vocabulary.terms import (
     PRACTICUM,
     SENTENCE_ENDING,
     START_EVENT,
-    classify_word,
 )
 
 Labeller = Callable[[list[Token], Section], list[Label]]
@@ -38,23 +42,58 @@ SAME_ORGANIZATION = re.compile(
 )
 # The label of a blank form row, or a faculty of the school above it.
 UNNAMED_SCHOOL = re.compile(f"{KOREAN_SCHOOL_SUFFIX}|(?:College|School) of .*")
+MAX_PRACTICUM_PREFIX_LENGTH = 6
+UNPAID_WORK = re.compile(rf"{PRACTICUM.pattern}|volunt|rotation|placement", re.IGNORECASE)
 CREDENTIAL = re.compile(r"면허|자격증|취득|합격|수상|이수|표창|Certificat")
 
 
 def find_entries(sections: list[Section], labeller: Labeller, reference_date: date) -> list[Entry]:
-    entries = []
-    for section in filter(can_hold_entries, sections):
-        if is_narrative(section):
-            text = "\n".join(row.text for row in section.rows)
-            entries += read_note(text, reference_date).entries
-            continue
-        tokens = tokenize_rows(section.rows, reference_date)
-        labels = correct_labels(tokens, labeller(tokens, section), section.kind)
-        rows = build_labelled_rows(section.rows, tokens, labels)
-        if section.kind not in ENTRY_KINDS:
-            rows = remove_preamble(rows)
-        entries += build_section_entries(group_rows(rows), section.kind)
+    entries = [
+        entry
+        for section in filter(can_hold_entries, sections)
+        for entry in read_entries(section, labeller, reference_date)
+    ]
+    # If a heading was missed, its entries stand at the end of the section before it.
+    missing_kinds = {True, False} - {entry.is_education for entry in entries}
+    entries += [
+        entry
+        for section in sections
+        if missing_kinds and can_hide_entries(section)
+        for entry in read_entries(section, labeller, reference_date)
+        if entry.is_education in missing_kinds and is_unmistakable(entry)
+    ]
     return merge_repeated_entries(entries)
+
+
+def read_entries(section: Section, labeller: Labeller, reference_date: date) -> list[Entry]:
+    if is_narrative(section):
+        return read_note("\n".join(row.text for row in section.rows), reference_date).entries
+    tokens = tokenize_rows(section.rows, reference_date)
+    labels = correct_labels(tokens, labeller(tokens, section), section.kind)
+    rows = build_labelled_rows(section.rows, tokens, labels)
+    if section.kind not in ENTRY_KINDS:
+        rows = remove_preamble(rows)
+    return build_section_entries(group_rows(rows), section.kind)
+
+
+def can_hide_entries(section: Section) -> bool:
+    return (
+        section.kind in (SectionKind.ACTIVITIES, SectionKind.EXTRAS)
+        and not UNPAID_WORK.search(section.heading)
+        and any(has_date_range(row.text) for row in section.rows)
+    )
+
+
+def is_unmistakable(entry: Entry) -> bool:
+    """Recognise an entry by shape alone: a date range, an organization and a matching title."""
+    organization_classes = list_word_classes(entry.organization or "")
+    title_classes = list_word_classes(entry.title or "")
+    if not has_date_range(entry.source):
+        return False
+    if entry.is_education:
+        is_course = "major" in title_classes or "고등학교" in entry.source
+        return "school" in organization_classes and is_course
+    return "clinic" in organization_classes and "role" in title_classes
 
 
 def remove_preamble(rows: list[LabelledRow]) -> list[LabelledRow]:
@@ -90,6 +129,9 @@ def build_section_entries(groups: list[list[LabelledRow]], kind: SectionKind) ->
             entry.organization = peers[-1].organization if peers else None
         if not entry.organization and CREDENTIAL.search(entry.source):
             continue
+        if peers and is_project_of(entry, peers[-1]):
+            peers[-1].duties = "\n".join(filter(None, (peers[-1].duties, entry.duties)))
+            continue
         is_position = kind in SPECIFIC_KINDS and entry.title and (entry.start or entry.end)
         # Several positions or degrees can stand under one organization.
         if peers and is_position and not entry.organization:
@@ -101,24 +143,40 @@ def build_section_entries(groups: list[list[LabelledRow]], kind: SectionKind) ->
     return entries
 
 
+def is_project_of(entry: Entry, job: Entry) -> bool:
+    """Recognise duties that have dates of their own within the period of job."""
+    if entry.organization or entry.title or not (entry.duties and entry.start and job.start):
+        return False
+    return job.start <= entry.start <= (job.end or entry.start)
+
+
+def is_practicum(entry: Entry) -> bool:
+    mention = PRACTICUM.search(entry.duties or "")
+    opens_duties = mention is not None and mention.start() <= MAX_PRACTICUM_PREFIX_LENGTH
+    return opens_duties or bool(PRACTICUM.search(entry.source))
+
+
 def is_credible(entry: Entry, kind: SectionKind) -> bool:
     """Require more evidence of an entry the less its heading announces one."""
-    if not entry.is_education and PRACTICUM.search(f"{entry.source} {(entry.duties or '')[:8]}"):
+    if not entry.is_education and is_practicum(entry):
         return False
     is_dated = bool(entry.start or entry.end)
+    has_range = bool(entry.start and (entry.end or entry.is_current))
+    word_classes = list_word_classes(entry.organization or "")
     if kind == SectionKind.EDUCATION and entry.is_education:
         return is_dated or not UNNAMED_SCHOOL.fullmatch(entry.organization or "")
     if kind == SectionKind.EXPERIENCE:
-        return is_dated or bool(entry.title) or classify_word(entry.organization or "") == "clinic"
+        return is_dated or bool(entry.title) or "clinic" in word_classes
+    if kind in (SectionKind.CERTIFICATES, SectionKind.EDUCATION) and not entry.is_education:
+        is_described = has_date_range(entry.source) and bool(entry.title and entry.duties)
+        return is_described or is_unmistakable(entry)
     if kind == SectionKind.CERTIFICATES:
-        return entry.is_education and is_dated and bool(entry.title)
-    has_range = bool(entry.start and (entry.end or entry.is_current))
+        return is_dated and bool(entry.title)
     has_event = bool(START_EVENT.search(entry.source) or END_EVENT.search(entry.source))
-    word_classes = set(map(classify_word, TOKEN.findall(entry.organization or "")))
     is_recognizable = bool(entry.title or word_classes & {"clinic", "school", "legal"})
     is_credential = bool(CREDENTIAL.search(entry.source))
     is_listed = has_range or (
-        not is_credential and (kind == SectionKind.HISTORY or entry.is_education)
+        not is_credential and (kind == SectionKind.HISTORY or "school" in word_classes)
     )
     return (is_dated or entry.is_education) and (
         has_event or (is_dated and is_recognizable and is_listed)

@@ -4,7 +4,7 @@ import re
 
 from hayani.resume_parsing.engine.assembly.grouping import LabelledRow, Span
 from hayani.resume_parsing.engine.findings import Entry
-from hayani.resume_parsing.engine.labelling.tokens import Label
+from hayani.resume_parsing.engine.labelling.tokens import Label, list_word_classes
 from hayani.resume_parsing.engine.text import join_alternatives
 from hayani.resume_parsing.engine.vocabulary import terms
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
@@ -20,7 +20,7 @@ TRAILING_CITY = re.compile(
     r"[A-Z][A-Za-z ,.]+$"
 )
 DEGREE_SUBJECT = re.compile(
-    rf"(?P<before>[a-z &]+)(?:, | \(){terms.ENGLISH_DEGREE}\W*$"
+    rf"(?P<before>[a-z &]+)(?:, | \(| [-–—|·/] ){terms.ENGLISH_DEGREE}\W*$"
     rf"|(?:associate|{terms.ENGLISH_DEGREE})\b[a-z. ]*? in (?P<after>[a-z &]+)",
     re.IGNORECASE,
 )
@@ -28,11 +28,12 @@ LOCATION = re.compile(
     r"[A-Z][A-Za-z. ]+, "
     rf"(?:[A-Z]{{2}}|[A-Za-z ]*(?i:{join_alternatives(terms.WORD_CLASSES['region'])}))$"
 )
+TENURE_PREFIX = re.compile("^[현전前] ")
 SENIORITY = re.compile(r" ?\d+년차 ?")
 PHRASE_SEPARATOR = re.compile(r"[|/·•,;()\[\]]|(?:^| )(?:[-–—@]|at) ")
 # The faculty in a degree name such as Bachelor of Engineering.
 FACULTIES = ("engineering", "science", "arts", "commerce", "technology", "business administration")
-REMARK_CLASSES = {"contract", "degree", "metric", "department", "region"}
+LEADING_ROLE = re.compile(r"\[?((?:\w+ ){0,3}(\w+))(?:[.:\]]| [-–—]) +(.+)", re.DOTALL)
 
 
 def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
@@ -48,7 +49,7 @@ def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
     entry.source = quote_header(group)
     set_dates(entry, spans, remarks)
     is_announced = kind == SectionKind.EXPERIENCE or re.search("입사|퇴[사직]", remarks)
-    if (entry.start or entry.end) and (is_announced or entry.organization or entry.is_education):
+    if (entry.start or entry.end) and (is_announced or entry.organization or entry.title):
         fill_missing_fields(entry, list_unlabelled_phrases(group))
     rank = re.search(terms.CONTRACT_RANK, remarks)
     if rank and entry.organization and not entry.is_education:
@@ -63,20 +64,28 @@ def find_degree_subjects(remarks: list[str]) -> list[str]:
 
 def build_course(schools: list[str], majors: list[str]) -> Entry:
     major = min(majors, key=lambda major: major.lower() in FACULTIES, default=None)
-    return Entry(is_education=True, organization=next(iter(schools), None), title=major)
+    return Entry(is_education=True, organization=choose_organization(schools) or None, title=major)
+
+
+def choose_organization(names: list[str]) -> str:
+    """Return the first name, unless only a later one ends like a clinic or a school."""
+    telling_classes = {*terms.NAME_WORD_CLASSES, "legal"}
+    return min(names, key=lambda name: not list_word_classes(name) & telling_classes, default="")
 
 
 def build_job(employers: list[str], roles: list[str], duties: list[str]) -> Entry:
-    employer, roles = next(iter(employers), ""), list(dict.fromkeys(roles))
+    employer, roles = choose_organization(employers), list(dict.fromkeys(roles))
     # A Korean entry can state an occupation and a rank separately, as in 치과위생사 (팀장).
     has_rank = len(roles) > 1 and re.fullmatch("[가-힣]+", roles[1])
     role = SENIORITY.sub("", " ".join(roles[: 2 if has_rank else 1]))
     if not employer and (parts := ROLE_WITH_EMPLOYER.fullmatch(role)):
         role, employer = parts.groups()
-    employer = TRAILING_CITY.sub("", employer)
-    return Entry(
-        organization=employer or None, title=role or None, duties="\n".join(duties) or None
-    )
+    employer = TENURE_PREFIX.sub("", TRAILING_CITY.sub("", employer))
+    description = "\n".join(duties)
+    opening = LEADING_ROLE.fullmatch(description)
+    if not role and opening and terms.classify_word(opening[2]) == "role":
+        role, description = opening[1], opening[3]
+    return Entry(organization=employer or None, title=role or None, duties=description or None)
 
 
 def quote_header(group: list[LabelledRow]) -> str:
@@ -115,15 +124,19 @@ def list_unlabelled_phrases(group: list[LabelledRow]) -> list[str]:
         for span in row.spans
         if span.label == Label.OTHER
         and span.cell.field_kind != FieldKind.UNUSED
-        and (row.slots or terms.classify_word(span.text) in ("role", "major"))
+        and (
+            row.slots
+            or span.cell.style.is_bold
+            or terms.classify_word(span.text) in ("role", "major")
+        )
     ]
     phrases = []
     for span in spans:
         for phrase in PHRASE_SEPARATOR.split(SENIORITY.sub("", LOCATION.sub("", span.text))):
             words = [word for word in phrase.split() if terms.classify_word(word) != "status"]
-            is_remark = REMARK_CLASSES & set(map(terms.classify_word, words)) or re.search(
-                r"[\d:]", phrase
-            )
+            is_remark = terms.REMARK_WORD_CLASSES & set(
+                map(terms.classify_word, words)
+            ) or re.search(r"[\d:]", phrase)
             if len("".join(words)) > 1 and not is_remark:
                 phrases.append(" ".join(words))
     return phrases

@@ -20,6 +20,7 @@ SLOTS = {
 }
 # Added to the gap, in points, above a row that starts like the first entry of the section.
 LEADING_SLOT_BONUS = 4
+WIDE_GAP_MARGIN = 8
 
 
 @dataclass(slots=True)
@@ -84,13 +85,21 @@ def group_rows(rows: list[LabelledRow]) -> list[list[LabelledRow]]:
         repeated_slots = row.slots & {slot for member in group for slot in member.slots}
         group.append(row)
         # A second title starts an entry only if an organization or a date accompanies it.
-        is_anchored = any(other.slots - {"title"} for other in rows[index : index + 3])
+        is_anchored = any(
+            other.slots - {"title"} for other in list_close_rows(rows[index : index + 3])
+        )
         if repeated_slots == {"date"} and is_end_date(group, rows[index + 1 :], leading_slots):
             continue
         if repeated_slots and is_anchored:
             boundary = find_boundary(group, repeated_slots, leading_slots)
             groups[-1:] = [group[:boundary], group[boundary:]]
     return groups
+
+
+def list_close_rows(rows: list[LabelledRow]) -> list[LabelledRow]:
+    """Return the leading rows up to a gap that is clearly wider than the one above the first."""
+    max_gap = rows[0].row.gap_above + WIDE_GAP_MARGIN
+    return list(takewhile(lambda row: row.row.gap_above <= max_gap, rows))
 
 
 def is_end_date(

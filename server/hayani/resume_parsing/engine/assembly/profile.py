@@ -15,6 +15,8 @@ from hayani.resume_parsing.engine.vocabulary.terms import OTHER_PERSON
 MAX_LICENCE_ROW_COUNT = 4
 CREDENTIAL_MARK = re.compile(r"면허|자격|[Ll]icen[cs]e|\d\s?호|No\.|#")
 UNQUALIFIED_LICENCE = re.compile(r"(?<![가-힣])면허|(?:^|\s{2}|[|·•] )Licen[cs]e")
+# Brackets after a number describe it, unless they are the caption of the next number.
+TRAILING_REMARK = re.compile(r" *\([^)]*\)(?! *:? *\d)")
 RELATIVE = re.compile(
     r"부|모|부친|모친|아버지|어머니|배우자|남편|언니|오빠|누나|형|[남여]?동생|자녀"
 )
@@ -47,9 +49,11 @@ def find_phone(sections: list[Section]) -> Finding | None:
     for section, cell in iterate_own_cells(sections):
         context_start = 0
         for match in identifiers.PHONE.finditer(cell.text):
-            context = cell.text[max(context_start, match.start() - 16) : match.end() + 4]
-            context_start = match.end()
-            if not OTHER_PERSON.search(re.sub(r"\bDr\b|(?<=\d)[ |/,·]+[가-힣]+$", "", context)):
+            remark = TRAILING_REMARK.match(cell.text, match.end())
+            context_end = (remark or match).end()
+            context = cell.text[max(context_start, match.start() - 16) : context_end]
+            context_start = context_end
+            if not OTHER_PERSON.search(re.sub(r"\bDr\b", "", context)):
                 phone = identifiers.format_phone(match)
                 rank = (not phone.startswith("01"), section.kind != SectionKind.PROFILE)
                 candidates.append((rank, build_finding(phone, match[0], cell)))

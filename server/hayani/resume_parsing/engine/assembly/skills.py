@@ -2,18 +2,23 @@
 
 import re
 from dataclasses import replace
-from itertools import pairwise, takewhile
+from itertools import pairwise
 
 from hayani.resume_parsing.engine.dates import has_date_range
 from hayani.resume_parsing.engine.findings import Finding
-from hayani.resume_parsing.engine.geometry import Fragment, Row
+from hayani.resume_parsing.engine.geometry import SOFT_BREAK, Fragment, Row
+from hayani.resume_parsing.engine.identifiers import EMAIL, PHONE
 from hayani.resume_parsing.engine.layout.sections import Section
-from hayani.resume_parsing.engine.skill_lists import INTRODUCTION, LEVEL, is_skill, split_skill_list
+from hayani.resume_parsing.engine.skill_lists import (
+    LEVEL,
+    is_description,
+    read_skills,
+    split_skill_list,
+)
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 from hayani.resume_parsing.engine.vocabulary.terms import SENTENCE_ENDING
 
-CATEGORY_PREFIX = re.compile(r"([^:,]{1,32}?)\s*(?::|\s[-–—]\s|\])\s*(.+)")
 CATEGORY = re.compile(
     r"(?:임상|진료|전산|행정|사무|디지털|컴퓨터|프로그램|소프트웨어|장비|기타|그 외|clinical"
     r"|technical|soft|hard|software|tools|languages|frameworks)"
@@ -21,14 +26,10 @@ CATEGORY = re.compile(
     re.IGNORECASE,
 )
 CERTIFICATE = re.compile(
-    "면허|자격|청구사|위생사|조무사|기공사|certifi|licen[cs]|BLS", re.IGNORECASE
+    r"면허|자격|청구사|위생사|조무사|기공사|\d ?[급종]|certifi|licen[cs]|BLS", re.IGNORECASE
 )
-MASTERY = re.compile("[^,]*(?:[가-힣]하게|실무|단독|독립적|혼자|수준)[^,]*")
 TICKED_BOX = re.compile(r"(?<![■□])[☑☒■▣✅](?= ?[^\W\d])")
 UNTICKED_OPTION = re.compile("(?<![■□])[☐□][^☑☒■▣✅]*")
-CLOSING_TEXT = re.compile(
-    "사실과|사실임|틀림 ?없|귀하|[드올]림$|감사합니다|(?i:thank you)|upon request"
-)
 OTHER_CATEGORY = re.compile(
     r"interests|hobbies|certific|licen[cs]|awards|취미|어학|자격|면허", re.IGNORECASE
 )
@@ -37,15 +38,21 @@ OTHER_CATEGORY = re.compile(
 def find_skills(sections: list[Section]) -> list[Finding]:
     skills = []
     for section in sections:
-        rows = takewhile(lambda row: not CLOSING_TEXT.search(row.text), section.rows)
-        cells = [cell for row in rows for cell in select_skill_cells(row, section.kind)]
+        cells = [cell for row in section.rows for cell in select_skill_cells(row, section.kind)]
         for cell in remove_structure_cells(remove_unticked_options(cells)):
             skills += [
                 Finding(skill, cell.text)
-                for skill in read_skills(cell.text)
+                for skill in read_skills(mark_bold_title(cell))
                 if not (CERTIFICATE.search(section.heading) and CERTIFICATE.search(skill))
             ]
     return skills
+
+
+def mark_bold_title(cell: Fragment) -> str:
+    """Return the text of cell with a colon after a bold title that nothing else delimits."""
+    if cell.style.is_bold and cell.text.count(SOFT_BREAK) == 1:
+        return re.sub(rf"(?<=\w){SOFT_BREAK}(?:\| )?(?=\w)", ": ", cell.text)
+    return cell.text
 
 
 def remove_unticked_options(cells: list[Fragment]) -> list[Fragment]:
@@ -84,12 +91,16 @@ def remove_structure_cells(cells: list[Fragment]) -> list[Fragment]:
 def select_skill_cells(row: Row, kind: SectionKind) -> list[Fragment]:
     if kind in (SectionKind.EXPERIENCE, SectionKind.ACTIVITIES, SectionKind.OTHER_PEOPLE):
         return []
-    captioned_cells = [cell for cell in row.cells if cell.field_kind == FieldKind.SKILLS]
+    captioned_cells = list_captioned_cells(row)
     if captioned_cells or kind != SectionKind.SKILLS:
         return captioned_cells
     is_scale = {"상", "중", "하"} <= {cell.text for cell in row.cells[:4]}
-    if is_scale or has_date_range(row.text) or OTHER_CATEGORY.match(row.text):
+    is_footer = bool(PHONE.search(row.text) or EMAIL.search(row.text))
+    if is_scale or is_footer or has_date_range(row.text) or OTHER_CATEGORY.match(row.text):
         return []
+    levels = [cell for cell in row.cells[1:] if cell.caption and LEVEL.fullmatch(cell.text)]
+    if levels:
+        return [row.cells[row.cells.index(levels[0]) - 1]]
     cells = [
         cell for cell in row.cells if cell.field_kind in (None, FieldKind.MIXED, FieldKind.DUTIES)
     ]
@@ -107,16 +118,12 @@ def select_skill_cells(row: Row, kind: SectionKind) -> list[Fragment]:
     return cells[1:] if is_category else cells
 
 
-def is_description(text: str) -> bool:
-    """Recognise text that says how well a skill is mastered and names no skill itself."""
-    return bool(SENTENCE_ENDING.search(text) or MASTERY.fullmatch(text))
-
-
-def read_skills(text: str) -> list[str]:
-    """Read "category: a, b", "skill: level or description" or a plain list."""
-    if prefix := CATEGORY_PREFIX.fullmatch(text):
-        is_level = LEVEL.match(prefix[2]) and not INTRODUCTION.match(prefix[2])
-        text = prefix[1] if is_level or is_description(prefix[2]) else prefix[2]
-    if SENTENCE_ENDING.search(text):
-        return []
-    return [skill for skill in split_skill_list(text) if is_skill(skill)]
+def list_captioned_cells(row: Row) -> list[Fragment]:
+    """Return the cells from each skill caption up to the next caption."""
+    cells = []
+    field_kind = None
+    for cell in row.cells:
+        field_kind = cell.field_kind if cell.caption else field_kind
+        if field_kind == FieldKind.SKILLS:
+            cells.append(cell)
+    return cells

@@ -5,14 +5,18 @@ from itertools import groupby
 
 from hayani.resume_parsing.engine.dates import CURRENT
 from hayani.resume_parsing.engine.geometry import Fragment
-from hayani.resume_parsing.engine.labelling.rules import LABELS_BY_FIELD_KIND
+from hayani.resume_parsing.engine.identifiers import find_licence_number
+from hayani.resume_parsing.engine.labelling.peers import label_by_peers
+from hayani.resume_parsing.engine.labelling.rules import LABELS_BY_FIELD_KIND, LABELS_BY_WORD_CLASS
 from hayani.resume_parsing.engine.labelling.tokens import Label, Token, split_phrases
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
+from hayani.resume_parsing.engine.vocabulary.names import is_typical_korean_name
 from hayani.resume_parsing.engine.vocabulary.terms import (
     CLINIC_SUFFIX,
     ENGLISH_EMPLOYER_SUFFIX,
     FORM_TEXT,
+    KOREAN_SCHOOL_SUFFIX,
     LEGAL_FORM,
 )
 
@@ -29,6 +33,7 @@ NAMED_ORGANIZATIONS = {
 COMPANY_NAME = re.compile(
     rf"{LEGAL_FORM} ?\w+|[A-Z]\w+, [A-Z]\w+ & [A-Z]\w+(?: (?i:{ENGLISH_EMPLOYER_SUFFIX})\b)?"
 )
+GENERIC_ORGANIZATION = re.compile(f"(?:{CLINIC_SUFFIX}|센터)+|{KOREAN_SCHOOL_SUFFIX}")
 LONE_EMPLOYER = re.compile(
     rf"((?:\w+ )?{NAMED_ORGANIZATIONS[Label.EMPLOYER].pattern}(?: \w+점)?)(?: ?\(\w+\))?"
 )
@@ -40,10 +45,11 @@ def correct_labels(tokens: list[Token], labels: list[Label], kind: SectionKind) 
         (token.cell for token in tokens if labels_by_token[token] in HEADER_LABELS), None
     )
     body_label = Label.OTHER if kind == SectionKind.EDUCATION else Label.DUTY
+    remarks: list[Token] = []
     for cell, group in groupby(tokens, lambda token: token.cell):
         cell_labels = {token: labels_by_token[token] for token in group}
         if is_remark(cell, cell_labels):
-            labels_by_token |= dict.fromkeys(cell_labels, Label.OTHER)
+            remarks += cell_labels
         elif label := find_ignored_caption(cell, cell_labels):
             labels_by_token |= dict.fromkeys(cell_labels, label)
         elif name_labels := label_lone_employer(cell, cell_labels):
@@ -57,7 +63,26 @@ def correct_labels(tokens: list[Token], labels: list[Label], kind: SectionKind) 
         is_arrangement = not others and first.text.lower() in WORK_ARRANGEMENTS
         if is_arrangement and labels_by_token[first] in HEADER_LABELS:
             labels_by_token[first] = Label.OTHER
+    labels_by_token |= dict.fromkeys(remarks, Label.OTHER)
+    labels_by_token |= label_by_peers(labels_by_token, set(remarks))
+    labels_by_token |= dict.fromkeys(find_false_headers(labels_by_token), Label.OTHER)
     return list(labels_by_token.values())
+
+
+def find_false_headers(labels_by_token: dict[Token, Label]) -> list[Token]:
+    """Return each header value that is only a region, a person or a noun such as 치과."""
+    spans = groupby(labels_by_token, lambda token: (token.cell, labels_by_token[token]))
+    return [
+        first
+        for (_, label), (first, *others) in spans
+        if label in HEADER_LABELS
+        and not others
+        and (
+            first.word_class == "region"
+            or GENERIC_ORGANIZATION.fullmatch(first.text)
+            or is_typical_korean_name(first.text)
+        )
+    ]
 
 
 def has_date_range(cell_labels: dict[Token, Label]) -> bool:
@@ -74,13 +99,18 @@ def is_remark(cell: Fragment, cell_labels: dict[Token, Label]) -> bool:
     is_unused = cell.field_kind in (FieldKind.UNUSED, FieldKind.NAME, FieldKind.CONTACT)
     if is_unused and not has_header and not has_date_range(cell_labels):
         return True
-    return bool(FORM_TEXT.search(cell.text) or PLACEHOLDER.fullmatch(cell.text))
+    is_credential = Label.DATE not in cell_labels.values() and find_licence_number(cell.text)
+    return bool(is_credential or FORM_TEXT.search(cell.text) or PLACEHOLDER.fullmatch(cell.text))
 
 
 def find_ignored_caption(cell: Fragment, cell_labels: dict[Token, Label]) -> Label | None:
     """Return the label that the caption names if no word has it and none speaks against it."""
     label = LABELS_BY_FIELD_KIND.get(cell.field_kind)
-    is_contradicted = any(token.word_class not in NEUTRAL_WORD_CLASSES for token in cell_labels)
+    is_contradicted = any(
+        token.word_class not in NEUTRAL_WORD_CLASSES
+        and LABELS_BY_WORD_CLASS.get(token.word_class) != label
+        for token in cell_labels
+    )
     return None if label in (Label.OTHER, *cell_labels.values()) or is_contradicted else label
 
 
@@ -116,13 +146,16 @@ def is_body_text(
         cell.is_bulleted
         and not cell.field_kind
         and first_header is not None
+        and cell.style.size <= first_header.style.size
         and (not first_header.is_bulleted or cell.left > first_header.left + 3)
     )
     is_only_title = len(labels) < 4 and Label.ROLE in labels
     starts_with_degree = Label.MAJOR in labels and (
         labels[0] == Label.MAJOR or next(iter(cell_labels)).word_class == "degree"
     )
-    is_only_date = Label.DATE in labels and len(labels) < 5 and not header_count
+    is_only_date = Label.DATE in labels and (
+        word_classes <= {"date", "status", "separator"} or (len(labels) < 5 and not header_count)
+    )
     return is_sub_item and not (
         is_only_title or starts_with_degree or is_only_date or set(labels) == {Label.OTHER}
     )
@@ -141,5 +174,7 @@ def find_missed_organizations(cell_labels: dict[Token, Label]) -> dict[Token, La
         token: organization_label
         for token, label in cell_labels.items()
         for organization_label, pattern in NAMED_ORGANIZATIONS.items()
-        if label == Label.OTHER and pattern.fullmatch(token.text) and "실습" not in token.cell.text
+        if label in (Label.OTHER, Label.ROLE)
+        and pattern.fullmatch(token.text)
+        and "실습" not in token.cell.text
     }

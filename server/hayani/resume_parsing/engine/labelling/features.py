@@ -2,6 +2,7 @@
 
 from bisect import bisect_left
 from collections import Counter, defaultdict
+from collections.abc import Iterator
 from itertools import groupby
 
 from hayani.resume_parsing.engine.labelling.rules import label_phrase
@@ -57,10 +58,9 @@ class SectionContext:
         )
 
 
-def extract_features(tokens: list[Token], section: Section) -> list[list[str]]:
+def extract_features(tokens: list[Token], section: Section) -> Iterator[list[str]]:
     cells = [split_phrases(list(group)) for _, group in groupby(tokens, lambda token: token.cell)]
     context = SectionContext(section, cells)
-    features = []
     for phrases in cells:
         cell_tokens = [token for phrase in phrases for token in phrase]
         cell_features = describe_cell(cell_tokens, context)
@@ -74,17 +74,15 @@ def extract_features(tokens: list[Token], section: Section) -> list[list[str]]:
                     f"edges={edges}",
                     f"edges,class={edges},{phrase[position].word_class}",
                 ]
-                features.append(shared_features + own_features + next(word_features))
-    return features
+                yield shared_features + own_features + next(word_features)
 
 
 def find_head_class(phrase: Phrase) -> str:
     """Return the class of the last telling noun of a phrase that is short enough to be a name."""
-    if len(phrase) > MAX_HEADER_PHRASE_LENGTH or describe_case(phrase) == "sentence":
+    heads = [token.word_class for token in phrase if token.word_class in HEAD_CLASSES]
+    if not heads or len(phrase) > MAX_HEADER_PHRASE_LENGTH or describe_case(phrase) == "sentence":
         return ""
-    return next(
-        (token.word_class for token in reversed(phrase) if token.word_class in HEAD_CLASSES), ""
-    )
+    return heads[-1]
 
 
 def describe_shape(token: Token) -> str:

@@ -1,6 +1,7 @@
 """Stage 3: labels tokens with a linear-chain CRF, which python -m training produces."""
 
 from functools import cache
+from itertools import islice
 from pathlib import Path
 
 import pycrfsuite
@@ -10,6 +11,8 @@ from hayani.resume_parsing.engine.labelling.tokens import Label, Token
 from hayani.resume_parsing.engine.layout.sections import Section
 
 MODEL_PATH = Path(__file__).with_name("labeller.crfsuite")
+# Bounds the memory that the features of a very long section take.
+MAX_BATCH_TOKEN_COUNT = 1000
 
 
 @cache
@@ -20,7 +23,10 @@ def load_tagger() -> pycrfsuite.Tagger:
 
 
 def label_with_model(tokens: list[Token], section: Section) -> list[Label]:
-    tags = load_tagger().tag(extract_features(tokens, section))
+    features = extract_features(tokens, section)
+    tags = []
+    while batch := list(islice(features, MAX_BATCH_TOKEN_COUNT)):
+        tags += load_tagger().tag(batch)
     return [Label(tag.partition("-")[2]) for tag in tags]
 
 

@@ -65,6 +65,10 @@ def tokenize_words(cell: Fragment, row_index: int, start_index: int, end_index: 
     ]
 
 
+def list_word_classes(text: str) -> set[str]:
+    return set(map(classify_word, TOKEN.findall(text)))
+
+
 def split_phrases(tokens: list[Token]) -> list[list[Token]]:
     """Group tokens into runs of words. A separator, a date or "at" is a phrase of its own."""
     phrases: list[list[Token]] = []

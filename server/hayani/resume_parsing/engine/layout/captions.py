@@ -8,9 +8,11 @@ from hayani.resume_parsing.engine.dates import has_date
 from hayani.resume_parsing.engine.geometry import Fragment, Graphics, Row
 from hayani.resume_parsing.engine.text import EDGE_PUNCTUATION
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
+from hayani.resume_parsing.engine.vocabulary.terms import NAME_WORD_CLASSES, classify_word
 
 CAPTION_END = re.compile(
     r"(?P<colon>\s*[:\]]\s*)|\s+[|-]\s+|\s{2}|(?<=담당업무|주요업무|주요직무|퇴사사유|이직사유) "
+    r"|(?<=[가-힣]{3}) (?=\d{4})"
 )
 JOB_STATEMENT = re.compile(
     r"(?P<employer>.+?) *에서 +(?P<role>.{2,14}?) *(?:\(으\)|으)?로 (?:근무|재직) ?[중함]?\.?"
@@ -31,7 +33,20 @@ def is_header_row(cells: list[Fragment]) -> bool:
         left in (FieldKind.NAME, FieldKind.OTHER_PERSON) and not right
         for left, right in pairwise(kinds)
     )
-    return has_adjacent_captions and not has_name_value and kinds.count(None) < len(kinds) / 2
+    if has_name_value:
+        return False
+    return (has_adjacent_captions and kinds.count(None) < len(kinds) / 2) or (
+        len(cells) > 2
+        and any(kinds)
+        and all(cell.style.is_bold and can_be_caption(cell.text) for cell in cells)
+    )
+
+
+def can_be_caption(text: str) -> bool:
+    """Accept any short text that is no number, organization or job title."""
+    words = text.split()
+    is_name = len(text) > 2 and classify_word(words[-1]) in NAME_WORD_CLASSES
+    return bool(classify_caption(text)) or not (len(words) > 3 or is_name or re.search(r"\d", text))
 
 
 def attach_captions(rows: list[Row], graphics: Graphics) -> list[Row]:
@@ -40,6 +55,13 @@ def attach_captions(rows: list[Row], graphics: Graphics) -> list[Row]:
     pending_caption: Fragment | None = None
     pending_gap = 0.0
     value_rows: list[Row] = []
+    form_labels = [
+        cell
+        for row in rows
+        if not is_header_row(row.cells)
+        for cell in row.cells[:-1]
+        if classify_caption(cell.text) not in (None, *EVENT_KINDS)
+    ]
     for row in rows:
         pending_gap = max(pending_gap, row.gap_above)
         if is_header_row(row.cells):
@@ -56,7 +78,8 @@ def attach_captions(rows: list[Row], graphics: Graphics) -> list[Row]:
             set_caption(row.cells[0], pending_caption.text)
         elif value_rows:
             continue_list(row.cells[0], value_rows[-1])
-        cells = [part for cell in attach_left_captions(row.cells) for part in split_inline(cell)]
+        cells = attach_left_captions(row.cells, form_labels)
+        cells = [part for cell in cells for part in split_inline(cell)]
         cells = [part for cell in cells for part in split_job_statement(cell)]
         if cells:
             value_rows.append(Row(cells, pending_gap))
@@ -66,7 +89,7 @@ def attach_captions(rows: list[Row], graphics: Graphics) -> list[Row]:
 
 def set_caption(cell: Fragment, caption: str) -> None:
     cell.caption, cell.field_kind = (
-        caption.strip(EDGE_PUNCTUATION + "[("),
+        caption.strip(EDGE_PUNCTUATION + "[]("),
         classify_caption(caption),
     )
 
@@ -106,16 +129,24 @@ def continue_list(cell: Fragment, previous_row: Row) -> None:
             set_caption(cell, above.caption)
 
 
-def attach_left_captions(cells: list[Fragment]) -> list[Fragment]:
+def attach_left_captions(cells: list[Fragment], form_labels: list[Fragment]) -> list[Fragment]:
     values = []
     for cell, following in zip(cells, [*cells[1:], None], strict=True):
         kind = classify_caption(cell.text)
         is_event = kind in EVENT_KINDS and not (following and has_date(following.text))
-        if kind and following and not is_event:
+        if following and not is_event and (kind or is_unknown_label(cell, form_labels)):
             set_caption(following, cell.text)
         else:
             values.append(cell)
     return values
+
+
+def is_unknown_label(cell: Fragment, form_labels: list[Fragment]) -> bool:
+    """Recognise a label of unknown wording in a column of labels that are set like it."""
+    peer_count = sum(
+        label.style == cell.style and label.is_aligned_with(cell) for label in form_labels
+    )
+    return peer_count > 1 and not cell.caption and can_be_caption(cell.text)
 
 
 def split_inline(cell: Fragment) -> list[Fragment]:

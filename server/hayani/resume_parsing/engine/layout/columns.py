@@ -100,16 +100,15 @@ def find_splits(
     fragments: list[Fragment], headings: Collection[Fragment], document: Document
 ) -> Iterator[Split]:
     own_headings = [fragment for fragment in fragments if fragment in headings]
+    rule_starts = {
+        rule: find_rule_start(rule, own_headings) for rule in document.graphics.horizontal_rules
+    }
     for x in list_gutter_positions(fragments):
         heading_positions = [heading.center_y for heading in own_headings if heading.left >= x]
         if not heading_positions:
             return
         obstacles: list[Box] = [item for item in fragments if item.left < x < item.right]
-        obstacles += [
-            rule
-            for rule in document.graphics.horizontal_rules
-            if rule.left + 2 * MAX_HEADING_INDENT < x < rule.right
-        ]
+        obstacles += [rule for rule, start in rule_starts.items() if start < x < rule.right]
         edges = [(-inf, -inf), *sorted((box.top, box.bottom) for box in obstacles), (inf, inf)]
         for (_, top), (bottom, _) in pairwise(edges):
             if any(top < y < bottom for y in heading_positions):
@@ -117,6 +116,12 @@ def find_splits(
                 split = trim_split(divide_at(band, x), headings, document, bottom)
                 if is_column_split(split, headings):
                     yield split
+
+
+def find_rule_start(rule: Box, headings: list[Fragment]) -> float:
+    """Return the x from which rule blocks a gutter: past its indent, or past a heading on it."""
+    row_headings = [heading for heading in headings if rule.left < heading.left + 1]
+    return min([rule.left + 2 * MAX_HEADING_INDENT, *(heading.right for heading in row_headings)])
 
 
 def trim_split(
@@ -167,8 +172,10 @@ def find_columns_bottom(
             if fragment.bottom > heading.top - heading.height / 2
         ]
         if trailing:
-            is_full_width = all(item.top > heading.bottom for item in trailing) and are_row_ends(
-                trailing, split.left
+            first = min(trailing, key=lambda item: item.top)
+            starts_with_date = has_date_range(first.text) and are_row_ends([first], split.left)
+            is_full_width = first.top > heading.bottom and (
+                starts_with_date or are_row_ends(trailing, split.left)
             )
         else:
             is_full_width = any(box.top < heading.top and band_bottom < box.bottom for box in boxes)
@@ -193,7 +200,8 @@ def is_column_split(split: Split, headings: Collection[Fragment]) -> bool:
     if split.gutter_width < MIN_GUTTER_WIDTH:
         return False
     if left_heading_count := sum(fragment in headings for fragment in split.left):
-        return left_heading_count < len(split.left)
+        # A side that holds little but headings is a rail beside its content.
+        return 2 * left_heading_count <= len(split.left)
     # Without a heading, the left side is a sidebar only if the right side has a margin of its
     # own and the left side is not the date rail of a timeline.
     margin = split.right_edge + 3

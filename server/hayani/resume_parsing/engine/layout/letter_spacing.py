@@ -58,12 +58,13 @@ def count_typed_letters(words: list[Fragment]) -> int:
     letters = list(takewhile(lambda word: is_letter(word) and word.style == words[0].style, words))
     if len(letters) < 2:
         return 1
-    text = "".join(letter.text[0] for letter in letters)
+    gaps = [measure_gap(left, right) for left, right in pairwise(letters)]
+    near_count = 1 + len(list(takewhile(lambda gap: gap < gaps[0] + MAX_LETTER_GAP, gaps)))
+    text = "".join(letter.text[0] for letter in letters[:near_count])
     for count in range(len(text), 1, -1) if has_hangul(text) else ():
         is_known = classify_caption(text[:count]) or classify_heading(text[:count])
         if is_known and len(text) - count != 1:
             return count
-    gaps = [measure_gap(left, right) for left, right in pairwise(letters)]
     count = 1 + len(list(takewhile(lambda gap: gap < gaps[0] + GAP_TOLERANCE, gaps)))
     is_prose = re.search("[및등할]|[전술료]후|그외", text[:count])
     return 1 if is_prose or gaps[0] > MAX_LETTER_GAP else count

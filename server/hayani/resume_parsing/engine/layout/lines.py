@@ -3,6 +3,7 @@
 import re
 from itertools import pairwise
 
+from hayani.resume_parsing.engine.dates import CURRENT
 from hayani.resume_parsing.engine.geometry import (
     SOFT_BREAK,
     Document,
@@ -25,12 +26,12 @@ MAX_UNSPACED_GAP = 0.62
 MAX_JUSTIFIED_GAP = 1.8
 MAX_BULLET_GAP = 3
 LEADING_SYMBOLS = re.compile(
-    r"^(?:[^\w\s(\[<【+~'\"$.&]\s*|[oᄋᄂᄆ]\s+|[가나다라마바사][.)]\s+|\d[.)]\s+(?!\d\d?\b)"
+    r"^(?:[^\w\s(\[<【+~'\"$.&]\s*|[oᄋᄂᄆ]\s+|[가나다라마바사][.)]\s+|\d[.)]\s+(?!\d\d?\b|[-~])"
     r"|(?:경력|학력) ?\d[.):]\s+|\(?[현전前]\)\s*)+"
 )
 DOT_LEADER = re.compile(r" ?(?:[.·_] ?){4,}")
 RANGE_CONTINUATION = re.compile(
-    r"[-–—]\s*(?:\d{4}[\d./년월 -]*|[A-Za-z]+\.? \d{4}|현재|재직\s?중|[Pp]resent)?$"
+    rf"[-–—→]\s*(?:'?\d\d(?:[\d./년월]| \d|-\d)*|[a-z]+\.? \d{{4}}|{CURRENT})?$", re.IGNORECASE
 )
 
 
@@ -131,7 +132,9 @@ def mark_bullet(fragment: Fragment, graphics: Graphics) -> None:
     symbols = LEADING_SYMBOLS.match(fragment.text)
     if symbols and not RANGE_CONTINUATION.match(fragment.text):
         fragment.text = fragment.text[symbols.end() :]
-        fragment.marker = re.sub(r"\d", "1", symbols[0]).strip(" |:/,")
+        fragment.marker = re.sub(r"\d", "1", re.sub("[나다라마바사]", "가", symbols[0])).strip(
+            " |:/,"
+        )
     elif any(
         fragment.top < bullet.top < fragment.bottom
         and 0 < fragment.left - bullet.right < 1.6 * fragment.style.size

@@ -79,7 +79,7 @@ def remove_caption_translations(fragments: list[Fragment], graphics: Graphics) -
 def move_to_cell_top(heading: Fragment, fragments: list[Fragment], graphics: Graphics) -> None:
     """Move a heading that is centred in a cell beside its rows to the top of that cell."""
     x, y = heading.center_x, heading.center_y
-    positions = [rule.top for rule in graphics.horizontal_rules if rule.left < x < rule.right]
+    positions = [rule.bottom for rule in graphics.horizontal_rules if rule.left < x < rule.right]
     top = max((position for position in positions if position < y), default=None)
     bottom = min((position for position in positions if position > y), default=None)
     if top is None or bottom is None or abs((top + bottom) / 2 - y) > heading.style.size:
@@ -88,5 +88,5 @@ def move_to_cell_top(heading: Fragment, fragments: list[Fragment], graphics: Gra
         other for other in fragments if top < other.center_y < bottom and other is not heading
     ]
     has_row_above = any(other.center_y < heading.top + 1 for other in others)
-    if has_row_above and all(other.left > heading.right for other in others):
-        heading.top, heading.bottom = top - 0.5, top + 0.5
+    if has_row_above and not any(map(heading.overlaps_horizontally, others)):
+        heading.top, heading.bottom = top, top + 1

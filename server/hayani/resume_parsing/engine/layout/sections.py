@@ -1,18 +1,20 @@
 """Stage 2: arranges positioned words into sections of rows and cells, in reading order."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from hayani.resume_parsing.engine.dates import has_date_range
 from hayani.resume_parsing.engine.geometry import Document, Fragment, Graphics, Row, group_lines
+from hayani.resume_parsing.engine.layout.block_titles import is_value
 from hayani.resume_parsing.engine.layout.captions import attach_captions
 from hayani.resume_parsing.engine.layout.columns import Column, split_cards, split_columns
-from hayani.resume_parsing.engine.layout.headings import Heading, find_headings
+from hayani.resume_parsing.engine.layout.headings import ENTRY_KINDS, Heading, find_headings
 from hayani.resume_parsing.engine.layout.lines import build_fragments
+from hayani.resume_parsing.engine.layout.section_kinds import refine_kind
 from hayani.resume_parsing.engine.layout.wrapping import join_wrapped_lines
-from hayani.resume_parsing.engine.skill_lists import is_skill_list
-from hayani.resume_parsing.engine.text import build_key
-from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
+from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
+from hayani.resume_parsing.engine.vocabulary.headings import SectionKind, guess_section_kind
+from hayani.resume_parsing.engine.vocabulary.terms import CLOSING_TEXT
 
 # In points. The gap at a page break is unknown, so it gets the value of an ordinary line gap.
 RULE_GAP_BONUS = 8
@@ -24,7 +26,6 @@ SKILL_CATEGORY_KINDS = (
     SectionKind.UNKNOWN,
     SectionKind.ACTIVITIES,
 )
-SCHOOLING = re.compile("학과|치위생과|고등학교|졸업")
 
 
 @dataclass(slots=True)
@@ -38,7 +39,7 @@ def build_sections(document: Document) -> list[Section]:
     fragments = build_fragments(document)
     if not fragments:
         return []
-    headings = find_headings(fragments, document.graphics)
+    headings = find_headings(fragments, document)
     page_box = document.pages[0].box
     left_margin = min(fragment.left for fragment in fragments) - page_box.left
     text_right = max(page_box.right - left_margin, *(fragment.right for fragment in fragments))
@@ -55,23 +56,26 @@ def build_sections(document: Document) -> list[Section]:
                 is_list = sections[-1].kind in (SectionKind.SKILLS, SectionKind.CERTIFICATES)
                 cells = join_wrapped_lines(card, document.graphics, is_list=is_list)
                 sections[-1].rows += attach_captions(build_rows(cells, document), document.graphics)
-    return sections
+    return [part for section in sections for part in split_off_closing(section)]
+
+
+def split_off_closing(section: Section) -> list[Section]:
+    """End a section at the declaration or signature that closes the document."""
+    for index, row in enumerate(section.rows):
+        if section.kind != SectionKind.OTHER_PEOPLE and CLOSING_TEXT.search(row.text):
+            closing = Section(SectionKind.PROFILE, "", section.rows[index:])
+            return [replace(section, rows=section.rows[:index]), closing]
+    return [section]
 
 
 def continues_entry(column: Column, section: Section, headings: dict[Fragment, Heading]) -> bool:
     """Recognise a column that starts inside an entry, which flows in from the previous column."""
     first = min(column.fragments, key=lambda fragment: fragment.top)
     is_entry_text = first.marker in ("•", "-", "·") or has_date_range(first.text)
-    return section.kind == SectionKind.EXPERIENCE and is_entry_text and first not in headings
-
-
-def refine_kind(kind: SectionKind, heading: str, content: list[Fragment]) -> SectionKind:
-    """Classify a section by its content if its heading is ambiguous or unknown."""
-    texts = [fragment.text for fragment in content]
-    # 교육 alone heads either schooling or continuing education.
-    if build_key(heading) in ("교육", "교육사항") and any(map(SCHOOLING.search, texts)):
-        return SectionKind.EDUCATION
-    return SectionKind.SKILLS if kind == SectionKind.UNKNOWN and is_skill_list(texts) else kind
+    is_unfinished = section.kind in ENTRY_KINDS and not section.rows
+    return first not in headings and (
+        is_unfinished or (section.kind == SectionKind.EXPERIENCE and is_entry_text)
+    )
 
 
 def split_at_headings(
@@ -82,9 +86,11 @@ def split_at_headings(
     for line in group_lines(fragments):
         for fragment in line:
             current = groups[-1][0]
+            if fragment not in headings and is_next_row_label(fragment, *groups[-1]):
+                headings[fragment] = Heading(guess_section_kind(fragment.text), True, True)
             if fragment not in headings:
                 groups[-1][1].append(fragment)
-            elif current and is_subheading(headings[fragment], headings[current]):
+            elif current and is_subheading(fragment.text, headings[fragment], headings[current]):
                 fragment.text += ":"
                 groups[-1][1].append(fragment)
             else:
@@ -92,8 +98,26 @@ def split_at_headings(
     return groups
 
 
-def is_subheading(heading: Heading, parent: Heading) -> bool:
+def is_next_row_label(
+    fragment: Fragment, heading: Fragment | None, content: list[Fragment]
+) -> bool:
+    """Recognise a title below a heading that stands beside its content, as in a form."""
+    if not (heading and content and fragment.overlaps_horizontally(heading)):
+        return False
+    is_beside_content = content[0].top < heading.bottom or heading.height < heading.style.size
+    return (
+        is_beside_content
+        and not fragment.is_bulleted
+        and all(item.left > heading.right + heading.style.size for item in content)
+        and not is_value(fragment.text)
+        and not classify_caption(fragment.text)
+    )
+
+
+def is_subheading(text: str, heading: Heading, parent: Heading) -> bool:
     """Recognise a label inside a section, such as Languages in Skills or Projects in a job."""
+    if parent.kind in ENTRY_KINDS and classify_caption(text) == FieldKind.DUTIES:
+        return True
     if heading.is_major or not parent.is_major:
         return False
     if parent.kind == SectionKind.SKILLS:

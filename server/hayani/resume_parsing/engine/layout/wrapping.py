@@ -23,7 +23,7 @@ KNOWN_TERM = re.compile(
 )
 ONE_SYLLABLE_WORDS = "및등월시후전내외중수각총주일약본새"
 RANGE_PART = re.compile(
-    rf"(?:[-–—~→\s\d./년월일]|to|부터|{CURRENT}|{MONTH_NAME})+(?:\(.*)?", re.IGNORECASE
+    rf"(?:[-–—~→\s\d./'년월일]|to|부터|까지|{CURRENT}|{MONTH_NAME})+(?:\(.*)?", re.IGNORECASE
 )
 DEGREE_OR_SCHOOL = re.compile(r"[ABM]\.(?:[A-Z][a-z]?\.)+ |(?:Bachelor|Master|University) of ")
 LIST_SEPARATOR = re.compile("[,·|]|(?<![A-Z])/|/(?![A-Z])")
@@ -52,7 +52,10 @@ def join_wrapped_lines(column: Column, graphics: Graphics, *, is_list: bool) -> 
         ]
         is_wrapped = False
         if len(uppers) == 1 and can_continue(upper := uppers[0], lower, graphics):
-            are_items = is_list and not LIST_SEPARATOR.search(open_cells[upper].text + lower.text)
+            are_items = is_list and not (
+                open_cells[upper].is_bulleted
+                or LIST_SEPARATOR.search(open_cells[upper].text + lower.text)
+            )
             are_rows = all(
                 any(abs(dated.center_y - line.center_y) < 2 for dated in dated_lines)
                 for line in (upper, lower)
@@ -97,7 +100,8 @@ def join_stacked_dates(fragments: list[Fragment], graphics: Graphics) -> list[Fr
 
 def can_continue(upper: Fragment, lower: Fragment, graphics: Graphics) -> bool:
     """Return whether lower matches upper in style and alignment, and starts nothing new."""
-    size = upper.style.size
+    style = upper.end_style or upper.style
+    size = style.size
     has_mixed_styles = SOFT_BREAK in upper.text + lower.text and len(upper.text) > 40
     is_centered = abs(upper.center_x - lower.center_x) < 0.4 * size
     max_indent = (12 if ":" in upper.text else 3) * size
@@ -105,14 +109,15 @@ def can_continue(upper: Fragment, lower: Fragment, graphics: Graphics) -> bool:
     starts_value = any(
         pattern.match(lower.text) for pattern in (CAPTIONED_LINE, DEGREE_OR_SCHOOL, EMAIL, PHONE)
     )
+    ends_school_name = re.fullmatch(terms.ENGLISH_SCHOOL, lower.text.lower())
     return (
         not (lower.is_bulleted or starts_value)
         and abs(size - lower.style.size) <= 0.3
-        and (upper.style == lower.style or has_mixed_styles)
+        and (style == lower.style or has_mixed_styles)
         and (is_centered or min_indent < lower.left - upper.left < max_indent)
         and not graphics.has_rule_between(upper, lower)
         and not classify_caption(upper.text)
-        and not (len(lower.text) > 2 and classify_caption(lower.text))
+        and not (len(lower.text) > 2 and classify_caption(lower.text) and not ends_school_name)
     )
 
 
@@ -130,6 +135,8 @@ def reads_as_continuation(upper: Fragment, lower: Fragment) -> bool:
     if upper.text.count("(") > upper.text.count(")") and ")" in lower.text:
         return True
     if upper.text.endswith((",", " 및", " and", " of", " in", "&")):
+        return True
+    if upper.text[-1] in "-~" and completes_period(upper.text, lower.text):
         return True
     is_sentence = upper.text.count(" ") > 1 or upper.is_bulleted
     return (

@@ -5,7 +5,7 @@ from collections.abc import Callable
 from itertools import pairwise
 
 from hayani.resume_parsing.engine.duplicates import merge_repeated_entries
-from hayani.resume_parsing.engine.findings import Entry
+from hayani.resume_parsing.engine.findings import OMISSION, Entry
 from hayani.resume_parsing.engine.notes.mentions import Boundary, Mention, MentionKind, Note
 from hayani.resume_parsing.engine.vocabulary.terms import PRACTICUM
 
@@ -58,7 +58,7 @@ class EntryList:
         particle = PARTICLE.match(self.note.text, mention.end)
         spans = self._source_spans.setdefault(entry, set())
         spans.add((mention.start, particle.end() if particle else mention.end))
-        entry.source = " ".join(self.note.text[start:end] for start, end in sorted(spans))
+        entry.source = quote_spans(self.note.text, sorted(spans))
 
     def find_owner(
         self, mention: Mention, is_education: bool | None, is_filled: Callable[[Entry], object]
@@ -110,6 +110,17 @@ class EntryList:
             return topic.start()
         phrase_start, _ = self.note.find_unit(second.start, Boundary.PHRASE)
         return phrase_start if phrase_start >= first.end else second.start
+
+
+def quote_spans(text: str, spans: list[tuple[int, int]]) -> str:
+    """Quote the ordered spans of text, with an ellipsis wherever words between them are omitted."""
+    quotation, position = "", spans[0][0]
+    for start, end in spans:
+        if re.search(r"\w", text[position:start]):
+            quotation, position = quotation + OMISSION, start
+        quotation += text[position:end]
+        position = max(position, end)
+    return quotation
 
 
 def is_employment(context: str) -> bool:

@@ -9,10 +9,10 @@ from hayani.resume_parsing.engine.vocabulary.names import is_typical_korean_name
 
 # Text without spaces puts the end of the previous phrase in front of a name.
 PREVIOUS_PHRASE = re.compile(
-    r".*(?:니다|[어해에예구]요|[했었았왔녔]고|(?:졸업|퇴사|근무|일)하고|(?<=..)이고(?!운)"
+    r".*(?:니다|[어해에예구고]요|[했었았왔녔]고|(?:졸업|퇴사|근무|일)하고|(?<=..)이고(?!운)"
     r"|그만두고|는데|인데|다가|에서"
     r"|부터는?|까지는?|지금은|현재는?|저는|전에는|전엔|다음에|그담에|있는|직장은|실습은|학교는"
-    r"|(?:졸업|퇴사)후|이랑|그리고)"
+    r"|(?:졸업|퇴사)후|(?:입사|취업|이직|근무)한|다니[는던]|들어간|이랑|그리고)"
     r"|지금|첫직장|경력|학력"
 )
 PARTICLE_AFTER_MENTION = re.compile(r"에|엔|[은는랑](?=..+치과)(?!행|평)|이고|으?로(?=..+치과)")
@@ -39,6 +39,7 @@ GENERIC_WORD = re.compile(
     )
 )
 PREVIOUS_WORD = re.compile(rf"(?<![\w{MASK}])([가-힣A-Za-z0-9]{{2,}}) $")
+PREVIOUS_CITY = re.compile(r"(?<!\w)[가-힣]{2,3}[시군] $")
 MAX_SEPARATE_WORD_COUNT = 2
 INFLECTED_WORD = re.compile(r".*(?:[는을를에엔고요다서로랑만도데던]|부터|까지|[금곳장습력]은|곳이)")
 COMPANY = re.compile(rf"{terms.LEGAL_FORM} ?\w+?(?=에서|[에을를]\s|\W|$)|(?<!\w)\w+\(주\)")
@@ -76,7 +77,8 @@ KOREAN_ROLE = re.compile(
 ENGLISH_STOP_WORD = join_alternatives(
     """i i'm i've im a an the at in on for with from to as and of my is was am been now then since
     until currently previously worked work working joined left graduated graduating grad
-    attended studied finished went hi hello name also before after local small private rdh"""
+    attended studied finished went hi hey hello this name also before after
+    local small private rdh"""
 )
 NAME_WORD = (
     rf"(?!(?i:{ENGLISH_STOP_WORD}|{terms.ENGLISH_ROLE})(?![\w']))(?:St\.|[A-Z0-9][A-Za-z0-9'&-]*|&)"
@@ -146,6 +148,10 @@ def claim_korean_names(note: Note, kind: MentionKind, pattern: re.Pattern[str]) 
         is_generic = start >= stem_end or bool(GENERIC_PREFIX.fullmatch(text, start, stem_end))
         extended_start = include_previous_words(text, start) if is_generic else start
         is_named = not is_generic or extended_start < start
+        if match[0].endswith("보건소") and (
+            city := PREVIOUS_CITY.search(text, max(0, start - 8), start)
+        ):
+            extended_start = min(extended_start, city.start())
         note.claim_span(kind, extended_start, match.end(), None if is_named else "")
 
 

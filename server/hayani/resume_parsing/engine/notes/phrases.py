@@ -4,7 +4,7 @@ import re
 
 from hayani.resume_parsing.engine.notes.mentions import MASK
 from hayani.resume_parsing.engine.text import has_hangul, join_alternatives
-from hayani.resume_parsing.engine.vocabulary.terms import KOREAN_TASK
+from hayani.resume_parsing.engine.vocabulary.terms import TASK
 
 VERB_TAIL = r"[가-힣]*(?: (?:거|건|것|일)[도을은]?(?![가-힣])| 줄 ?[알압아][가-힣]*)?"
 SPOKEN_VERBS = {
@@ -60,15 +60,6 @@ ENGLISH_FILLER = re.compile(
     ),
     re.IGNORECASE,
 )
-TASK = re.compile(
-    rf"{KOREAN_TASK}|영어|중국어|일본어|(?<![a-z])(?:tbi|c?b?ct|srp|pmtc|gbt|emr|cad|x-?rays?"
-    r"|excel|scaling"
-    r"|cleanings?|impressions?"
-    r"|whitening|sealants?|fluoride|radiograph\w+|sterili[sz]\w+|assist(?:ing|ed)|implants?"
-    r"|perio\w*|claims"
-    r"|design|charting|scheduling|billing|crowns?|patients?)(?![a-z])",
-    re.IGNORECASE,
-)
 NOT_A_TASK = re.compile(
     r"출근|야간|주말|[평요]일|오[전후]|연락|전화$|문자|통화|면접|협의|바로|즉시|언제|이름|번호"
     r"|메일|면허|자격|졸업|경력|신입$|연봉|파트|[요다서데게면]$"
@@ -82,7 +73,7 @@ LIST_MARKER = re.compile(
 DEPARTMENT = re.compile(
     r"(?:진료부|(?:진료|수술|상담)실|\w+팀|(?:교정|보철|보존|치주|\w*외)과)에?|.* 경력"
 )
-CAREER_PLAN = re.compile("(?:복[귀직]|이직|취업|국시|시험|결혼) ?준비")
+CAREER_PLAN = re.compile("(?:복[귀직]|이직|취업|국시|시험|결혼) ?준비|경력[을만]? ?정리")
 MAX_TASK_WORD_COUNT = 6
 # Nouns that complete the task before them, as in 파노라마 촬영.
 HEAD_NOUN = (

@@ -35,7 +35,7 @@ INTRODUCED_NAME = re.compile(
 STANDALONE_NAME = re.compile(
     r"(?:(?<![가-힣])|(?<=[요다]))([가-힣]{2,4})"
     r"(?! ?(?!연락|전화|번호|폰|면허|신입|경력|[여남]\b|올해|현재|지금|이?메일|드림"
-    r"|올림)[가-힣])"
+    r"|올림|국시)[가-힣])"
 )
 OPENING_NAME = re.compile(r"(?:^\W*|저는? )([가-힣]{3,4}) ")
 ENGLISH_WORD = rf"(?!(?i:{ENGLISH_STOP_WORD}|here|phone|email)(?![\w'-]))[A-Za-z][A-Za-z'-]+"

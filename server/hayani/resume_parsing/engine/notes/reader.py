@@ -7,11 +7,13 @@ from hayani.resume_parsing.engine.dates import format_date
 from hayani.resume_parsing.engine.findings import Entry, Findings
 from hayani.resume_parsing.engine.identifiers import RESIDENT_NUMBER
 from hayani.resume_parsing.engine.notes import profile
+from hayani.resume_parsing.engine.notes.capitalization import capitalize_findings
 from hayani.resume_parsing.engine.notes.dates import claim_dates
 from hayani.resume_parsing.engine.notes.entries import EntryList
 from hayani.resume_parsing.engine.notes.mentions import MentionKind, Note
 from hayani.resume_parsing.engine.notes.organizations import claim_organizations
 from hayani.resume_parsing.engine.notes.periods import attach_dates
+from hayani.resume_parsing.engine.notes.self_corrections import correct_dates, correct_names
 from hayani.resume_parsing.engine.notes.tasks import attach_tasks
 from hayani.resume_parsing.engine.notes.titles import attach_majors, attach_roles
 from hayani.resume_parsing.engine.privacy import BIRTH_OR_BODY_DETAIL
@@ -35,7 +37,9 @@ def read_note(text: str, reference_date: date) -> Findings:
     licence_no = profile.claim_licence(note)
     note.claim_matches(MentionKind.IGNORED, CERTIFICATE)
     periods = claim_dates(note, reference_date)
+    correct_dates(note, periods)
     claim_organizations(note)
+    correct_names(note)
     name = profile.claim_name(note)
 
     entry_list = EntryList(note)
@@ -45,7 +49,9 @@ def read_note(text: str, reference_date: date) -> Findings:
     skills = attach_tasks(entry_list)
     found_entries = entry_list.list_own_entries()
     new_graduate_source = find_new_graduate_source(note, found_entries, reference_date)
-    return Findings(name, phone, email, licence_no, new_graduate_source, found_entries, skills)
+    findings = Findings(name, phone, email, licence_no, new_graduate_source, found_entries, skills)
+    capitalize_findings(findings)
+    return findings
 
 
 def find_new_graduate_source(

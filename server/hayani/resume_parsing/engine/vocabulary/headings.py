@@ -33,11 +33,13 @@ TOPICS = {
         voluntary projects? practicums? rotations? externships? placements extracurriculars?
         leadership community 근무조건""",
     SectionKind.EXPERIENCE: """경력(?:기술서)? 커리어
-        (?:근무|재직|업무|직장|임상|실무|직무|일)(?:이력|경험|내역) 일한곳 일해온곳 근무한곳
+        (?:근무|재직|업무|직장|임상|실무|직무|일)(?:이력|경험|내역|기록) 재직사항
+        일한곳 일해온곳 근무한곳
         experiences? employment careers? work(?!shop)(?:history)? positions
         professional(?:background|history) internships appointments""",
     SectionKind.EDUCATION: (
-        "학력 학업 학적 출신학교 배운곳 공부한곳 education(?:al)? academics? schooling studies"
+        "학력 학업 학적 출신학교 학교교육 수학이력 배운곳 공부한곳 education(?:al)? academics? "
+        "schooling studies"
     ),
     SectionKind.SKILLS: """기술 스킬 역량 능력 술기 스택
         (?:가능한?|할수있는|할줄아는|자신있는)(?:업무|진료|술식|일|것) 잘하는[일것]
@@ -67,7 +69,7 @@ MODIFIERS = """사항 정보 내역 내용 현황 관계 상세 세부 주요 �
     근무 조건 관련 지원자 학생 인턴 아르바이트 알바 oa it and professional relevant related
     technical tech core key clinical selected my me of areas? information info details
     computer top hard soft industry teaching research recent previous earlier continuing
-    highlights digital executive nursing"""
+    직장 highlights digital executive nursing"""
 HEADING_PATTERN = regex.compile(
     "(?:{}|{})+".format(
         "|".join(f"(?P<{kind}>{join_alternatives(words)})" for kind, words in TOPICS.items()),
@@ -76,10 +78,10 @@ HEADING_PATTERN = regex.compile(
 )
 # Verb stems of conversational headings, such as 이런 곳에서 일했어요.
 CONVERSATIONAL_TOPICS = {
-    SectionKind.EXPERIENCE: "일[했한해] 근무 직장",
-    SectionKind.EDUCATION: "공부 배[웠운움] 학교 school studied",
+    SectionKind.EXPERIENCE: "일[했한해터] 근무 재직 직장 몸담 치과$ 병원$ roles",
+    SectionKind.EDUCATION: "공부 배[웠운움] 학[교창위] 출신 전공 school studied degree",
     SectionKind.SKILLS: """잘[해하] 자신 할수있 다[루룰뤄] 강점 goodat icando whatido toolbox
-        toolkit""",
+        toolkit 무기 숙련 특장점 capabilit knowhow ibring""",
 }
 TOPIC_PATTERNS = {
     kind: re.compile(join_alternatives(f"{words} {CONVERSATIONAL_TOPICS.get(kind, '')}"))
@@ -90,7 +92,10 @@ NUMBERING = re.compile(
     r"(?:\d{1,2}|[IVX]{1,4}(?=[. ])|[가나다라마바사](?=[.)]))[.)]?\s*"
 )
 ANNOTATION = re.compile(r"(?<=\S)\s*(?:\(.*\)|총\s*\d.*|\d+\s*(?:년|개월|건|개).{0,6}|\s\d\d?)$")
-TOPIC_PHRASE = re.compile("[가-힣 ]{1,12}(?:경력|학력|역량|능력|스킬|강점)(?: ?사항)?")
+TOPIC_PHRASE = re.compile(
+    "[가-힣 ]{1,12}(?:(?:경력|학력|역량|능력|스킬|강점)(?: ?사항)?"
+    "|(?:[께일무]한|던|[쳐해] ?온|다닌|나온) (?:곳|치과|병원|학교))"
+)
 # Headings whose kind differs from that of their highest-precedence topic.
 EXCEPTIONS = (
     (re.compile("수상경력|활동경력|continuingeducation"), SectionKind.EXTRAS),

@@ -36,7 +36,7 @@ ENGLISH_NAME = re.compile(
 
 def is_korean_name(text: str) -> bool:
     return bool(KOREAN_NAME.fullmatch(text)) and not (
-        (COMMON_WORD.fullmatch(text) and not re.fullmatch(".(?:[가노]을|[정순혜]임)", text))
+        (COMMON_WORD.fullmatch(text) and not re.fullmatch(".?(?:[가노]을|[정순혜]임)", text))
         or classify_word(text)
         or classify_caption(text)
         or (len(text) > 3 and classify_caption(text.removesuffix("은")))

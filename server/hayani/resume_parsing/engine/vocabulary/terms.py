@@ -5,7 +5,7 @@ import re
 from hayani.resume_parsing.engine.text import join_alternatives
 
 CLINIC_SUFFIX = join_alternatives(
-    "치과 의원 병원 의료원 보건소 보건지소 기공소 클리닉 약국 요양원 덴탈랩?"
+    "치과 의원 병원 의료원 진료소 보건소 보건지소 기공소 클리닉 약국 요양원 덴탈랩?"
 )
 COMPANY_SUFFIX = join_alternatives(
     """센터 재단 법인 공단 공사 협회 회사 마트 백화점 카페 커피 호텔 은행 어린이집 유치원
@@ -21,7 +21,8 @@ KOREAN_RANK = join_alternatives(
     """실장 팀장 과장 부장 차장 대리 주임 계장 사원 직원 팀원 스탭 스텝 스태프 매니저 인턴
     알바 아르바이트 파트장 파트타임 파트타이머 점장 원장 이사 대표 강사 교사 조교 연구원
     판매원 상담원 상담사 사무원 안내원 바리스타 캐셔 기사 주무관 비서 경리 디자이너 개발자
-    엔지니어 마케터 리셉셔니스트 치프 헤드 리더 크루 소장 치료사 복지사 보호사"""
+    엔지니어 마케터 리셉셔니스트 치프 헤드 리더 크루 소장 치료사 복지사 보호사
+    근로자"""
 )
 # A kind of contract that serves as the title of a job that has no other.
 CONTRACT_RANK = join_alternatives("기간제 (?:무기)?계약직 공무직 프리랜서")
@@ -35,8 +36,9 @@ KOREAN_SCHOOL_SUFFIX = join_alternatives(
 KOREAN_REGION = join_alternatives(
     "서울 부산 대구 인천 광주 대전 울산 세종 경기 강원 [충전경][북남] 제주"
 )
+COMPOUND_SURNAME = join_alternatives("남궁 황보 제갈 선우 독고 사공 서문")
 KOREAN_SURNAME = (
-    "(?:남궁|황보|제갈|선우|독고|사공|서문"
+    f"(?:{COMPOUND_SURNAME}"
     "|[계김이박최정강조윤장임한오서신권황안송류유전홍고문양손배백허남심노하곽성차주"
     "우구민진나지엄채원천방공현함변염여추도소석선설마길연위표명기반라왕금옥육인맹제모탁국어은편용예경봉사부복태목형피두감"
     "음빈동온호범좌팽승간상갈단견당화창옹순빙종풍림])"
@@ -50,7 +52,17 @@ KOREAN_TASK = join_alternatives(
     재고 리콜 데스크 차트 차팅 검진 예방 안내 정리 준비 판매 계산 진열 서빙 제조 운영 기획
     작성 디자인 마케팅 영업 통역 수리 세팅 셋팅 본딩 작업 사업 처치 치료 조정 교체 세척
     엑셀 파워포인트 포토샵 덴트웹 두번에 하나로 원클릭 아이프로 앤드윈 아이테로 트리오스
-    세렉 인비절라인 에어플로우 해피콜 세팔로 밀링 빌드업 큐렛"""
+    세렉 인비절라인 에어플로우 해피콜 세팔로 밀링 빌드업 큐렛 치근 구강 치면"""
+)
+ENGLISH_TASK = join_alternatives(
+    r"""tbi c?b?ct srp pmtc gbt emr cad x-?rays? excel scaling cleanings? impressions? whitening
+    sealants? fluoride radiograph\w+ sterili[sz]\w+ assist(?:ing|ed) implants? perio\w* claims
+    design charting scheduling billing crowns? patients? itero trios cerec exocad 3shape
+    ms\s?office microsoft
+    powerpoint photoshop adobe sql python java salesforce management analysis communication"""
+)
+TASK = re.compile(
+    rf"{KOREAN_TASK}|영어|중국어|일본어|(?<![a-z]){ENGLISH_TASK}(?![a-z])", re.IGNORECASE
 )
 ENGLISH_ROLE = join_alternatives(
     """accountant administrator advis[eo]r advocate agent aide ambassador analyst apprentice
@@ -106,6 +118,11 @@ FORM_TEXT = re.compile(
     r"십시오|[주하]세요|바랍니다|기재(?!료)|사실과|사실임|이하 ?여백|귀하|\((?:인|서명)\)"
     r"|틀림 ?없|(?:지원|응시원|이력)서$"
 )
+# The declaration, signature or greeting that closes a document.
+CLOSING_TEXT = re.compile(
+    r"사실과|사실임|틀림 ?없|허위(?:[로일]| ?사실| ?기재)|귀하$|\((?:인|서명[^)]*)\)$"
+    "|[드올]림$|감사합니다|(?i:thank you)|upon request"
+)
 SENTENCE_ENDING = re.compile(r"(?:니다|[어아해에예]요|[했였었한된이]다)(?:[.!\s]|$)")
 
 # The first pattern that matches a whole word gives its class.
@@ -129,9 +146,9 @@ WORD_CLASSES = {
     "modifier": f"수석 선임 책임 총괄 [주시]니어 {ENGLISH_ROLE_MODIFIER}",
     "company": rf".*{COMPANY_SUFFIX} \w+학원 {ENGLISH_EMPLOYER_SUFFIX}",
     "major": r"\w+(?:학과|학부|전공) 치위생\w* 치기공\w*",
-    "branch": r"\w+(?:점|분원) 본원 본사",
+    "branch": r"\w+(?:(?<![장단강])점|분원|지부|지사) 본원 본사",
     "region": f"""{KOREAN_REGION}(?:특별시|광역시|시|도)?
-        usa? uk korea canada australia india germany ireland singapore states kingdom""",
+        대한민국 usa? uk korea canada australia india germany ireland singapore states kingdom""",
     "task": rf"\w*{KOREAN_TASK}\w*",
     "function": "of and at in for the to with on by an? from 및 등",
 }
@@ -139,6 +156,9 @@ WORD_CLASS_PATTERN = re.compile(
     "|".join(f"(?P<{name}>{join_alternatives(words)})" for name, words in WORD_CLASSES.items()),
     re.IGNORECASE,
 )
+# The classes of the word that ends the name of an organization or a job title.
+NAME_WORD_CLASSES = ("clinic", "company", "school", "role", "branch")
+REMARK_WORD_CLASSES = frozenset({"contract", "degree", "metric", "department", "region"})
 MAX_WORD_LENGTH = 30
 
 
