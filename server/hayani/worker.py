@@ -1,5 +1,6 @@
 """Celery processes: `python -m hayani.worker worker` and `python -m hayani.worker beat`."""
 
+import gc
 from pathlib import Path
 
 import typer
@@ -28,6 +29,8 @@ def register_tasks() -> None:
 @commands.command("worker")
 def run_worker(concurrency: int = 2, log_level: str = "INFO") -> None:
     """Run queued tasks. The pool is prefork because PDFium is not thread-safe."""
+    # A collection in a pool process would otherwise copy the pages that it shares with its parent.
+    gc.freeze()
     celery_app.Worker(
         pool="prefork", concurrency=concurrency, loglevel=log_level, quiet=True
     ).start()
