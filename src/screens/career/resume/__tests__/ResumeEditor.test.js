@@ -156,5 +156,5 @@ test('explains a refused export', async () => {
 test('an empty résumé points a new graduate to that option', async () => {
     await renderResume();
 
-    expect(await screen.findByText('None yet? Choose “New graduate”')).toBeOnTheScreen();
+    expect(await screen.findByText('Or “New graduate”')).toBeOnTheScreen();
 });
