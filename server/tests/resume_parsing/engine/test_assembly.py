@@ -250,3 +250,9 @@ def test_date_of_availability_starts_no_job():
     resume = parse_lines("지원부문: 치과위생사", "입사가능일 2027.01.04", *EDUCATION)
 
     assert resume.experiences == []
+
+
+def test_city_after_a_dash_is_not_part_of_the_employer():
+    resume = parse_lines("# Experience", "Employer: Fernwood - Denver, CO", "2020 - 2022")
+
+    assert resume.experiences[0].clinic_name == "Fernwood"

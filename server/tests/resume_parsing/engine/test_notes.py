@@ -196,3 +196,9 @@ def test_lower_case_english_values_are_capitalized():
 
 def test_word_with_its_own_capitals_is_kept():
     assert parse_text("skills: iTero, whitening").skills == ["iTero", "Whitening"]
+
+
+def test_tool_that_the_writer_is_still_learning_is_no_duty():
+    resume = parse_text("봄빛치과에서 스케일링 해요 덴트웹은 배우는 중이에요")
+
+    assert resume.experiences[0].duties == "스케일링"

@@ -17,7 +17,7 @@ ONGOING = re.compile(
 ROLE_WITH_EMPLOYER = re.compile(r"(.+?)(?:,| [-–—|·@]| at) (.+)")
 TRAILING_CITY = re.compile(
     rf", (?!.*(?:&|\b(?i:and|{terms.ENGLISH_EMPLOYER_SUFFIX}|p\.?c|dds|dmd|pllc)\b))"
-    r"[A-Z][A-Za-z ,.]+$"
+    r"[A-Z][A-Za-z ,.]+$| [-–—] [A-Z][A-Za-z .]+, [A-Z]{2}$"
 )
 DEGREE_SUBJECT = re.compile(
     rf"(?P<before>[a-z &]+)(?:, | \(| [-–—|·/] ){terms.ENGLISH_DEGREE}\W*$"

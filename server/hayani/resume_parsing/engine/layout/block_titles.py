@@ -67,6 +67,7 @@ class Blocks:
         self.gaps = measure_gaps_above(lines, [page.box.top for page in document.pages])
         gaps = sorted(gap for gap in self.gaps.values() if gap > 0)
         self._line_gap = median_low(gaps[: len(gaps) // 2 + 1] or [0])
+        self._values = {fragment for line in lines for fragment in line if is_value(fragment.text)}
         self._values_by_format: dict[Format, list[Fragment]] = defaultdict(list)
         for line in lines:
             is_header = is_header_row(line)
@@ -76,7 +77,7 @@ class Blocks:
                 is_label = (is_caption or is_column_header) and not is_larger(
                     fragment.style, body_style
                 )
-                if is_label or is_value(fragment.text):
+                if is_label or fragment in self._values:
                     self._values_by_format[get_format(fragment)].append(fragment)
 
     def can_be_title(self, fragment: Fragment, line: list[Fragment]) -> bool:
@@ -85,7 +86,7 @@ class Blocks:
         is_dated = len(following) == 1 and has_date(following[0].text)
         has_name = any(map(is_typical_korean_name, fragment.text.split(SOFT_BREAK)))
         return not (
-            is_value(fragment.text)
+            fragment in self._values
             or has_name
             or (is_dated and not is_larger(fragment.style, self._body_style))
         )

@@ -25,6 +25,7 @@ CERTIFICATE = re.compile(
     r"|운전 ?면허|BLS|CPR"
 )
 REASON_FOR_LEAVING = re.compile(r"(?:퇴사|퇴직|이직) ?사유[^/,.\n]*")
+UNLEARNED_SKILL = re.compile(r"(?<!\w)\w{1,12}[은는] (?:아직 )?배우는 ?중")
 PAY = re.compile(r"(?:연봉|월급|급여|시급|세[전후])[은는\s:]*[\d,]+ ?만?원?")
 
 
@@ -32,7 +33,13 @@ def read_note(text: str, reference_date: date) -> Findings:
     note = Note(re.sub(r"[^\S\n]+", " ", normalize_characters(text)))
     email = profile.claim_email(note)
     phone = profile.claim_phone(note)
-    for pattern in (RESIDENT_NUMBER, BIRTH_OR_BODY_DETAIL, PAY, REASON_FOR_LEAVING):
+    for pattern in (
+        RESIDENT_NUMBER,
+        BIRTH_OR_BODY_DETAIL,
+        PAY,
+        REASON_FOR_LEAVING,
+        UNLEARNED_SKILL,
+    ):
         note.claim_matches(MentionKind.IGNORED, pattern)
     licence_no = profile.claim_licence(note)
     note.claim_matches(MentionKind.IGNORED, CERTIFICATE)

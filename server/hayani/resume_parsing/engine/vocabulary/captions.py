@@ -97,6 +97,8 @@ def classify_caption(text: str) -> FieldKind | None:
     if match := CAPTION_PATTERN.fullmatch(build_key(text)):
         return FieldKind(str(match.lastgroup))
     parts = re.split(r"[/·,(&|]|및|(?<=[가-힣]) (?=[A-Za-z])", text.strip(" |"))
+    if len(parts) == 1:
+        return None
     matches = [CAPTION_PATTERN.fullmatch(build_key(part)) for part in parts]
     if not all(matches):
         return None
