@@ -6,6 +6,8 @@ from datetime import date
 
 import regex
 
+from hayani.resume_parsing.engine.caching import cache_per_parse
+
 MONTH_NAMES = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec")
 MONTH_NAME = (
     r"(?<![a-z])(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?"
@@ -26,8 +28,9 @@ DATE_FORMATS = (
     rf"(?:(?:spring|summer|fall|autumn|winter) )?{YEAR}(?: ?년도?)?",
     rf"{SHORT_YEAR}(?P<mark>\. ?|/){MONTH}(?:(?P=mark){DAY})?(?!\.\d)[.월]?(?P<short>)",
 )
+# The lookahead rejects most positions before any format is tried.
 DATE_PATTERN = regex.compile(
-    rf"(?<![\d$#A-Za-z]|제 ?)(?:{'|'.join(DATE_FORMATS)})"
+    rf"(?=[\d'a-z])(?<![\d$#A-Za-z]|제 ?)(?:{'|'.join(DATE_FORMATS)})"
     r"(?![\d%+@A-Za-z]| ?(?:호|명|건|만|시간|년?생|개월)(?![가-힣]{2}))",
     regex.IGNORECASE,
 )
@@ -47,6 +50,7 @@ LEADING_MONTH = re.compile(rf"({MONTH_NAME})\.?\s*{RANGE_MARK}\s*$", re.IGNORECA
 LONG_NUMBER = re.compile(
     r"(?<![\d.])(?:0\d{1,2}|\(?\d{3}\)?|\+\d\d[-. ]\d\d)[-. )]+\d{3,4}[-. ]+\d{4}|\d{6}-[\d*]{7}"
 )
+TWO_DIGITS = re.compile(r"\d\d")
 MAX_YEARS_AHEAD = 6
 
 
@@ -83,7 +87,7 @@ def read_date(match: regex.Match, reference_date: date) -> str:
 
 
 def find_periods(text: str, reference_date: date) -> list[Period]:
-    if not re.search(r"\d\d", text):
+    if not TWO_DIGITS.search(text):
         return []
     text = LONG_NUMBER.sub(lambda match: "#" * len(match[0]), text)
     periods = []
@@ -125,17 +129,22 @@ def extend_to_range(period: Period, text: str, reference_date: date) -> None:
 LAYOUT_REFERENCE_DATE = date(2040, 1, 1)
 
 
+@cache_per_parse
+def find_layout_periods(text: str) -> tuple[Period, ...]:
+    return tuple(find_periods(text, LAYOUT_REFERENCE_DATE))
+
+
 def has_date(text: str) -> bool:
-    return bool(find_periods(text, LAYOUT_REFERENCE_DATE))
+    return bool(find_layout_periods(text))
 
 
 def has_date_range(text: str) -> bool:
-    return any(period.is_range for period in find_periods(text, LAYOUT_REFERENCE_DATE))
+    return any(period.is_range for period in find_layout_periods(text))
 
 
 def completes_period(first_part: str, second_part: str) -> bool:
     """Return whether one date or range runs from first_part into second_part."""
-    periods = find_periods(f"{first_part} {second_part}", LAYOUT_REFERENCE_DATE)
+    periods = find_layout_periods(f"{first_part} {second_part}")
     is_joined = (
         len(periods) == 1 and periods[0].start_index < len(first_part) < periods[0].end_index
     )

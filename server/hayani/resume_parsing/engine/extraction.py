@@ -3,7 +3,7 @@
 import ctypes
 import re
 import unicodedata
-from collections.abc import Iterator
+from collections import defaultdict
 from contextlib import closing
 from itertools import pairwise
 
@@ -38,9 +38,12 @@ def extract_document(content: bytes) -> Document:
                 left, bottom, right, top = pdf_page.get_bbox()
                 y_origin = page_top + top
                 box = Box(left, page_top, right, y_origin - bottom)
-                restore_empty_glyphs(pdf_page)
+                objects_by_type = group_objects_by_type(pdf_page)
+                restore_empty_glyphs(objects_by_type[pdfium_c.FPDF_PAGEOBJ_TEXT])
                 document.pages.append(Page(box, read_words(pdf_page.get_textpage(), y_origin)))
-                read_graphics(pdf_page, y_origin, document.graphics)
+                read_graphics(
+                    objects_by_type[pdfium_c.FPDF_PAGEOBJ_PATH], y_origin, document.graphics
+                )
                 page_top = box.bottom
                 pdf_page.close()
     except pdfium.PdfiumError as error:
@@ -50,25 +53,26 @@ def extract_document(content: bytes) -> Document:
     return document
 
 
-def restore_empty_glyphs(pdf_page: pdfium.PdfPage) -> None:
+def restore_empty_glyphs(text_objects: list[object]) -> None:
     """Give a width to each text object that has none, because PDFium omits it from the text.
 
     Such an object holds one space, or one character of a font that is not embedded. A stroke
     widens its bounds, which the identity transform recalculates.
     """
     left, bottom, right, top = (ctypes.c_float() for _ in range(4))
-    for text in iterate_objects(pdf_page, pdfium_c.FPDF_PAGEOBJ_TEXT):
+    for text in text_objects:
         pdfium_c.FPDFPageObj_GetBounds(text, left, bottom, right, top)
         if right.value - left.value < MIN_TEXT_WIDTH:
             pdfium_c.FPDFTextObj_SetTextRenderMode(text, pdfium_c.FPDF_TEXTRENDERMODE_STROKE)
             pdfium_c.FPDFPageObj_Transform(text, 1, 0, 0, 1, 0, 0)
 
 
-def iterate_objects(pdf_page: pdfium.PdfPage, object_type: int) -> Iterator[object]:
+def group_objects_by_type(pdf_page: pdfium.PdfPage) -> dict[int, list[object]]:
+    objects_by_type = defaultdict(list)
     for index in range(pdfium_c.FPDFPage_CountObjects(pdf_page.raw)):
         page_object = pdfium_c.FPDFPage_GetObject(pdf_page.raw, index)
-        if pdfium_c.FPDFPageObj_GetType(page_object) == object_type:
-            yield page_object
+        objects_by_type[pdfium_c.FPDFPageObj_GetType(page_object)].append(page_object)
+    return objects_by_type
 
 
 def join_touching_rules(rules: list[Box]) -> list[Box]:
@@ -138,11 +142,11 @@ def continues_word(word: Fragment, x: float, baseline: float) -> bool:
     )
 
 
-def read_graphics(pdf_page: pdfium.PdfPage, y_origin: float, graphics: Graphics) -> None:
-    """Add the ruled lines, box edges and drawn list markers of pdf_page to graphics."""
+def read_graphics(paths: list[object], y_origin: float, graphics: Graphics) -> None:
+    """Add the ruled lines, box edges and drawn list markers among paths to graphics."""
     left, bottom, right, top = (ctypes.c_float() for _ in range(4))
     fill_mode, is_stroked = ctypes.c_int(), ctypes.c_int()
-    for path in iterate_objects(pdf_page, pdfium_c.FPDF_PAGEOBJ_PATH):
+    for path in paths:
         pdfium_c.FPDFPageObj_GetBounds(path, left, bottom, right, top)
         pdfium_c.FPDFPath_GetDrawMode(path, fill_mode, is_stroked)
         box = Box(left.value, y_origin - top.value, right.value, y_origin - bottom.value)

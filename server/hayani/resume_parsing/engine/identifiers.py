@@ -54,6 +54,8 @@ def find_email(text: str) -> str | None:
 
 def find_licence_number(text: str) -> re.Match[str] | None:
     """Return the number whose nearest preceding credential is a professional licence."""
+    if not LICENCE_NUMBER.search(text):
+        return None
     for pattern in (PHONE, EMAIL, RESIDENT_NUMBER):
         text = pattern.sub(lambda match: "#" * len(match[0]), text)
     context_start = 0

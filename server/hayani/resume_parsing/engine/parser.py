@@ -7,6 +7,7 @@ from hayani.resume_parsing.engine.assembly.applicant_name import find_name
 from hayani.resume_parsing.engine.assembly.document_kind import find_new_graduate_source, is_resume
 from hayani.resume_parsing.engine.assembly.entries import Labeller, find_entries
 from hayani.resume_parsing.engine.assembly.skills import find_skills
+from hayani.resume_parsing.engine.caching import clear_caches_on_exit
 from hayani.resume_parsing.engine.errors import NoResumeContentError
 from hayani.resume_parsing.engine.extraction import extract_document
 from hayani.resume_parsing.engine.findings import Findings, build_result
@@ -18,6 +19,7 @@ from hayani.resume_parsing.engine.results import ParsedResume
 from hayani.resumes.pdf_labels import LAYOUT_KEYWORD
 
 
+@clear_caches_on_exit()
 def parse_pdf(
     content: bytes, *, reference_date: date, labeller: Labeller = label_with_model
 ) -> ParsedResume:
@@ -44,6 +46,7 @@ def parse_pdf(
     return build_result(findings)
 
 
+@clear_caches_on_exit()
 def parse_notes(text: str, *, reference_date: date) -> ParsedResume:
     """Parse free text. Relative dates resolve against reference_date.
 

@@ -8,11 +8,12 @@ from functools import lru_cache
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
+from hayani.resume_parsing.engine.caching import cache_per_parse
 from hayani.resume_parsing.engine.geometry import Style
 
 MIN_FONT_SIZE = 2
-ITALIC_FONT_NAME = re.compile(rb"ital|oblique|cmti", re.IGNORECASE)
-BOLD_FONT_NAME = re.compile(rb"bold|demi|black|heavy|cmbx|-medi\b", re.IGNORECASE)
+ITALIC_FONT_NAME = re.compile(r"ital|oblique|cmti", re.IGNORECASE)
+BOLD_FONT_NAME = re.compile(r"bold|demi|black|heavy|cmbx|-medi\b", re.IGNORECASE)
 PIXELS_PER_EM = 48
 MAX_PIXEL_COUNT = 500_000
 # In em. The stems of regular text faces measure 0.07 to 0.10, and those of bold ones 0.11 to 0.15.
@@ -27,6 +28,16 @@ MAX_LEADING_SYMBOL_COUNT = 4
 get_shared_style = lru_cache(maxsize=256)(Style)
 
 
+@cache_per_parse
+def is_bold_font(font_name: str) -> bool:
+    return bool(BOLD_FONT_NAME.search(font_name))
+
+
+@cache_per_parse
+def is_italic_font(font_name: str) -> bool:
+    return bool(ITALIC_FONT_NAME.search(font_name))
+
+
 class StyleReader:
     """Reads the styles of one page.
 
@@ -37,29 +48,38 @@ class StyleReader:
     def __init__(self, text_page: pdfium.PdfTextPage) -> None:
         self._text_page = text_page
         self._stem_widths_by_font: dict[int, float] = {}
+        # Output parameters of PDFium, allocated once.
+        self._font_name = ctypes.create_string_buffer(128)
+        self._color_channels = [ctypes.c_uint() for _ in range(4)]
+        self._matrix = pdfium_c.FS_MATRIX()
 
     def read_style(self, index: int) -> Style | None:
         """Return the style of a glyph, or None if it is rotated or too small to read."""
         if not (size := self._read_size(index)):
             return None
-        handle, font_name = self._text_page.raw, ctypes.create_string_buffer(128)
-        pdfium_c.FPDFText_GetFontInfo(handle, index, font_name, len(font_name), None)
-        red, green, blue, alpha = (ctypes.c_uint() for _ in range(4))
-        pdfium_c.FPDFText_GetFillColor(handle, index, red, green, blue, alpha)
-        is_italic = bool(ITALIC_FONT_NAME.search(font_name.value))
-        if font_name.value:
-            is_bold = bool(BOLD_FONT_NAME.search(font_name.value))
-        else:
-            is_bold = self._has_bold_stems(index)
+        font_name = self._read_font_name(index)
+        is_bold = is_bold_font(font_name) if font_name else self._has_bold_stems(index)
         return get_shared_style(
-            round(size, 1), is_bold, (red.value, green.value, blue.value), is_italic
+            round(size, 1), is_bold, self._read_color(index), is_italic_font(font_name)
         )
 
     def _read_size(self, index: int) -> float | None:
-        matrix = pdfium_c.FS_MATRIX()
+        matrix = self._matrix
         pdfium_c.FPDFText_GetMatrix(self._text_page.raw, index, matrix)
         size: float = abs(pdfium_c.FPDFText_GetFontSize(self._text_page.raw, index) * matrix.d)
         return None if size < MIN_FONT_SIZE or abs(matrix.b) > 0.2 * abs(matrix.a) else size
+
+    def _read_font_name(self, index: int) -> str:
+        buffer = self._font_name
+        length = pdfium_c.FPDFText_GetFontInfo(
+            self._text_page.raw, index, buffer, len(buffer), None
+        )
+        return buffer.value.decode("latin-1") if 0 < length <= len(buffer) else ""
+
+    def _read_color(self, index: int) -> tuple[int, int, int]:
+        red, green, blue, alpha = self._color_channels
+        pdfium_c.FPDFText_GetFillColor(self._text_page.raw, index, red, green, blue, alpha)
+        return red.value, green.value, blue.value
 
     def _has_bold_stems(self, word_index: int) -> bool:
         index = self._find_letter_index(word_index)
@@ -96,7 +116,7 @@ class StyleReader:
         alpha_rows = (
             pixels[start + 3 : start + stride : 4] for start in range(0, len(pixels), stride)
         )
-        runs = (run for row in alpha_rows for run in INK_RUN.findall(row))
-        run_widths = (sum(run) / 255 / PIXELS_PER_EM for run in runs)
+        runs = INK_RUN.findall(b"\x00".join(alpha_rows))
+        run_widths = [sum(run) / 255 / PIXELS_PER_EM for run in runs]
         stem_widths = sorted(width for width in run_widths if width < MAX_STEM_WIDTH)
         return stem_widths[int(STEM_QUANTILE * len(stem_widths))] if stem_widths else 0

@@ -9,19 +9,23 @@ INVISIBLE_CHARACTER = regex.compile(r"(?![\n\t])[\p{Cc}\p{Cf}\p{Cs}\ufe0f\ufffe\
 BULLET_CHARACTER = regex.compile(r"[\p{Co}①-⑳]")
 PUNCTUATION_VARIANTS = str.maketrans("∼〜ㆍ・･∙‧⋅−‐‑‒―│┃ㅣ’‘〈〉「」", "~~······----—|||''<>[]")
 HANGUL = re.compile("[가-힣]")
+NORMALIZED_TEXT = re.compile("[ -~가-힣]*")
+NON_ALPHANUMERIC = re.compile(r"[\W_]")
 EDGE_PUNCTUATION = " \t\n,;:|/·•-–—~"
 BRACKET_PAIRS = (("(", ")"), ("[", "]"))
 
 
 def normalize_characters(text: str) -> str:
     """Return NFKC text without control characters. Icons and circled numbers become bullets."""
+    if NORMALIZED_TEXT.fullmatch(text):
+        return text
     text = INVISIBLE_CHARACTER.sub("", text).translate(PUNCTUATION_VARIANTS)
     return unicodedata.normalize("NFKC", BULLET_CHARACTER.sub("•", text))
 
 
 def build_key(text: str) -> str:
     """Return the lower-case letters and digits of text, for comparisons that ignore spacing."""
-    return re.sub(r"[\W_]", "", text).lower()
+    return NON_ALPHANUMERIC.sub("", text).lower()
 
 
 def collapse_spaces(text: str) -> str:

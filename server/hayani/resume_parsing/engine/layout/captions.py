@@ -151,12 +151,13 @@ def is_unknown_label(cell: Fragment, form_labels: list[Fragment]) -> bool:
 
 def split_inline(cell: Fragment) -> list[Fragment]:
     """Split text such as "근무처: 한빛치과 / 직위: 팀장" into one captioned cell per value."""
-    parts = [replace(cell)]
+    parts = [cell]
     value_start = 0
     for mark in CAPTION_END.finditer(cell.text):
         caption_start = find_caption_start(cell.text, value_start, mark)
         if caption_start is not None:
-            parts[-1].text = cell.text[value_start:caption_start].rstrip(" ,|/·([")
+            value = cell.text[value_start:caption_start].rstrip(" ,|/·([")
+            parts[-1] = replace(parts[-1], text=value)
             parts.append(replace(cell, text=cell.text[mark.end() :], marker=""))
             parts[-1].left += cell.width * mark.end() / len(cell.text)
             set_caption(parts[-1], cell.text[caption_start : mark.start()])

@@ -21,7 +21,7 @@ def join_spaced_letters(words: list[Fragment]) -> list[Fragment]:
     index = 0
     while index < len(words):
         word, window = words[index], words[index : index + MAX_SPACED_WORD_LENGTH]
-        letters = window[: max(count_tracked_letters(window), count_typed_letters(window))]
+        letters = window[: count_spaced_letters(window)]
         letter_gap = letters[1].left - word.right if len(letters) > 1 else 0
         is_tracked = not word.has_trailing_space and letter_gap < word.style.size
         for letter in letters[1:]:
@@ -31,6 +31,13 @@ def join_spaced_letters(words: list[Fragment]) -> list[Fragment]:
         joined_words.append(word)
         index += len(letters)
     return joined_words
+
+
+def count_spaced_letters(words: list[Fragment]) -> int:
+    """Count the leading words that form one letter-spaced word; 1 if the first is a whole word."""
+    if len(words) == 1 or not (TRACKED_PIECE.fullmatch(words[0].text) or is_letter(words[0])):
+        return 1
+    return max(count_tracked_letters(words), count_typed_letters(words))
 
 
 def count_tracked_letters(words: list[Fragment]) -> int:

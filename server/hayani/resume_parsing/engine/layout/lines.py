@@ -92,7 +92,8 @@ def join_adjacent_words(words: list[Fragment], has_space_glyphs: bool) -> list[F
     previous_style = words[0].style
     for index, (word, gap) in enumerate(zip(words[1:], gaps, strict=True)):
         fragment = fragments[-1]
-        max_gap = MAX_JUSTIFIED_GAP if is_justified(gaps, index) else MAX_SPACE_GAP
+        is_stretched = gap > MAX_SPACE_GAP and is_justified(gaps, index)
+        max_gap = MAX_JUSTIFIED_GAP if is_stretched else MAX_SPACE_GAP
         if gap < MAX_BULLET_GAP and LEADING_SYMBOLS.fullmatch(f"{fragment.text} "):
             fragment.style, fragment.top, fragment.bottom = word.style, word.top, word.bottom
             fragment.append_fragment(word, " ")

@@ -3,6 +3,7 @@
 import re
 from enum import StrEnum, auto
 
+from hayani.resume_parsing.engine.caching import cache_per_parse
 from hayani.resume_parsing.engine.text import build_key, join_alternatives
 
 MAX_CAPTION_LENGTH = 32
@@ -88,15 +89,17 @@ CAPTIONS = {
 CAPTION_PATTERN = re.compile(
     "|".join(f"(?P<{kind}>{join_alternatives(words)})" for kind, words in CAPTIONS.items())
 )
+CAPTION_SEPARATOR = re.compile(r"[/·,(&|]|및|(?<=[가-힣]) (?=[A-Za-z])")
 
 
+@cache_per_parse
 def classify_caption(text: str) -> FieldKind | None:
     """Return the field that text names, if all of it is a caption such as 직위 or 부서/직위."""
     if len(text) > MAX_CAPTION_LENGTH:
         return None
     if match := CAPTION_PATTERN.fullmatch(build_key(text)):
         return FieldKind(str(match.lastgroup))
-    parts = re.split(r"[/·,(&|]|및|(?<=[가-힣]) (?=[A-Za-z])", text.strip(" |"))
+    parts = CAPTION_SEPARATOR.split(text.strip(" |"))
     if len(parts) == 1:
         return None
     matches = [CAPTION_PATTERN.fullmatch(build_key(part)) for part in parts]

@@ -5,6 +5,7 @@ from enum import StrEnum, auto
 
 import regex
 
+from hayani.resume_parsing.engine.caching import cache_per_parse
 from hayani.resume_parsing.engine.text import build_key, join_alternatives
 
 MAX_HEADING_LENGTH = 48
@@ -111,6 +112,7 @@ EXCEPTIONS = (
 )
 
 
+@cache_per_parse
 def classify_heading(text: str) -> SectionKind | None:
     key = build_key(ANNOTATION.sub("", NUMBERING.sub("", text)))
     match = HEADING_PATTERN.fullmatch(key) if len(key) <= MAX_HEADING_LENGTH else None
@@ -127,6 +129,7 @@ def ends_with_topic(text: str) -> bool:
     return bool(TOPIC_PHRASE.fullmatch(text.strip("[]<>: ")))
 
 
+@cache_per_parse
 def guess_section_kind(text: str) -> SectionKind:
     """Classify text that its style marks as a heading by any topic word that it contains."""
     key = build_key(text)

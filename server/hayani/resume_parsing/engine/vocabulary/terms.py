@@ -2,6 +2,7 @@
 
 import re
 
+from hayani.resume_parsing.engine.caching import cache_per_parse
 from hayani.resume_parsing.engine.text import join_alternatives
 
 CLINIC_SUFFIX = join_alternatives(
@@ -162,6 +163,7 @@ REMARK_WORD_CLASSES = frozenset({"contract", "degree", "metric", "department", "
 MAX_WORD_LENGTH = 30
 
 
+@cache_per_parse
 def classify_word(word: str) -> str:
     """Return the key of WORD_CLASSES that word belongs to, or an empty string."""
     match = WORD_CLASS_PATTERN.fullmatch(word.rstrip(".")[-MAX_WORD_LENGTH:])
