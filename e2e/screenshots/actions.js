@@ -39,4 +39,4 @@ function openFirstItem(routeName, idName, listPath) {
     };
 }
 
-module.exports = { fillLabel, openFirstItem, pressLabel, runInOrder, scrollToText };
+module.exports = { fillLabel, openFirstItem, pressLabel, runInOrder, scrollToText, scrollToTop };

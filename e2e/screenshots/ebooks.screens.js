@@ -1,4 +1,4 @@
-const { pressLabel, runInOrder, scrollToText } = require('./actions');
+const { pressLabel, runInOrder, scrollToText, scrollToTop } = require('./actions');
 const { defineScreen, EMPTY_PAGE, interceptRequests } = require('./defineScreen');
 
 // The seeker is reading the first book, has finished the second and has not saved the third.

@@ -103,7 +103,10 @@ async def list_applications(
 
 async def list_applied_posting_ids(session: AsyncSession, seeker_id: UUID) -> list[UUID]:
     statement = (
-        select(Posting.id).join(Application).where(Application.user_id == seeker_id, IS_OPEN)
+        select(Posting.id)
+        .join(Application)
+        .where(Application.user_id == seeker_id, IS_OPEN)
+        .where(Application.status != ApplicationStatus.WITHDRAWN)
     )
     return list(await session.scalars(statement))
 

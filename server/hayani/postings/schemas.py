@@ -97,6 +97,7 @@ class PostingDetail(PostingResponse):
     is_current_employer: bool
     pay_comparison: PayComparison | None
     application_id: UUID | None
+    is_withdrawn: bool
     missing_requirements: list[ResumeRequirement]
 
 

@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.applications.models import Application
+from hayani.applications.statuses import ApplicationStatus
 from hayani.clinics.models import Clinic, ClinicStatus
 from hayani.core.database import get_existing_row
 from hayani.core.errors import NotFoundError
@@ -19,12 +20,13 @@ from hayani.users.models import User
 
 MIN_COMPARABLE_POSTINGS = 10
 
-SEEKER_APPLICATION_ID = select(Application.id).filter_by(
-    posting_id=Posting.id, user_id=bindparam("seeker_id")
+IS_SEEKER_APPLICATION = (Application.posting_id == Posting.id) & (
+    Application.user_id == bindparam("seeker_id")
 )
 DETAIL_STATEMENT = (
-    select(Posting, Clinic, SCORE, ~IS_NOT_HIDDEN, SEEKER_APPLICATION_ID.scalar_subquery())
+    select(Posting, Clinic, SCORE, ~IS_NOT_HIDDEN, Application.id, Application.status)
     .join_from(Posting, Clinic)
+    .outerjoin(Application, IS_SEEKER_APPLICATION)
     .where(Posting.id == bindparam("posting_id"))
 )
 
@@ -57,7 +59,7 @@ async def get_posting_detail(
     row = (await session.execute(DETAIL_STATEMENT, parameters)).first()
     if row is None:
         raise NotFoundError(f"posting_id={posting_id} not found")
-    posting, clinic, score, is_clinic_hidden, application_id = row
+    posting, clinic, score, is_clinic_hidden, application_id, application_status = row
     resume = await get_or_create_resume(session, seeker.id)
     return PostingDetail(
         **dict(PostingResponse.model_validate(posting)),
@@ -69,6 +71,7 @@ async def get_posting_detail(
         is_current_employer=is_current_employer(resume, posting.clinic_name),
         pay_comparison=await compare_pay(session, posting),
         application_id=application_id,
+        is_withdrawn=application_status == ApplicationStatus.WITHDRAWN,
         missing_requirements=resume.missing_requirements,
     )
 

@@ -116,6 +116,12 @@ async def test_reply_to_a_superseded_invitation_returns_409(client, seeker):
     assert response.status_code == 409
 
 
+async def test_applied_posting_ids_exclude_a_withdrawn_application(client, seeker):
+    await create_application(seeker, status="withdrawn")
+
+    assert (await client.get("/applications/posting-ids")).json() == {"postingIds": []}
+
+
 async def test_applied_posting_ids_exclude_other_seekers_applications(client, seeker):
     application = await create_application(seeker)
     await create_application()

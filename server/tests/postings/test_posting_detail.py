@@ -4,7 +4,13 @@ from hayani.postings.employer_match import is_current_employer
 from hayani.postings.pay import convert_to_monthly_pay
 from hayani.resumes.models import Resume
 from hayani.skills.service import build_tag_mask
-from tests.support.career import build_posting, create_clinic, create_posting
+from tests.support.career import (
+    build_posting,
+    create_application,
+    create_clinic,
+    create_posting,
+    create_seeker_with_resume,
+)
 from tests.support.database import insert_rows
 from tests.support.users import build_auth_headers, create_user
 
@@ -22,6 +28,15 @@ async def test_skill_alias_counts_towards_the_score(client):
 
     assert detail["matchedTags"] == ["scaling"]
     assert detail["score"] == pytest.approx(0.5 + 0.3 / 2 + 0.2)
+
+
+@pytest.mark.parametrize(("status", "expected"), [("withdrawn", True), ("rejected", False)])
+async def test_detail_says_whether_the_application_is_withdrawn(client, status, expected):
+    seeker = await create_seeker_with_resume()
+    posting = await create_posting()
+    await create_application(seeker, posting, status=status)
+
+    assert (await fetch_detail(client, posting, seeker))["isWithdrawn"] is expected
 
 
 async def test_detail_lists_what_the_resume_lacks(client):

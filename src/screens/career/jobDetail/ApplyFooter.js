@@ -13,7 +13,7 @@ import { ApplyCaption } from './ApplyCaption';
 
 function getButtonState(posting, applicationId) {
     if (applicationId) {
-        return 'applied';
+        return posting.isWithdrawn ? 'withdrawn' : 'applied';
     }
     return posting.status === 'closed' ? 'closed' : 'available';
 }
@@ -49,7 +49,7 @@ export function ApplyFooter({ posting }) {
             {buttonState === 'available' && (
                 <ApplyCaption posting={posting} draftStatus={draftStatus} />
             )}
-            {buttonState === 'applied' && (
+            {Boolean(applicationId) && (
                 <HStack justify="center">
                     <TextButton
                         variant="caption"
@@ -62,7 +62,7 @@ export function ApplyFooter({ posting }) {
                 <BookmarkButton postingId={posting.id} style={styles.bookmark} />
                 <ActionButton
                     label={t(`apply.button.${buttonState}`)}
-                    icon={applicationId && 'check'}
+                    icon={buttonState === 'applied' ? 'check' : undefined}
                     isDisabled={buttonState !== 'available' || !isResumeReady}
                     onPress={
                         posting.isCurrentEmployer ? () => setIsConfirming(true) : submitApplication

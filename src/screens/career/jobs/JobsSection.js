@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { POSTING_ROWS_SKELETON, PostingRow } from '../../../components/career/PostingRow';
 import { QueryList, SearchInput, SectionHeader, StatePlaceholder } from '../../../components/ui';
 import { usePaginatedQuery } from '../../../hooks/usePaginatedQuery';
+import { useStoredValue } from '../../../hooks/useStoredValue';
 import { openTabSection } from '../../../navigation/navigationRef';
 import { generatedApi, useGetSavedPostingIdsQuery } from '../../../services/generated/endpoints';
 import { JobFilters } from './JobFilters';
@@ -28,7 +29,7 @@ export function JobsSection() {
     const { t } = useTranslation('career');
     const searchInputRef = useRef(null);
     const [search, setSearch] = useState('');
-    const [filters, setFilters] = useState({});
+    const [filters = {}, setFilters] = useStoredValue('jobFilters');
     const postingsQuery = usePaginatedQuery(generatedApi.endpoints.listPostings, {
         search,
         ...filters,

@@ -87,3 +87,9 @@ test('tells a seeker without experience about the "New graduate" option', async 
 
     expect(screen.getByText(/needs: experience or “New graduate”/)).toBeOnTheScreen();
 });
+
+test('says that the application was withdrawn', async () => {
+    await renderJobDetail({ applicationId: 'application-1', isWithdrawn: true });
+
+    expect(screen.getByRole('button', { name: 'Application withdrawn' })).toBeDisabled();
+});

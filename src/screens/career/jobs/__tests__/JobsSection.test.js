@@ -99,3 +99,15 @@ test('marks a posting that the user has applied to', async () => {
 
     expect(await screen.findByText('Applied')).toBeOnTheScreen();
 });
+
+test('keeps the filters while another section is open', async () => {
+    mockApi.onGet('/applications').reply(200, buildPage([]));
+    await renderApp();
+    await pressControl('Job type');
+    await pressControl('Part-time', 'radio');
+
+    await userEvent.press(screen.getByText('Applications'));
+    await userEvent.press(screen.getByText('Jobs'));
+
+    expect(await screen.findByRole('button', { name: /Part-time/ })).toBeOnTheScreen();
+});
