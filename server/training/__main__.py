@@ -47,7 +47,7 @@ def generate_examples(seed: int, section_count: int) -> Iterator[tuple[list[list
         yield list(extract_features(tokens, example.section)), encode_labels(tokens, labels)
 
 
-def train_model(seed: int = 1, section_count: int = 6000, output_path: Path = MODEL_PATH) -> None:
+def train_model(seed: int = 1, section_count: int = 9000, output_path: Path = MODEL_PATH) -> None:
     trainer = pycrfsuite.Trainer(params=TRAINER_PARAMETERS, verbose=False)
     for features, tags in generate_examples(seed, section_count):
         trainer.append(features, tags)

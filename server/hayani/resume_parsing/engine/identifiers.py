@@ -15,7 +15,9 @@ FOREIGN_PHONE = (
     r"|0\d{2,4} \d{3,4} ?\d{3,4}|[2-9]\d{9}"
 )
 PHONE = re.compile(rf"(?<!\d)(?:{KOREAN_PHONE}|{FOREIGN_PHONE})(?!\d)", re.ASCII)
-EMAIL = re.compile(r"[A-Za-z0-9][\w.+-]{0,63} ?@ ?(?:[A-Za-z0-9-]+\.)+[A-Za-z]{2,}", re.ASCII)
+EMAIL = re.compile(
+    r"[A-Za-z0-9](?:[\w.+-]|(?<=_) ){0,63} ?@ ?(?:[A-Za-z0-9-]+\.)+[A-Za-z]{2,}", re.ASCII
+)
 RESIDENT_NUMBER = re.compile(
     r"(?<!\d)\d\d[01]\d[0-3]\d(?: ?[-–] ?[\d*xX●][\d*xX●]{0,6}|[1-8][\d*]{6})"
 )

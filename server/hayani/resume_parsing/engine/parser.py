@@ -6,6 +6,7 @@ from hayani.resume_parsing.engine.assembly import profile
 from hayani.resume_parsing.engine.assembly.applicant_name import find_name
 from hayani.resume_parsing.engine.assembly.document_kind import find_new_graduate_source, is_resume
 from hayani.resume_parsing.engine.assembly.entries import Labeller, find_entries
+from hayani.resume_parsing.engine.assembly.skill_search import split_off_skill_list
 from hayani.resume_parsing.engine.assembly.skills import find_skills
 from hayani.resume_parsing.engine.caching import clear_caches_on_exit
 from hayani.resume_parsing.engine.errors import NoResumeContentError
@@ -30,7 +31,7 @@ def parse_pdf(
     document = extract_document(content)
     if document.keywords == LAYOUT_KEYWORD and (findings := read_own_export(document)).name:
         return build_result(findings)
-    sections = build_sections(document)
+    sections = split_off_skill_list(build_sections(document))
     entries = find_entries(sections, labeller, reference_date)
     findings = Findings(
         name=find_name(sections),

@@ -32,6 +32,9 @@ MASTERY = re.compile(
 )
 ITEM_SEPARATOR = re.compile(r"(?:[,;|•▪✓✔☑♦◦]|\s[·/]\s|\s{2}|(?:^|\s)#|\n)(?![^()]*\))")
 NUMBER_OR_LINK = re.compile(r"\d{4,}\s?호|\d{5}|\b0\d$|https?:|www\.|\.com\b")
+# An object particle or a connective verb ending.
+CLAUSE = re.compile(r"[가-힣]{2}[을를] |[했있]고$|[하으]며$")
+STREET = re.compile(r"[시군구읍면] \w+[로길] ?\d")
 
 
 def split_skill_list(text: str) -> list[str]:
@@ -62,19 +65,24 @@ def is_description(text: str) -> bool:
 
 def is_skill_list(texts: list[str]) -> bool:
     """Recognise undated phrases of which many name a known task or tool."""
-    skills = [skill for text in texts for skill in read_skills(text)]
+    skill_count = sum(len(read_skills(text)) for text in texts)
     is_prose = any(SENTENCE_ENDING.search(text) and not read_skills(text) for text in texts)
-    task_count = sum(bool(TASK.search(skill)) for skill in skills)
     return (
-        task_count >= max(2, MIN_KNOWN_TASK_RATIO * len(skills))
+        count_known_skills(texts) >= max(2, MIN_KNOWN_TASK_RATIO * skill_count)
         and not is_prose
         and not any(map(has_date, texts))
     )
+
+
+def count_known_skills(texts: list[str]) -> int:
+    return sum(bool(TASK.search(skill)) for text in texts for skill in read_skills(text))
 
 
 def is_skill(text: str) -> bool:
     return (
         bool(re.search("[A-Za-z]|[가-힣]{2}", text))
         and len(text.split()) <= MAX_SKILL_WORD_COUNT
-        and not any(pattern.search(text) for pattern in (NUMBER_OR_LINK, EMAIL, PHONE))
+        and not any(
+            pattern.search(text) for pattern in (NUMBER_OR_LINK, STREET, CLAUSE, EMAIL, PHONE)
+        )
     )

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from hayani.resume_parsing.engine.dates import find_periods
-from hayani.resume_parsing.engine.identifiers import PHONE, format_phone
+from hayani.resume_parsing.engine.identifiers import PHONE, find_email, format_phone
 
 REFERENCE_DATE = date(2026, 10, 15)
 
@@ -45,3 +45,7 @@ def test_other_numbers_are_not_dates(text):
 )
 def test_korean_phone_number_gets_its_national_form(text):
     assert format_phone(PHONE.search(text)) == "010-0123-4567"
+
+
+def test_gap_after_an_underscore_does_not_cut_an_email_address():
+    assert find_email("haewon_ j@example.com") == "haewon_j@example.com"

@@ -118,3 +118,13 @@ def test_wrapped_date_range_is_rejoined_in_any_format(parts, expected_end):
     [job] = parse_pages(texts).experiences
 
     assert (job.start, job.end, job.is_current) == ("2020-03", expected_end, not expected_end)
+
+
+def test_sidebar_without_headings_is_separated_from_indented_headings():
+    sidebar = stack_lines("마혜진", "치과위생사", "010-0231-8842", x=30, y=96)
+    headings = stack_lines("# 경력", "", "", "", "# 스킬", x=240)
+    content = stack_lines("", "봄빛치과", "2020.03 ~ 2022.02", "", "", "스케일링", x=230)
+
+    [job] = parse_pages(sidebar + headings + content).experiences
+
+    assert job.role is None

@@ -2,6 +2,8 @@
 
 import pytest
 
+from hayani.resume_parsing.engine.geometry import Fragment, Style
+from hayani.resume_parsing.engine.layout.block_titles import get_format, is_value
 from tests.resume_parsing.engine.pdf_builders import (
     BOLD_FONT_NAME,
     Text,
@@ -100,3 +102,32 @@ def test_bold_row_with_one_known_caption_is_a_header_row():
     [job] = parse_pages(stack_lines("# 경력") + headers + values).experiences
 
     assert job.excerpt == "2020.03 ~ 2022.02 봄빛치과 팀장"
+
+
+@pytest.mark.parametrize("text", ["B.A.", "치위생학과 전문학사"])
+def test_degree_cannot_be_a_heading(text):
+    assert is_value(text)
+
+
+def test_titles_with_different_emoji_share_a_format():
+    first, second = (Fragment(0, 0, 50, 16, "Title", Style(16), marker=icon) for icon in "💼✅")
+
+    assert get_format(first) == get_format(second)
+
+
+def test_side_heading_owns_the_row_between_it_and_the_rule_above():
+    block = [Text(200, 162, "요가, 수영"), Text(50, 176, "보유 기술", 13), Text(200, 190, "엑셀")]
+
+    resume = parse_pages(stack_lines("# 경력", JOB_LINE) + block, rules=[(40, 148, 550, 148)])
+
+    assert resume.skills == ["요가", "수영", "엑셀"]
+
+
+def test_unknown_row_label_owns_the_lines_above_it_in_its_cell():
+    skills = [Text(50, 140, "보유 기술", 13), Text(200, 140, "스케일링, TBI")]
+    shifts = [Text(50, 182, "토요일 근무"), *stack_lines("격주", "오전", "협의", x=200, y=166)]
+    rules = [(40, y, 550, y) for y in (122, 150, 208)]
+
+    resume = parse_pages(stack_lines("# 경력", JOB_LINE) + skills + shifts, rules=rules)
+
+    assert resume.skills == ["스케일링", "TBI"]

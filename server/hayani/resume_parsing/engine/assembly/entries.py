@@ -31,6 +31,7 @@ from hayani.resume_parsing.engine.vocabulary.terms import (
     PRACTICUM,
     SENTENCE_ENDING,
     START_EVENT,
+    classify_word,
 )
 
 Labeller = Callable[[list[Token], Section], list[Label]]
@@ -44,6 +45,9 @@ SAME_ORGANIZATION = re.compile(
 UNNAMED_SCHOOL = re.compile(f"{KOREAN_SCHOOL_SUFFIX}|(?:College|School) of .*")
 MAX_PRACTICUM_PREFIX_LENGTH = 6
 UNPAID_WORK = re.compile(rf"{PRACTICUM.pattern}|volunt|rotation|placement", re.IGNORECASE)
+COURSE_NAME = re.compile(
+    r"(?:특강|세미나|워크[숍샵]|과정|강좌|연수회?|보수 ?교육)(?: ?(?:수료|이수))?$"
+)
 CREDENTIAL = re.compile(r"면허|자격증|취득|합격|수상|이수|표창|Certificat")
 
 
@@ -156,17 +160,35 @@ def is_practicum(entry: Entry) -> bool:
     return opens_duties or bool(PRACTICUM.search(entry.source))
 
 
+def is_training(entry: Entry) -> bool:
+    """Recognise a short course by its name, where no role or school speaks against it."""
+    if entry.is_education:
+        is_schooling = entry.title or "school" in list_word_classes(entry.organization or "")
+        return not is_schooling and any(map(COURSE_NAME.search, entry.source.split()))
+    has_role = entry.title and classify_word(entry.title.split()[-1]) == "role"
+    first_duty = (entry.duties or "").partition("\n")[0]
+    names = (entry.organization or "", entry.title or "", first_duty)
+    return not has_role and any(map(COURSE_NAME.search, names))
+
+
 def is_credible(entry: Entry, kind: SectionKind) -> bool:
     """Require more evidence of an entry the less its heading announces one."""
-    if not entry.is_education and is_practicum(entry):
+    if is_training(entry) or (not entry.is_education and is_practicum(entry)):
         return False
     is_dated = bool(entry.start or entry.end)
     has_range = bool(entry.start and (entry.end or entry.is_current))
     word_classes = list_word_classes(entry.organization or "")
     if kind == SectionKind.EDUCATION and entry.is_education:
-        return is_dated or not UNNAMED_SCHOOL.fullmatch(entry.organization or "")
+        # An English name with one date and no word of schooling is a credential.
+        is_bare_name = entry.source.isascii() and not (
+            has_range or entry.title or any(list_word_classes(entry.source))
+        )
+        return not is_bare_name and (
+            is_dated or not UNNAMED_SCHOOL.fullmatch(entry.organization or "")
+        )
     if kind == SectionKind.EXPERIENCE:
-        return is_dated or bool(entry.title) or "clinic" in word_classes
+        has_title = entry.title and (entry.duties or any(list_word_classes(entry.source)))
+        return is_dated or bool(has_title) or "clinic" in word_classes
     if kind in (SectionKind.CERTIFICATES, SectionKind.EDUCATION) and not entry.is_education:
         is_described = has_date_range(entry.source) and bool(entry.title and entry.duties)
         return is_described or is_unmistakable(entry)

@@ -1,6 +1,7 @@
 """Reads the fields of one entry from its labelled rows."""
 
 import re
+from itertools import pairwise
 
 from hayani.resume_parsing.engine.assembly.grouping import LabelledRow, Span
 from hayani.resume_parsing.engine.findings import Entry
@@ -24,10 +25,14 @@ DEGREE_SUBJECT = re.compile(
     rf"|(?:associate|{terms.ENGLISH_DEGREE})\b[a-z. ]*? in (?P<after>[a-z &]+)",
     re.IGNORECASE,
 )
+DEGREE_NAME = re.compile(rf"(?:associate|{terms.ENGLISH_DEGREE})\b[a-z.' ]*", re.IGNORECASE)
+SUBJECT_NAME = re.compile("[A-Z][A-Za-z &]+")
 LOCATION = re.compile(
     r"[A-Z][A-Za-z. ]+, "
     rf"(?:[A-Z]{{2}}|[A-Za-z ]*(?i:{join_alternatives(terms.WORD_CLASSES['region'])}))$"
 )
+# The ending of a ministry, an agency or an association, which issues credentials.
+ISSUER = re.compile("(?:[부청처]|장관|시험원|국시원|협회|공단|회의소)$")
 TENURE_PREFIX = re.compile("^[현전前] ")
 SENIORITY = re.compile(r" ?\d+년차 ?")
 PHRASE_SEPARATOR = re.compile(r"[|/·•,;()\[\]]|(?:^| )(?:[-–—@]|at) ")
@@ -58,8 +63,15 @@ def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
 
 
 def find_degree_subjects(remarks: list[str]) -> list[str]:
+    """Return each subject that stands beside a degree, or in the cell after it."""
     matches = filter(None, map(DEGREE_SUBJECT.match, remarks))
-    return [match["before"] or match["after"] for match in matches]
+    return [match["before"] or match["after"] for match in matches] + [
+        subject
+        for degree, subject in pairwise(remarks)
+        if DEGREE_NAME.fullmatch(degree)
+        and SUBJECT_NAME.fullmatch(subject)
+        and list_word_classes(subject).isdisjoint({*terms.REMARK_WORD_CLASSES, "status"})
+    ]
 
 
 def build_course(schools: list[str], majors: list[str]) -> Entry:
@@ -133,7 +145,11 @@ def list_unlabelled_phrases(group: list[LabelledRow]) -> list[str]:
     phrases = []
     for span in spans:
         for phrase in PHRASE_SEPARATOR.split(SENIORITY.sub("", LOCATION.sub("", span.text))):
-            words = [word for word in phrase.split() if terms.classify_word(word) != "status"]
+            words = [
+                word
+                for word in phrase.split()
+                if terms.classify_word(word) not in ("status", "department")
+            ]
             is_remark = terms.REMARK_WORD_CLASSES & set(
                 map(terms.classify_word, words)
             ) or re.search(r"[\d:]", phrase)
@@ -147,5 +163,9 @@ def fill_missing_fields(entry: Entry, phrases: list[str]) -> None:
     for phrase in phrases:
         if terms.classify_word(phrase.split()[-1]) == title_class:
             entry.title = entry.title or phrase
-        elif not terms.FORM_TEXT.search(phrase) and (entry.title or entry.duties):
+        elif (entry.title or entry.duties) and can_be_organization(phrase, entry):
             entry.organization = entry.organization or phrase
+
+
+def can_be_organization(phrase: str, entry: Entry) -> bool:
+    return not (terms.FORM_TEXT.search(phrase) or (entry.is_education and ISSUER.search(phrase)))

@@ -15,7 +15,7 @@ from hayani.resume_parsing.engine.skill_lists import (
     read_skills,
     split_skill_list,
 )
-from hayani.resume_parsing.engine.vocabulary.captions import FieldKind
+from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 from hayani.resume_parsing.engine.vocabulary.terms import SENTENCE_ENDING
 
@@ -96,7 +96,14 @@ def select_skill_cells(row: Row, kind: SectionKind) -> list[Fragment]:
         return captioned_cells
     is_scale = {"상", "중", "하"} <= {cell.text for cell in row.cells[:4]}
     is_footer = bool(PHONE.search(row.text) or EMAIL.search(row.text))
-    if is_scale or is_footer or has_date_range(row.text) or OTHER_CATEGORY.match(row.text):
+    is_header = classify_caption(row.cells[-1].text) == FieldKind.UNUSED and len(row.cells) == 2
+    if (
+        is_scale
+        or is_header
+        or is_footer
+        or has_date_range(row.text)
+        or OTHER_CATEGORY.match(row.text)
+    ):
         return []
     levels = [cell for cell in row.cells[1:] if cell.caption and LEVEL.fullmatch(cell.text)]
     if levels:

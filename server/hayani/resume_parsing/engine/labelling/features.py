@@ -6,12 +6,10 @@ from collections.abc import Iterator
 from itertools import groupby
 
 from hayani.resume_parsing.engine.labelling.rules import label_phrase
-from hayani.resume_parsing.engine.labelling.tokens import Token, split_phrases
+from hayani.resume_parsing.engine.labelling.tokens import Phrase, Token, split_phrases
 from hayani.resume_parsing.engine.layout.sections import Section
 from hayani.resume_parsing.engine.text import has_hangul
 from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
-
-Phrase = list[Token]
 
 LENGTH_BUCKETS = (1, 2, 3, 4, 6, 9, 14)
 HEAD_CLASSES = ("role", "clinic", "company", "legal", "school", "major", "degree", "region")

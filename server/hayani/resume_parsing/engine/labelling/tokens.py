@@ -37,6 +37,9 @@ class Token:
         return self.start_index + len(self.text)
 
 
+Phrase = list[Token]
+
+
 def tokenize_rows(rows: list[Row], reference_date: date) -> list[Token]:
     """Return words, punctuation marks and soft breaks. A date range is a single token."""
     tokens = []
@@ -69,9 +72,9 @@ def list_word_classes(text: str) -> set[str]:
     return set(map(classify_word, TOKEN.findall(text)))
 
 
-def split_phrases(tokens: list[Token]) -> list[list[Token]]:
+def split_phrases(tokens: list[Token]) -> list[Phrase]:
     """Group tokens into runs of words. A separator, a date or "at" is a phrase of its own."""
-    phrases: list[list[Token]] = []
+    phrases: list[Phrase] = []
     is_open = False
     for token in tokens:
         is_word = token.word_class not in ("separator", "date") and token.text != "at"

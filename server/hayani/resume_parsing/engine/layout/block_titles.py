@@ -5,6 +5,8 @@ from collections import defaultdict
 from statistics import median_low
 from typing import NamedTuple
 
+import regex
+
 from hayani.resume_parsing.engine.dates import has_date
 from hayani.resume_parsing.engine.geometry import SOFT_BREAK, Document, Fragment, Style
 from hayani.resume_parsing.engine.layout.captions import is_header_row
@@ -14,6 +16,7 @@ from hayani.resume_parsing.engine.vocabulary.names import is_typical_korean_name
 from hayani.resume_parsing.engine.vocabulary.terms import (
     LEGAL_FORM,
     NAME_WORD_CLASSES,
+    TASK,
     classify_word,
 )
 
@@ -21,7 +24,10 @@ DECORATION = re.compile(
     r"(?P<square>\[[^\]]*\]$)|(?P<angle><[^>]*>$)|(?P<lenticular>【[^】]*】$)"
     r"|(?P<number>0\d\.? )|(?P<roman>[IVX]{1,4}\. )|(?P<part>(?i:part|step|chapter|section) \d)"
 )
-VALUE_MARK = re.compile(rf"[\d@,]|^(?!ETC)[A-Z]{{2,3}}$|\w\w(?:치과|대학)|{LEGAL_FORM}")
+EMOJI = regex.compile(r"[\p{Emoji_Presentation}\U0001F300-\U0001FAFF]")
+ABBREVIATION = r"^(?!ETC)[A-Z]{2,3}$|^(?:[A-Z][a-z]?\.){2}"
+VALUE_MARK = re.compile(rf"[\d@,]|{ABBREVIATION}|\w\w(?:치과|대학|학과)|{LEGAL_FORM}")
+VALUE_WORD_CLASSES = (*NAME_WORD_CLASSES, "major")
 ENTRY_FIELD_KINDS = (FieldKind.NAME, FieldKind.PERIOD, FieldKind.ROLE, FieldKind.DUTIES)
 MAX_TITLE_WORD_COUNT = 5
 MIN_PROMINENT_SIZE_RATIO = 1.12
@@ -40,7 +46,9 @@ class Format(NamedTuple):
 
 def get_format(fragment: Fragment) -> Format:
     decoration = DECORATION.match(fragment.text)
-    return Format(fragment.style, fragment.marker, decoration.lastgroup if decoration else None)
+    # Each heading can have an emoji of its own.
+    marker = "emoji" if fragment.marker and EMOJI.match(fragment.marker) else fragment.marker
+    return Format(fragment.style, marker, decoration.lastgroup if decoration else None)
 
 
 def is_value(text: str) -> bool:
@@ -51,7 +59,13 @@ def is_value(text: str) -> bool:
     phrase = " ".join(words)
     if ends_with_topic(phrase) or classify_caption(phrase):
         return False
-    return bool(VALUE_MARK.search(phrase)) or classify_word(words[-1]) in NAME_WORD_CLASSES
+    return bool(VALUE_MARK.search(phrase)) or classify_word(words[-1]) in VALUE_WORD_CLASSES
+
+
+def is_tag_row(line: list[Fragment]) -> bool:
+    """Recognise skills that are set side by side as tags."""
+    are_alike = len(line) > 2 and len({fragment.style for fragment in line}) == 1
+    return are_alike and 2 * sum(bool(TASK.search(fragment.text)) for fragment in line) > len(line)
 
 
 def is_larger(style: Style, body_style: Style) -> bool:
@@ -81,7 +95,7 @@ class Blocks:
                     self._values_by_format[get_format(fragment)].append(fragment)
 
     def can_be_title(self, fragment: Fragment, line: list[Fragment]) -> bool:
-        """Exclude a value, the applicant's name, and the header of an entry beside its date."""
+        """Exclude a value, a tag, the applicant's name, and an entry's header beside its date."""
         following = line[line.index(fragment) + 1 :]
         is_dated = len(following) == 1 and has_date(following[0].text)
         has_name = any(map(is_typical_korean_name, fragment.text.split(SOFT_BREAK)))
@@ -89,6 +103,7 @@ class Blocks:
             fragment in self._values
             or has_name
             or (is_dated and not is_larger(fragment.style, self._body_style))
+            or is_tag_row(line)
         )
 
     def starts_block(self, fragment: Fragment) -> bool:

@@ -6,7 +6,7 @@ from itertools import pairwise
 
 from hayani.resume_parsing.engine.dates import has_date
 from hayani.resume_parsing.engine.geometry import Fragment, Graphics, Row
-from hayani.resume_parsing.engine.text import EDGE_PUNCTUATION
+from hayani.resume_parsing.engine.text import EDGE_PUNCTUATION, build_key
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
 from hayani.resume_parsing.engine.vocabulary.terms import NAME_WORD_CLASSES, classify_word
 
@@ -42,6 +42,11 @@ def is_header_row(cells: list[Fragment]) -> bool:
     )
 
 
+def is_header_remainder(cells: list[Fragment]) -> bool:
+    """Recognise the second line of column headers such as "근무처 (직위)"."""
+    return all(cell.text.startswith("(") and can_be_caption(cell.text) for cell in cells)
+
+
 def can_be_caption(text: str) -> bool:
     """Accept any short text that is no number, organization or job title."""
     words = text.split()
@@ -68,6 +73,8 @@ def attach_captions(rows: list[Row], graphics: Graphics) -> list[Row]:
             is_second_tier = all(classify_caption(cell.text) in EVENT_KINDS for cell in row.cells)
             headers = row.cells + headers if is_second_tier else row.cells
             continue
+        if headers and not value_rows and is_header_remainder(row.cells):
+            continue
         first_kind = classify_caption(row.cells[0].text)
         if len(row.cells) == 1 and first_kind and first_kind not in EVENT_KINDS:
             pending_caption = row.cells[0]
@@ -84,7 +91,17 @@ def attach_captions(rows: list[Row], graphics: Graphics) -> list[Row]:
         if cells:
             value_rows.append(Row(cells, pending_gap))
         pending_caption, pending_gap = None, 0
+    mark_departments([cell for row in value_rows for cell in row.cells])
     return value_rows
+
+
+def mark_departments(cells: list[Fragment]) -> None:
+    """소속 names the department where another caption names the employer."""
+    employers = [cell for cell in cells if cell.field_kind == FieldKind.EMPLOYER]
+    affiliations = [cell for cell in employers if build_key(cell.caption) == "소속"]
+    if len(affiliations) < len(employers):
+        for cell in affiliations:
+            cell.field_kind = FieldKind.UNUSED
 
 
 def set_caption(cell: Fragment, caption: str) -> None:

@@ -80,8 +80,13 @@ def rank_split(
     """Prefer the gutter that divides the most text, and one that the headings are aligned to."""
     heading = min((item for item in split.right if item in headings), key=lambda item: item.left)
     indent = heading.left - split.right_edge
-    is_aligned = min(indent, abs(column_right - heading.right - indent)) < MAX_HEADING_INDENT
-    weight = ALIGNED_GUTTER_WEIGHT if is_aligned else 1
+    is_flush_left = any(
+        abs(item.left - heading.left) < 0.5 for item in split.right if item not in headings
+    )
+    is_centered = (
+        not is_flush_left and abs(column_right - heading.right - indent) < MAX_HEADING_INDENT
+    )
+    weight = ALIGNED_GUTTER_WEIGHT if indent < MAX_HEADING_INDENT or is_centered else 1
     return weight * (len(split.left) + len(split.right)), split.gutter_width
 
 
@@ -204,7 +209,7 @@ def is_column_split(split: Split, headings: Collection[Fragment]) -> bool:
         return 2 * left_heading_count <= len(split.left)
     # Without a heading, the left side is a sidebar only if the right side has a margin of its
     # own and the left side is not the date rail of a timeline.
-    margin = split.right_edge + 3
+    margin = split.right_edge + MAX_HEADING_INDENT / 2
     counts = Counter(fragment in headings for fragment in split.right if fragment.left < margin)
     has_own_margin = counts[True] > 1 and counts[False] > 0
     return has_own_margin and sum(has_date(fragment.text) for fragment in split.left) < 2

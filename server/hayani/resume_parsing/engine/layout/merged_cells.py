@@ -2,6 +2,7 @@
 
 import re
 from itertools import product
+from math import inf
 
 from hayani.resume_parsing.engine.geometry import Fragment, Graphics
 from hayani.resume_parsing.engine.vocabulary.captions import classify_caption
@@ -10,6 +11,7 @@ from hayani.resume_parsing.engine.vocabulary.headings import classify_heading
 # Vertical gaps, as fractions of the font size.
 MAX_WORD_GAP = 0.6
 MAX_SYLLABLE_GAP = 1.5
+MAX_CELL_PADDING = 3
 STACKED_LINE = re.compile("[가-힣]{1,4}(?: 및)?|[A-Z][A-Za-z]+(?: &)?")
 
 
@@ -77,13 +79,18 @@ def remove_caption_translations(fragments: list[Fragment], graphics: Graphics) -
 
 
 def move_to_cell_top(heading: Fragment, fragments: list[Fragment], graphics: Graphics) -> None:
-    """Move a heading that is centred in a cell beside its rows to the top of that cell."""
+    """Move a heading in a cell beside its rows to the top of that cell, above the first row."""
     x, y = heading.center_x, heading.center_y
     positions = [rule.bottom for rule in graphics.horizontal_rules if rule.left < x < rule.right]
     top = max((position for position in positions if position < y), default=None)
-    bottom = min((position for position in positions if position > y), default=None)
-    if top is None or bottom is None or abs((top + bottom) / 2 - y) > heading.style.size:
+    if top is None:
         return
+    bottom = min((position for position in positions if position > y), default=inf)
+    is_centered = abs((y - top) - (bottom - y)) <= 2 * heading.style.size
+    if not is_centered:
+        if y - top > MAX_CELL_PADDING * heading.style.size:
+            return
+        bottom = heading.bottom
     others = [
         other for other in fragments if top < other.center_y < bottom and other is not heading
     ]

@@ -10,6 +10,7 @@ from hayani.resume_parsing.engine.layout.captions import attach_captions
 from hayani.resume_parsing.engine.layout.columns import Column, split_cards, split_columns
 from hayani.resume_parsing.engine.layout.headings import ENTRY_KINDS, Heading, find_headings
 from hayani.resume_parsing.engine.layout.lines import build_fragments
+from hayani.resume_parsing.engine.layout.merged_cells import move_to_cell_top
 from hayani.resume_parsing.engine.layout.section_kinds import refine_kind
 from hayani.resume_parsing.engine.layout.wrapping import join_wrapped_lines
 from hayani.resume_parsing.engine.vocabulary.captions import FieldKind, classify_caption
@@ -48,7 +49,7 @@ def build_sections(document: Document) -> list[Section]:
     for column in split_columns(Column(fragments, text_right), prominent, document):
         if column.is_beside_previous and not continues_entry(column, sections[-1], headings):
             sections.append(Section(SectionKind.PROFILE, "", []))
-        for heading, content in split_at_headings(column.fragments, headings):
+        for heading, content in split_at_headings(column.fragments, headings, document.graphics):
             if heading:
                 kind = refine_kind(headings[heading].kind, heading.text, content)
                 sections.append(Section(kind, heading.text, []))
@@ -79,20 +80,26 @@ def continues_entry(column: Column, section: Section, headings: dict[Fragment, H
 
 
 def split_at_headings(
-    fragments: list[Fragment], headings: dict[Fragment, Heading]
+    fragments: list[Fragment], headings: dict[Fragment, Heading], graphics: Graphics
 ) -> list[tuple[Fragment | None, list[Fragment]]]:
     """Return each heading with its content. The first item continues the previous section."""
     groups: list[tuple[Fragment | None, list[Fragment]]] = [(None, [])]
     for line in group_lines(fragments):
         for fragment in line:
-            current = groups[-1][0]
-            if fragment not in headings and is_next_row_label(fragment, *groups[-1]):
+            current, content = groups[-1]
+            if fragment not in headings and is_next_row_label(fragment, current, content):
                 headings[fragment] = Heading(guess_section_kind(fragment.text), True, True)
-            if fragment not in headings:
-                groups[-1][1].append(fragment)
+                # A label that is centred in its cell stands below the first lines of its content.
+                move_to_cell_top(fragment, fragments, graphics)
+                groups[-1] = (current, [item for item in content if item.center_y < fragment.top])
+                groups.append(
+                    (fragment, [item for item in content if item.center_y >= fragment.top])
+                )
+            elif fragment not in headings:
+                content.append(fragment)
             elif current and is_subheading(fragment.text, headings[fragment], headings[current]):
                 fragment.text += ":"
-                groups[-1][1].append(fragment)
+                content.append(fragment)
             else:
                 groups.append((fragment, []))
     return groups

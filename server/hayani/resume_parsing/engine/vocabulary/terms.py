@@ -25,6 +25,11 @@ KOREAN_RANK = join_alternatives(
     엔지니어 마케터 리셉셔니스트 치프 헤드 리더 크루 소장 치료사 복지사 보호사
     근로자"""
 )
+# Suffixes that turn any field of work into a job title, as in 검진 요원 or 감염관리 전담자.
+KOREAN_AGENT_SUFFIX = join_alternatives(
+    """요원 보조원 (?:담당|전담|관리|책임)자 관리사 트레이너 어시스턴트 컨설턴트 플래너 총무
+    (?:보건|사무|행정|기술|영업|연구|생산|서비스)직"""
+)
 # A kind of contract that serves as the title of a job that has no other.
 CONTRACT_RANK = join_alternatives("기간제 (?:무기)?계약직 공무직 프리랜서")
 KOREAN_ROLE_MODIFIER = join_alternatives(
@@ -59,12 +64,17 @@ ENGLISH_TASK = join_alternatives(
     r"""tbi c?b?ct srp pmtc gbt emr cad x-?rays? excel scaling cleanings? impressions? whitening
     sealants? fluoride radiograph\w+ sterili[sz]\w+ assist(?:ing|ed) implants? perio\w* claims
     design charting scheduling billing crowns? patients? itero trios cerec exocad 3shape
-    ms\s?office microsoft
+    ms\s?office microsoft tm[jd] edi crm ppt endo ortho dentweb
     powerpoint photoshop adobe sql python java salesforce management analysis communication"""
 )
-TASK = re.compile(
-    rf"{KOREAN_TASK}|영어|중국어|일본어|(?<![a-z]){ENGLISH_TASK}(?![a-z])", re.IGNORECASE
+# Stems that name a skill in a list, but are too ambiguous to give a word the class "task".
+KOREAN_SKILL = join_alternatives(
+    """영어 중국어 일본어 외국인 페리오 잇몸 플래닝 바니[시쉬] 씰란트 홈메우기 칫솔 잇솔 체어사이드
+    브릿지 임프 템프 본뜨기 알지네이트 메디트 덴쳐 의치 사랑니 결찰 인비잘라인 얼라이너 블리칭
+    화이트닝 심미 턱관절 파노 구내 진정 웃음가스 세데이션 오토클레이브 리셉션 프런트 어포인트
+    오피스 앤드컴 덴웹"""
 )
+TASK = re.compile(rf"{KOREAN_TASK}|{KOREAN_SKILL}|(?<![a-z]){ENGLISH_TASK}(?![a-z])", re.IGNORECASE)
 ENGLISH_ROLE = join_alternatives(
     """accountant administrator advis[eo]r advocate agent aide ambassador analyst apprentice
     architect artist assistant associate attendant attorney auditor baker banker barista bartender
@@ -141,10 +151,11 @@ WORD_CLASSES = {
     "department": """진료[실부팀과] 데스크 상담실 수술[실방] 기공실 원무[과팀]
         (?:치과)?(?:교정|보철|보존|치주)과 구강[가-힣]*[내외]과
         [가-힣]+(?:팀|본부|사업부|지원부|파트)""",
-    "clinic": rf".*{CLINIC_SUFFIX} \w+(?:내과|외과|피부과|안과|소아과|이비인후과|산부인과)",
+    "clinic": rf""".*{CLINIC_SUFFIX} \w+치과\w+과
+        \w+(?:내과|외과|피부과|안과|소아과|이비인후과|산부인과)""",
     "school": rf".*{KOREAN_SCHOOL_SUFFIX} .*캠퍼스 {ENGLISH_SCHOOL}",
-    "role": rf"\w*(?:{KOREAN_OCCUPATION}|{KOREAN_RANK}) {ENGLISH_ROLE}",
-    "modifier": f"수석 선임 책임 총괄 [주시]니어 {ENGLISH_ROLE_MODIFIER}",
+    "role": rf"\w*(?:{KOREAN_OCCUPATION}|{KOREAN_RANK}|{KOREAN_AGENT_SUFFIX}) {ENGLISH_ROLE}",
+    "modifier": f"수습 수석 선임 책임 총괄 [주시]니어 {ENGLISH_ROLE_MODIFIER}",
     "company": rf".*{COMPANY_SUFFIX} \w+학원 {ENGLISH_EMPLOYER_SUFFIX}",
     "major": r"\w+(?:학과|학부|전공) 치위생\w* 치기공\w*",
     "branch": r"\w+(?:(?<![장단강])점|분원|지부|지사) 본원 본사",
