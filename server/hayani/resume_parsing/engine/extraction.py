@@ -128,7 +128,9 @@ def read_character(handle: object, index: int) -> str:
     if code_point > 0x10FFFF or pdfium_c.FPDFText_HasUnicodeMapError(handle, index):
         return REPLACEMENT_CHARACTER
     character = chr(code_point)
-    if unicodedata.category(character) == "Cc" and not character.isspace():
+    if character.isprintable() or character.isspace():
+        return character
+    if unicodedata.category(character) == "Cc":
         return "-" if pdfium_c.FPDFText_IsHyphen(handle, index) else " "
     return character
 

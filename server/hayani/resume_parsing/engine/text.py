@@ -5,6 +5,8 @@ import unicodedata
 
 import regex
 
+from hayani.resume_parsing.engine.caching import cache_per_parse
+
 INVISIBLE_CHARACTER = regex.compile(r"(?![\n\t])[\p{Cc}\p{Cf}\p{Cs}\ufe0f\ufffe\uffff]")
 BULLET_CHARACTER = regex.compile(r"[\p{Co}①-⑳]")
 PUNCTUATION_VARIANTS = str.maketrans("∼〜ㆍ・･∙‧⋅−‐‑‒―│┃ㅣ’‘〈〉「」", "~~······----—|||''<>[]")
@@ -23,6 +25,7 @@ def normalize_characters(text: str) -> str:
     return unicodedata.normalize("NFKC", BULLET_CHARACTER.sub("•", text))
 
 
+@cache_per_parse
 def build_key(text: str) -> str:
     """Return the lower-case letters and digits of text, for comparisons that ignore spacing."""
     return NON_ALPHANUMERIC.sub("", text).lower()

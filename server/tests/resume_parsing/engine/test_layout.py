@@ -2,7 +2,15 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tests.resume_parsing.engine.pdf_builders import Text, list_jobs, parse_pages, stack_lines
+from hayani.resume_parsing.engine.extraction import extract_document
+from hayani.resume_parsing.engine.layout.sections import build_sections
+from tests.resume_parsing.engine.pdf_builders import (
+    Text,
+    build_pdf,
+    list_jobs,
+    parse_pages,
+    stack_lines,
+)
 
 FIRST_JOB = ("봄빛치과", "팀장", "2022-03", "2024-02")
 SECOND_JOB = ("달빛치과", "사원", "2019-03", "2022-02")
@@ -128,3 +136,27 @@ def test_sidebar_without_headings_is_separated_from_indented_headings():
     [job] = parse_pages(sidebar + headings + content).experiences
 
     assert job.role is None
+
+
+def test_gap_in_the_page_header_does_not_decide_the_gutter():
+    header = stack_lines("이력서", "지원자 마혜진", x=160, y=40)
+    contacts = [
+        Text(50, 72, "여성"),
+        Text(230, 72, "010-0231-8842"),
+        Text(420, 72, "hj@example.com"),
+    ]
+    left = stack_lines("# 학력", "마산대학교", "치위생과 2017.03 ~ 2020.02 졸업", y=110)
+    right = stack_lines("# 자격증", "치과위생사", "보건복지부 2020.02", x=330, y=110)
+
+    [course] = parse_pages(header + contacts + left + right).education
+
+    assert course.excerpt == "마산대학교 치위생과 2017.03 ~ 2020.02 졸업"
+
+
+def test_second_line_of_column_headers_is_no_value_row():
+    employers = stack_lines("# 경력", "근무처", "", "(직위)", "", "봄빛치과 팀장")
+    periods = stack_lines("", "근무기간", "", "(개월 수)", "", "2020.03 ~ 2022.02", x=250)
+
+    [_, section] = build_sections(extract_document(build_pdf(employers + periods)))
+
+    assert [row.cells[0].text for row in section.rows] == ["봄빛치과 팀장"]

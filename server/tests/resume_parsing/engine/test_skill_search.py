@@ -76,6 +76,7 @@ def test_unknown_column_header_above_levels_is_no_skill():
 
 def test_every_skill_of_the_product_is_a_known_task():
     rows = read_content_rows("skills.csv")
-    names = [row["name_ko"] for row in rows if row["kind"] in ("clinical", "desk", "software")]
+    skills = [row for row in rows if row["kind"] in ("clinical", "desk", "software")]
+    names = [skill[column] for skill in skills for column in ("name_ko", "short_name_ko")]
 
     assert [name for name in names if not TASK.search(name)] == []

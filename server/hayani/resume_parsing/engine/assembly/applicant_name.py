@@ -71,11 +71,13 @@ def find_name(sections: list[Section]) -> Finding | None:
 
 def join_stacked_words(cell: Fragment, cells: list[tuple[Section, Fragment]]) -> str:
     """Return a given name and a surname that are set on two lines, or an empty string."""
+    if cell.style.size < MIN_STACKED_NAME_SIZE:
+        return ""
     for _, lower in cells:
         is_below = abs(
             lower.top - cell.bottom
         ) < cell.style.size / 2 and lower.overlaps_horizontally(cell)
-        if is_below and lower.style.size == cell.style.size >= MIN_STACKED_NAME_SIZE:
+        if is_below and lower.style.size == cell.style.size:
             return f"{cell.text} {lower.text}" if " " not in cell.text + lower.text else ""
     return ""
 

@@ -14,6 +14,7 @@ from hayani.resume_parsing.engine.assembly.grouping import (
 from hayani.resume_parsing.engine.dates import has_date, has_date_range
 from hayani.resume_parsing.engine.duplicates import merge_repeated_entries
 from hayani.resume_parsing.engine.findings import Entry
+from hayani.resume_parsing.engine.geometry import Row
 from hayani.resume_parsing.engine.labelling.corrections import correct_labels
 from hayani.resume_parsing.engine.labelling.tokens import (
     Label,
@@ -116,8 +117,17 @@ def is_narrative(section: Section) -> bool:
 def can_hold_entries(section: Section) -> bool:
     if section.kind in EXCLUDED_KINDS:
         return False
+    if section.kind == SectionKind.CERTIFICATES and not any(map(can_be_entry_row, section.rows)):
+        return False
     return section.kind in ENTRY_KINDS or any(
         has_date(row.text) and not SENTENCE_ENDING.search(row.text) for row in section.rows
+    )
+
+
+def can_be_entry_row(row: Row) -> bool:
+    """A credential has a single date and names no school or major."""
+    return has_date_range(row.text) or bool(
+        list_word_classes(row.text) & {"school", "major", "degree"}
     )
 
 

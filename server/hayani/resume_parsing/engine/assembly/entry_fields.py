@@ -16,6 +16,7 @@ ONGOING = re.compile(
     re.IGNORECASE,
 )
 ROLE_WITH_EMPLOYER = re.compile(r"(.+?)(?:,| [-–—|·@]| at) (.+)")
+SCHOOL_WITH_MAJOR = re.compile(rf"(.+{terms.KOREAN_SCHOOL_SUFFIX})[ (]+(\w{{2,}}과)\)?")
 TRAILING_CITY = re.compile(
     rf", (?!.*(?:&|\b(?i:and|{terms.ENGLISH_EMPLOYER_SUFFIX}|p\.?c|dds|dmd|pllc)\b))"
     r"[A-Z][A-Za-z ,.]+$| [-–—] [A-Z][A-Za-z .]+, [A-Z]{2}$"
@@ -34,6 +35,7 @@ LOCATION = re.compile(
 # The ending of a ministry, an agency or an association, which issues credentials.
 ISSUER = re.compile("(?:[부청처]|장관|시험원|국시원|협회|공단|회의소)$")
 TENURE_PREFIX = re.compile("^[현전前] ")
+DEPARTMENT_PREFIX = re.compile(rf"^\w{{2,}}[실팀부과] (?={terms.KOREAN_OCCUPATION})(?!코디)")
 SENIORITY = re.compile(r" ?\d+년차 ?")
 PHRASE_SEPARATOR = re.compile(r"[|/·•,;()\[\]]|(?:^| )(?:[-–—@]|at) ")
 # The faculty in a degree name such as Bachelor of Engineering.
@@ -76,7 +78,10 @@ def find_degree_subjects(remarks: list[str]) -> list[str]:
 
 def build_course(schools: list[str], majors: list[str]) -> Entry:
     major = min(majors, key=lambda major: major.lower() in FACULTIES, default=None)
-    return Entry(is_education=True, organization=choose_organization(schools) or None, title=major)
+    school = choose_organization(schools)
+    if not major and (parts := SCHOOL_WITH_MAJOR.fullmatch(school)):
+        school, major = parts.groups()
+    return Entry(is_education=True, organization=school or None, title=major)
 
 
 def choose_organization(names: list[str]) -> str:
@@ -89,7 +94,7 @@ def build_job(employers: list[str], roles: list[str], duties: list[str]) -> Entr
     employer, roles = choose_organization(employers), list(dict.fromkeys(roles))
     # A Korean entry can state an occupation and a rank separately, as in 치과위생사 (팀장).
     has_rank = len(roles) > 1 and re.fullmatch("[가-힣]+", roles[1])
-    role = SENIORITY.sub("", " ".join(roles[: 2 if has_rank else 1]))
+    role = DEPARTMENT_PREFIX.sub("", SENIORITY.sub("", " ".join(roles[: 2 if has_rank else 1])))
     if not employer and (parts := ROLE_WITH_EMPLOYER.fullmatch(role)):
         role, employer = parts.groups()
     employer = TENURE_PREFIX.sub("", TRAILING_CITY.sub("", employer))

@@ -44,7 +44,8 @@ NAMED_ORGANIZATIONS = {
     Label.SCHOOL: re.compile(r"\w{2,}(?:대|고등)학교"),
 }
 COMPANY_NAME = re.compile(
-    rf"{LEGAL_FORM} ?\w+|[A-Z]\w+, [A-Z]\w+ & [A-Z]\w+(?: (?i:{ENGLISH_EMPLOYER_SUFFIX})\b)?"
+    rf"{LEGAL_FORM} ?\w+|\w+ ?{LEGAL_FORM}$"
+    rf"|[A-Z]\w+, [A-Z]\w+ & [A-Z]\w+(?: (?i:{ENGLISH_EMPLOYER_SUFFIX})\b)?"
 )
 COMPOUNDS = {
     # A title that says little without its work area, such as 진료실 스태프.
@@ -125,19 +126,23 @@ def has_date_range(cell_labels: dict[Token, Label]) -> bool:
     return any(token.period and token.period.is_range for token in cell_labels)
 
 
-def is_remark(cell: Fragment, cell_labels: dict[Token, Label]) -> bool:
-    """Recognise an instruction, a footnote, a placeholder, or a value such as 퇴사사유."""
-    has_header = any(
+def has_header(cell_labels: dict[Token, Label]) -> bool:
+    """Return whether a Korean word has both the label and the suffix of a name or a title."""
+    return any(
         label in HEADER_LABELS and token.word_class in ("clinic", "school", "role", "major")
         for token, label in cell_labels.items()
         if not token.text.isascii() and not re.fullmatch(f"{CLINIC_SUFFIX}+", token.text)
     )
-    is_unused = cell.field_kind in REMARK_FIELD_KINDS
+
+
+def is_remark(cell: Fragment, cell_labels: dict[Token, Label]) -> bool:
+    """Recognise an instruction, a footnote, a placeholder, or a value such as 퇴사사유."""
     has_task = any(token.word_class == "task" for token in cell_labels)
-    is_footnote = cell.marker == "※" and (not has_task or SENTENCE_ENDING.search(cell.text))
     if not has_task and WORKPLACE_FIGURE.match(cell.text):
         return True
-    if (is_unused or is_footnote) and not has_header and not has_date_range(cell_labels):
+    is_unused = cell.field_kind in REMARK_FIELD_KINDS
+    is_footnote = cell.marker == "※" and (not has_task or SENTENCE_ENDING.search(cell.text))
+    if (is_unused or is_footnote) and not (has_header(cell_labels) or has_date_range(cell_labels)):
         return True
     is_credential = Label.DATE not in cell_labels.values() and find_licence_number(cell.text)
     return bool(is_credential or FORM_TEXT.search(cell.text) or PLACEHOLDER.fullmatch(cell.text))
@@ -243,8 +248,13 @@ def complete_compounds(cell: Fragment, cell_labels: dict[Token, Label]) -> dict[
     for label, pattern in COMPOUNDS.items():
         for match in pattern.finditer(cell.text):
             tokens = [token for token in cell_labels if token.start_index in range(*match.span())]
-            labels = {cell_labels[token] for token in tokens}
-            if labels <= {label, Label.OTHER} or labels == {label, Label.DUTY}:
+            is_duty = all(cell_labels[token] == Label.DUTY for token in tokens)
+            is_other_header = any(
+                cell_labels[token] in HEADER_LABELS
+                and label not in (cell_labels[token], LABELS_BY_WORD_CLASS.get(token.word_class))
+                for token in tokens
+            )
+            if not (is_duty or is_other_header):
                 new_labels |= dict.fromkeys(tokens, label)
     return new_labels
 

@@ -14,7 +14,8 @@ from hayani.resume_parsing.engine.vocabulary.headings import SectionKind
 LENGTH_BUCKETS = (1, 2, 3, 4, 6, 9, 14)
 HEAD_CLASSES = ("role", "clinic", "company", "legal", "school", "major", "degree", "region")
 MAX_HEADER_PHRASE_LENGTH = 6
-MAX_DATE_DISTANCE = 3
+# In rows, nearest first.
+DATE_OFFSETS = (0, -1, 1, -2, 2, -3, 3)
 # In points, above the smallest gap of the section.
 WIDE_GAP_MARGIN = 4
 
@@ -40,8 +41,10 @@ class SectionContext:
 
     def measure_date_offset(self, row_index: int) -> int | None:
         """Return the signed row distance from the nearest date."""
-        offsets = sorted(range(-MAX_DATE_DISTANCE, MAX_DATE_DISTANCE + 1), key=abs)
-        return next((offset for offset in offsets if row_index - offset in self.date_rows), None)
+        for offset in DATE_OFFSETS:
+            if row_index - offset in self.date_rows:
+                return offset
+        return None
 
     def build_position_key(self, phrase: Phrase, phrase_index: int) -> object:
         """Return a key that the corresponding phrases of all entries share."""

@@ -13,6 +13,7 @@ from hayani.resume_parsing.engine.layout.sections import Section
 MODEL_PATH = Path(__file__).with_name("labeller.crfsuite")
 # Bounds the memory that the features of a very long section take.
 MAX_BATCH_TOKEN_COUNT = 1000
+LABELS_BY_TAG = {f"{prefix}-{label}": label for prefix in "BI" for label in Label}
 
 
 @cache
@@ -27,7 +28,7 @@ def label_with_model(tokens: list[Token], section: Section) -> list[Label]:
     tags = []
     while batch := list(islice(features, MAX_BATCH_TOKEN_COUNT)):
         tags += load_tagger().tag(batch)
-    return [Label(tag.partition("-")[2]) for tag in tags]
+    return [LABELS_BY_TAG[tag] for tag in tags]
 
 
 def encode_labels(tokens: list[Token], labels: list[Label]) -> list[str]:

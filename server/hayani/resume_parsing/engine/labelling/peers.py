@@ -77,8 +77,9 @@ def complete_headers(
         if (label := find_confirmed_label(phrases, labels_by_token)) is None:
             continue
         for phrase in phrases:
-            is_free = phrase[0] not in remarks and not is_settled(phrase, label, labels_by_token)
-            if is_free and can_take_label(phrase, label):
+            if phrase[0] in remarks or all(labels_by_token[token] == label for token in phrase):
+                continue
+            if can_take_label(phrase, label) and not is_settled(phrase, label, labels_by_token):
                 new_labels |= dict.fromkeys(phrase, label)
     return new_labels
 

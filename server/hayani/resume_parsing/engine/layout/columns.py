@@ -80,14 +80,12 @@ def rank_split(
     """Prefer the gutter that divides the most text, and one that the headings are aligned to."""
     heading = min((item for item in split.right if item in headings), key=lambda item: item.left)
     indent = heading.left - split.right_edge
-    is_flush_left = any(
-        abs(item.left - heading.left) < 0.5 for item in split.right if item not in headings
-    )
-    is_centered = (
-        not is_flush_left and abs(column_right - heading.right - indent) < MAX_HEADING_INDENT
-    )
-    weight = ALIGNED_GUTTER_WEIGHT if indent < MAX_HEADING_INDENT or is_centered else 1
-    return weight * (len(split.left) + len(split.right)), split.gutter_width
+    is_aligned = min(indent, abs(column_right - heading.right - indent)) < MAX_HEADING_INDENT
+    weight = ALIGNED_GUTTER_WEIGHT if is_aligned else 1
+    # The page header above the first heading has wide gaps of its own, so it does not count.
+    fragments = split.left + split.right
+    top = min(fragment.top for fragment in fragments if fragment in headings)
+    return weight * sum(fragment.bottom > top for fragment in fragments), split.gutter_width
 
 
 def divide_at(fragments: list[Fragment], x: float) -> Split:

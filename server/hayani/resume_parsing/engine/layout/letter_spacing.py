@@ -35,9 +35,13 @@ def join_spaced_letters(words: list[Fragment]) -> list[Fragment]:
 
 def count_spaced_letters(words: list[Fragment]) -> int:
     """Count the leading words that form one letter-spaced word; 1 if the first is a whole word."""
-    if len(words) == 1 or not (TRACKED_PIECE.fullmatch(words[0].text) or is_letter(words[0])):
+    if len(words) == 1 or not (is_piece(words[0]) and is_piece(words[1])):
         return 1
     return max(count_tracked_letters(words), count_typed_letters(words))
+
+
+def is_piece(word: Fragment) -> bool:
+    return bool(TRACKED_PIECE.fullmatch(word.text)) or is_letter(word)
 
 
 def count_tracked_letters(words: list[Fragment]) -> int:

@@ -72,7 +72,7 @@ KOREAN_SKILL = join_alternatives(
     """영어 중국어 일본어 외국인 페리오 잇몸 플래닝 바니[시쉬] 씰란트 홈메우기 칫솔 잇솔 체어사이드
     브릿지 임프 템프 본뜨기 알지네이트 메디트 덴쳐 의치 사랑니 결찰 인비잘라인 얼라이너 블리칭
     화이트닝 심미 턱관절 파노 구내 진정 웃음가스 세데이션 오토클레이브 리셉션 프런트 어포인트
-    오피스 앤드컴 덴웹"""
+    오피스 앤드컴 덴웹 장애인 임상\\s?사진"""
 )
 TASK = re.compile(rf"{KOREAN_TASK}|{KOREAN_SKILL}|(?<![a-z]){ENGLISH_TASK}(?![a-z])", re.IGNORECASE)
 ENGLISH_ROLE = join_alternatives(
