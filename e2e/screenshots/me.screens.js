@@ -71,8 +71,12 @@ defineScreen('me-feed', {
         empty: { account: createUser },
         'text-only': ({ app }) => app.openScreen('JournalFeed', { pageId: 'seed-1' }),
         'three-photos': ({ app }) => app.openScreen('JournalFeed', { pageId: 'seed-5' }),
-        'goals-only': ({ app }) =>
-            app.openScreen('JournalFeed', { pageId: shiftDate(getKstDate(), -4) }),
+        'goals-only': {
+            account: createUserWith([
+                buildDailyGoal({ title: 'Take the daily quiz', status: 'done' }),
+                buildDailyGoal({ title: 'Read 10 pages' }),
+            ]),
+        },
         'long-text': {
             account: createUserWith([
                 buildEntry({ text: '오늘도 수고했다. '.repeat(20), mood: '😢' }),

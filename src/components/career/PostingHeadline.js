@@ -83,7 +83,7 @@ const useStyles = createStyles(colors => ({
         marginHorizontal: -spacing.lg,
         marginTop: -spacing.lg,
         padding: spacing.lg,
-        paddingTop: spacing.xs,
+        paddingTop: spacing.md,
         borderBottomWidth: 1,
         borderBottomColor: colors.separator,
         backgroundColor: colors.cardBackground,

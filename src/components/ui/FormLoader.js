@@ -4,7 +4,7 @@ import { ScreenLayout } from './ScreenLayout';
 import { SkeletonForm } from './SkeletonShapes';
 
 /** Renders children(data) with the first response of query, so no form starts from cached data. */
-export function FormLoader({ title, query, children }) {
+export function FormLoader({ query, skeleton = <SkeletonForm />, children, ...layoutProps }) {
     const [mountedAt] = useState(Date.now);
     const [data, setData] = useState(null);
     if (data) {
@@ -14,11 +14,11 @@ export function FormLoader({ title, query, children }) {
         setData(query.currentData);
     }
     return (
-        <ScreenLayout title={title}>
+        <ScreenLayout {...layoutProps}>
             {query.isError ? (
                 <ErrorPlaceholder error={query.error} onRetry={query.refetch} />
             ) : (
-                <SkeletonForm />
+                skeleton
             )}
         </ScreenLayout>
     );

@@ -17,6 +17,7 @@ import {
     ScreenLayout,
     ScrollBody,
     SectionTabs,
+    SkeletonRows,
 } from '../../../components/ui';
 import {
     useGetQuizScheduleQuery,
@@ -172,7 +173,7 @@ export function QuizDayEditorScreen({ route }) {
     }
 
     return (
-        <FormLoader title={title} query={useGetQuizScheduleQuery()}>
+        <FormLoader title={title} query={useGetQuizScheduleQuery()} skeleton={<SkeletonRows />}>
             {renderDay}
         </FormLoader>
     );

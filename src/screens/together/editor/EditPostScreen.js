@@ -32,7 +32,12 @@ export function EditPostScreen({ route }) {
     const { t } = useTranslation('together');
     const postQuery = useGetPostQuery({ postId: route.params.postId });
     return (
-        <FormLoader title={t('editor.editTitle')} query={postQuery}>
+        <FormLoader
+            title={t('editor.editTitle')}
+            query={postQuery}
+            dismissType="close"
+            hasCardBackground
+        >
             {post => <EditPostForm post={post} />}
         </FormLoader>
     );
