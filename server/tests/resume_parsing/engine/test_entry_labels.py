@@ -224,3 +224,20 @@ def test_occupation_loses_the_department_before_it():
     [job] = parse_with_labels(lines, Label.ROLE).experiences
 
     assert job.role == "치과위생사"
+
+
+def test_school_with_a_role_under_experience_is_an_employer():
+    [job] = parse_lines(
+        "# EXPERIENCE",
+        "Northfield Academy | Salem, MA",
+        "Music Teacher | Aug 2019 - Jun 2022",
+        "Taught choir to 80 students",
+    ).experiences
+
+    assert (job.clinic_name, job.role) == ("Northfield Academy", "Music Teacher")
+
+
+def test_state_code_is_not_read_as_a_degree():
+    [course] = parse_lines("# EDUCATION", "Elmwood College | Salem, MA | 2014 - 2018").education
+
+    assert course.major is None

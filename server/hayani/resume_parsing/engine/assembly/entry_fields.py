@@ -27,6 +27,7 @@ DEGREE_SUBJECT = re.compile(
     re.IGNORECASE,
 )
 DEGREE_NAME = re.compile(rf"(?:associate|{terms.ENGLISH_DEGREE})\b[a-z.' ]*", re.IGNORECASE)
+DEGREE_LIKE_STATES = (", MA", ", MS")
 SUBJECT_NAME = re.compile("[A-Z][A-Za-z &]+")
 LOCATION = re.compile(
     r"[A-Z][A-Za-z. ]+, "
@@ -47,7 +48,12 @@ def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
     spans = [span for row in group for span in row.spans]
     texts = {label: [span.text for span in spans if span.label == label] for label in Label}
     remarks = " ".join(texts[Label.OTHER])
-    if texts[Label.SCHOOL] or (texts[Label.MAJOR] and not texts[Label.EMPLOYER]):
+    has_role = "role" in list_word_classes(" ".join(texts[Label.ROLE]))
+    if kind == SectionKind.EXPERIENCE and has_role and not texts[Label.MAJOR]:
+        # A school can be an employer.
+        employers = texts[Label.EMPLOYER] or texts[Label.SCHOOL]
+        entry = build_job(employers, texts[Label.ROLE], texts[Label.DUTY])
+    elif texts[Label.SCHOOL] or (texts[Label.MAJOR] and not texts[Label.EMPLOYER]):
         entry = build_course(
             texts[Label.SCHOOL], texts[Label.MAJOR] or find_degree_subjects(texts[Label.OTHER])
         )
@@ -66,6 +72,7 @@ def build_entry(group: list[LabelledRow], kind: SectionKind) -> Entry:
 
 def find_degree_subjects(remarks: list[str]) -> list[str]:
     """Return each subject that stands beside a degree, or in the cell after it."""
+    remarks = [remark for remark in remarks if not remark.endswith(DEGREE_LIKE_STATES)]
     matches = filter(None, map(DEGREE_SUBJECT.match, remarks))
     return [match["before"] or match["after"] for match in matches] + [
         subject
