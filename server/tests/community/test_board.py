@@ -86,6 +86,16 @@ async def test_search_matches_every_word_as_a_substring(client, text, expected_t
 
 
 @pytest.mark.usefixtures("each_search_plan")
+async def test_search_continues_past_the_recent_period(client):
+    await create_post(title="Old scaling", created_at=get_current_time() - 2 * search.RECENT_PERIOD)
+    await create_post(title="New scaling")
+
+    titles = await list_titles(client, await create_user(), search="scaling")
+
+    assert titles == ["New scaling", "Old scaling"]
+
+
+@pytest.mark.usefixtures("each_search_plan")
 @pytest.mark.parametrize("feed", ["latest", "popular"])
 async def test_cursor_continues_a_search(client, feed):
     viewer = await create_user()
