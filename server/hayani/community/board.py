@@ -67,12 +67,6 @@ def build_feed_condition(feed: BoardFeed, viewer: User) -> ColumnElement[bool]:
             return Post.author_id == viewer.id
 
 
-def build_sort_keys(feed: BoardFeed, columns: Any) -> list[Any]:
-    """columns has the created_at and id of a post."""
-    popularity_keys = [Post.like_count + Post.comment_count] if feed == BoardFeed.POPULAR else []
-    return [*popularity_keys, columns.created_at, columns.id]
-
-
 async def list_post_ids(session: AsyncSession, query: BoardQuery, viewer: User) -> Page[UUID]:
     statement = select(Post.id).where(
         build_readable_condition(viewer), build_feed_condition(query.feed, viewer)
@@ -80,26 +74,17 @@ async def list_post_ids(session: AsyncSession, query: BoardQuery, viewer: User) 
     if query.category:
         statement = statement.where(Post.category == query.category)
 
-    terms = split_search_terms(query.search)
-    if not terms or await search.are_matches_frequent(session, terms):
-        statement = statement.where(build_substring_condition(Post.search_text, terms))
-        return await fetch_page(
-            session, statement, query, sort_keys=build_sort_keys(query.feed, Post)
-        )
-
-    # Reading a matching row is the main cost, and the recent ones often fill the page.
-    is_recent = Post.created_at > get_current_time() - search.RECENT_PERIOD
-    for condition in (is_recent, true()):
-        matches = search.select_indexed_matches(terms, condition)
-        page = await fetch_page(
-            session,
-            statement.join(matches, matches.c.id == Post.id),
-            query,
-            sort_keys=build_sort_keys(query.feed, matches.c),
-        )
-        if page.next_cursor:
-            break
-    return page
+    sort_keys: list[Any] = [Post.created_at, Post.id]
+    if terms := split_search_terms(query.search):
+        if await search.are_matches_frequent(session, terms):
+            statement = statement.where(build_substring_condition(Post.search_text, terms))
+        else:
+            matches = search.select_indexed_matches(statement, terms, query)
+            statement = select(Post.id).join(matches, matches.c.id == Post.id)
+            sort_keys = [matches.c.created_at, matches.c.id]
+    if query.feed == BoardFeed.POPULAR:
+        sort_keys.insert(0, Post.like_count + Post.comment_count)
+    return await fetch_page(session, statement, query, sort_keys=sort_keys)
 
 
 async def list_posts(session: AsyncSession, query: BoardQuery, viewer: User) -> Page[Any]:

@@ -95,6 +95,16 @@ async def test_search_continues_past_the_recent_period(client):
     assert titles == ["New scaling", "Old scaling"]
 
 
+async def test_full_page_of_recent_matches_has_a_cursor_to_older_ones(client):
+    await create_post(title="Old scaling", created_at=get_current_time() - 2 * search.RECENT_PERIOD)
+    await create_post(title="New scaling")
+    headers = build_auth_headers(await create_user())
+
+    response = await client.get("/posts?search=scaling&limit=1", headers=headers)
+
+    assert response.json()["nextCursor"] is not None
+
+
 @pytest.mark.usefixtures("each_search_plan")
 @pytest.mark.parametrize("feed", ["latest", "popular"])
 async def test_cursor_continues_a_search(client, feed):
