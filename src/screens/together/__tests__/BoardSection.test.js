@@ -13,7 +13,7 @@ beforeEach(() => mockApi.onGet('/posts').reply(200, buildPage([post, orphanedPos
 test('shows a deleted account as "deleted user"', async () => {
     await renderScreen(Board);
 
-    expect(await screen.findByText(/^deleted user · /)).toBeOnTheScreen();
+    expect(await screen.findByText('deleted user')).toBeOnTheScreen();
 });
 
 test('removes a post that is hidden while the board is open', async () => {
