@@ -1,14 +1,13 @@
 import json
-from datetime import date
 from pathlib import Path
 
 import pytest
 
 from benchmarks.resume_accuracy import compute_f1
 from benchmarks.resume_layouts import EVALUATION_DIRECTORY
-from benchmarks.resume_predictions import print_predictions, read_notes
+from benchmarks.resume_predictions import generate_predictions, print_predictions, read_notes
 from hayani.resume_parsing.engine.labelling.model import load_tagger
-from hayani.resume_parsing.engine.parser import parse_notes, parse_pdf
+from hayani.resume_parsing.engine.parser import parse_pdf
 from tests.resume_parsing.engine.pdf_builders import REFERENCE_DATE
 from training.__main__ import generate_examples
 
@@ -28,15 +27,10 @@ def test_fixture_pdf_matches_its_labels(path):
     "directory", sorted(EVALUATION_DIRECTORY.glob("round-*")), ids=lambda path: path.name
 )
 def test_evaluation_notes_keep_their_score(directory):
+    predictions = generate_predictions(directory, rules_only=False)
     pairs = [
-        (
-            note["expected"],
-            parse_notes(
-                note["text"], reference_date=date.fromisoformat(note["reference_date"])
-            ).model_dump(),
-        )
-        for note in read_notes(directory)
-        if note["expected"]
+        (note["expected"], prediction["result"] or {})
+        for note, prediction in zip(read_notes(directory), predictions, strict=True)
     ]
 
     assert compute_f1(pairs) > 0.95
