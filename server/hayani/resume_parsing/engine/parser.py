@@ -32,6 +32,8 @@ def parse_pdf(
     if document.keywords == LAYOUT_KEYWORD and (findings := read_own_export(document)).name:
         return build_result(findings)
     sections = split_off_skill_list(build_sections(document))
+    # Frees the words of all pages before labelling creates its tokens.
+    del document
     entries = find_entries(sections, labeller, reference_date)
     findings = Findings(
         name=find_name(sections),
