@@ -5,15 +5,16 @@ quick if they are rare. PostgreSQL overestimates the matches of a rare word and 
 table for it, so a sample of the newest posts selects the plan.
 """
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import CTE, Select, func, select
+from sqlalchemy import CTE, Select, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.community.models import Post
+from hayani.community.schemas import BoardFeed, BoardQuery
 from hayani.core.clock import get_current_time
-from hayani.core.pagination import PageQuery
+from hayani.core.pagination import decode_cursor
 from hayani.core.search import build_substring_condition, extract_bigrams
 
 SAMPLE_SIZE = 1000
@@ -30,18 +31,27 @@ async def are_matches_frequent(session: AsyncSession, terms: list[str]) -> bool:
     return result.scalar_one() >= MIN_FREQUENT_MATCH_COUNT
 
 
-def select_indexed_matches(post_ids: Select[UUID], terms: list[str], query: PageQuery) -> CTE:
+def get_page_start_time(query: BoardQuery) -> datetime:
+    """Return the time from which a page that is sorted by time continues backwards."""
+    if query.cursor and query.feed != BoardFeed.POPULAR:
+        created_at: datetime = decode_cursor(query.cursor, (datetime, UUID))[0]
+        return created_at
+    return get_current_time()
+
+
+def select_indexed_matches(post_ids: Select[UUID], terms: list[str], query: BoardQuery) -> CTE:
     """Select the id and created_at of the matches among post_ids that the page can hold."""
     index_keys = [key for term in terms for key in extract_bigrams(term) or [term]]
+    start_time = literal(get_page_start_time(query), Post.created_at.type)
     matches = post_ids.add_columns(Post.created_at).where(
-        Post.search_bigrams.contains(index_keys), build_substring_condition(Post.search_text, terms)
+        Post.search_bigrams.contains(index_keys),
+        build_substring_condition(Post.search_text, terms),
     )
-    if query.cursor:
-        return matches.cte().prefix_with("MATERIALIZED")
 
     # Reading the matching rows is the main cost, so older ones are read only to fill the page.
-    is_recent = Post.created_at > get_current_time() - RECENT_PERIOD
+    is_recent = Post.created_at > start_time - RECENT_PERIOD
     recent_matches = matches.where(is_recent).cte()
-    recent_count = select(func.count()).select_from(recent_matches).scalar_subquery()
-    older_matches = matches.where(~is_recent, recent_count <= query.limit)
+    # Rows from start_time on can belong to previous pages.
+    recent_count = select(func.count()).where(recent_matches.c.created_at < start_time)
+    older_matches = matches.where(~is_recent, recent_count.scalar_subquery() <= query.limit)
     return select(recent_matches).union_all(older_matches).cte().prefix_with("MATERIALIZED")

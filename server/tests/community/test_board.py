@@ -95,6 +95,19 @@ async def test_search_continues_past_the_recent_period(client):
     assert titles == ["New scaling", "Old scaling"]
 
 
+async def test_search_cursor_keeps_posts_with_the_same_creation_time(client):
+    viewer = await create_user()
+    created_at = get_current_time()
+    for index in range(3):
+        await create_post(viewer, title=f"Scaling {index}", created_at=created_at)
+    params = {"search": "scaling", "limit": 2}
+
+    first_page = await client.get("/posts", params=params, headers=build_auth_headers(viewer))
+
+    cursor = first_page.json()["nextCursor"]
+    assert len(await list_titles(client, viewer, cursor=cursor, **params)) == 1
+
+
 async def test_full_page_of_recent_matches_has_a_cursor_to_older_ones(client):
     await create_post(title="Old scaling", created_at=get_current_time() - 2 * search.RECENT_PERIOD)
     await create_post(title="New scaling")
