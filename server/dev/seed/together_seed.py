@@ -35,12 +35,15 @@ class ThreadBuilder:
         self.locale = locale
         self.author_ids = {None: None, "seeker": seeker.id}
         self.author_ids.update(enumerate(member.id for member in members))
+        self.occupations_by_id = {user.id: user.occupation for user in (seeker, *members)}
 
     def build_post(self, thread: JsonObject) -> Post:
         is_hidden = len(thread.get("reports", [])) >= REPORTS_TO_HIDE
+        author_id = self.author_ids[thread["author"]]
         post = Post(
             id=uuid4(),
-            author_id=self.author_ids[thread["author"]],
+            author_id=author_id,
+            author_occupation=self.occupations_by_id[author_id] if author_id else None,
             client_id=uuid4().hex,
             status=PostStatus.UNDER_REVIEW if is_hidden else PostStatus.VISIBLE,
             like_count=thread["likeCount"],

@@ -3,7 +3,7 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import delete, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.community.models import Comment, Post, PostLike
@@ -38,6 +38,9 @@ async def remove_user_activity(
     for post_id in liked_post_ids:
         posts_by_id[post_id].like_count -= 1
     if not delete_content:
+        await session.execute(
+            update(Post).where(Post.author_id == user_id).values(author_occupation=None)
+        )
         return
 
     deleted_comments = await session.execute(

@@ -21,6 +21,8 @@ from hayani.users.models import User
 
 EXCERPT_LENGTH = 140
 POPULAR_PERIOD = timedelta(days=14)
+# The other feeds have few enough posts for a search to scan them all.
+LARGE_FEEDS = {BoardFeed.LATEST, BoardFeed.OCCUPATION}
 
 
 def build_readable_condition(viewer: User) -> ColumnElement[bool]:
@@ -62,28 +64,28 @@ def build_feed_condition(feed: BoardFeed, viewer: User) -> ColumnElement[bool]:
         case BoardFeed.POPULAR:
             return Post.created_at > get_current_time() - POPULAR_PERIOD
         case BoardFeed.OCCUPATION:
-            return Post.author_id.in_(select(User.id).where(User.occupation == viewer.occupation))
+            return Post.author_occupation == viewer.occupation
         case BoardFeed.MINE:
             return Post.author_id == viewer.id
 
 
 async def list_post_ids(session: AsyncSession, query: BoardQuery, viewer: User) -> Page[UUID]:
-    statement = select(Post.id).where(
-        build_readable_condition(viewer), build_feed_condition(query.feed, viewer)
-    )
+    is_listed = build_readable_condition(viewer) & build_feed_condition(query.feed, viewer)
     if query.category:
-        statement = statement.where(Post.category == query.category)
+        is_listed &= Post.category == query.category
+
+    terms = split_search_terms(query.search)
+    is_large_search = terms and query.feed in LARGE_FEEDS
+    if is_large_search and not await search.are_matches_frequent(session, terms):
+        columns = search.select_indexed_matches(is_listed, terms, query).c
+        return await fetch_page(
+            session, select(columns.id), query, sort_keys=[columns.created_at, columns.id]
+        )
 
     sort_keys: list[Any] = [Post.created_at, Post.id]
-    if terms := split_search_terms(query.search):
-        if await search.are_matches_frequent(session, terms):
-            statement = statement.where(build_substring_condition(Post.search_text, terms))
-        else:
-            matches = search.select_indexed_matches(statement, terms, query)
-            statement = select(Post.id).join(matches, matches.c.id == Post.id)
-            sort_keys = [matches.c.created_at, matches.c.id]
     if query.feed == BoardFeed.POPULAR:
         sort_keys.insert(0, Post.like_count + Post.comment_count)
+    statement = select(Post.id).where(is_listed, build_substring_condition(Post.search_text, terms))
     return await fetch_page(session, statement, query, sort_keys=sort_keys)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from hayani.core.orm import Base, CreatedAt, OptionalUserId, OwnerId, UuidPrimaryKey
 from hayani.core.search import Searchable, extract_bigrams
+from hayani.users.models import Occupation
 
 # The row is deleted with the post.
 PostId = Annotated[UUID, mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))]
@@ -35,6 +36,7 @@ class Post(Searchable, Base):
         UniqueConstraint("author_id", "client_id"),
         Index(None, "created_at", "id"),
         Index(None, "category", "created_at", "id"),
+        Index(None, "author_occupation", "created_at", "id"),
         Index(
             None, "search_bigrams", postgresql_using="gin", postgresql_with={"fastupdate": "off"}
         ),
@@ -42,6 +44,8 @@ class Post(Searchable, Base):
 
     id: Mapped[UuidPrimaryKey]
     author_id: Mapped[OptionalUserId]
+    # A copy of User.occupation, so that the occupation feed has an index.
+    author_occupation: Mapped[Occupation | None]
     # The idempotency key of the request that created the row.
     client_id: Mapped[str]
     category: Mapped[PostCategory]

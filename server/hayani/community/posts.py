@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ScalarSelect, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hayani.community import access
@@ -12,7 +12,12 @@ from hayani.core.clock import get_current_time
 from hayani.realtime.schemas import PostHiddenEvent
 from hayani.realtime.service import broadcast_after_commit
 from hayani.users.locks import lock_user
-from hayani.users.models import User
+from hayani.users.models import Occupation, User
+
+
+def select_stored_occupation(author: User) -> ScalarSelect[Occupation | None]:
+    """Unlike author.occupation, include a change committed before the author's row was locked."""
+    return select(User.occupation).where(User.id == author.id).scalar_subquery()
 
 
 async def create_post(session: AsyncSession, request: NewPostRequest, author: User) -> UUID:
@@ -22,7 +27,7 @@ async def create_post(session: AsyncSession, request: NewPostRequest, author: Us
     identity = {"author_id": author.id, "client_id": request.client_id}
     if post_id := await session.scalar(select(Post.id).filter_by(**identity)):
         return post_id
-    post = Post(**identity)
+    post = Post(**identity, author_occupation=select_stored_occupation(author))
     post.set_content(category=request.category, title=request.title, body=request.body)
     session.add(post)
     await session.flush()
@@ -36,6 +41,16 @@ async def update_post(
     access.require_author(post, author)
     post.set_content(category=request.category, title=request.title, body=request.body)
     post.edited_at = get_current_time()
+
+
+async def copy_author_occupation(session: AsyncSession, author: User) -> None:
+    await lock_user(session, author.id)
+    occupation = select_stored_occupation(author)
+    await session.execute(
+        update(Post)
+        .where(Post.author_id == author.id, Post.author_occupation.is_distinct_from(occupation))
+        .values(author_occupation=occupation)
+    )
 
 
 async def delete_post(session: AsyncSession, post_id: UUID, author: User) -> None:

@@ -33,8 +33,10 @@ async def complete_onboarding(
 
 
 @router.patch("", response_model=UserResponse)
-async def update_profile(request: ProfileRequest, user: CurrentUser) -> User:
-    service.update_profile(user, request)
+async def update_profile(
+    request: ProfileRequest, user: CurrentUser, session: DatabaseSession
+) -> User:
+    await service.update_profile(session, user, request)
     return user
 
 

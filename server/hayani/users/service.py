@@ -1,5 +1,6 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hayani.community.posts import copy_author_occupation
 from hayani.core.clock import get_current_time
 from hayani.locations.service import save_location
 from hayani.regions.service import load_regions
@@ -26,11 +27,13 @@ def complete_onboarding(session: AsyncSession, user: User, request: OnboardingRe
         save_location(session, user, request.location)
 
 
-def update_profile(user: User, request: ProfileRequest) -> None:
+async def update_profile(session: AsyncSession, user: User, request: ProfileRequest) -> None:
     user.nickname = request.nickname or user.nickname
     user.occupation = request.occupation or user.occupation
     user.region = request.region or user.region
     user.language = request.language or user.language
+    if request.occupation:
+        await copy_author_occupation(session, user)
 
 
 def get_origin(user: User) -> tuple[float, float]:

@@ -33,6 +33,15 @@ async def test_kept_content_has_no_author(client):
     assert (summary["author"], comment["author"]) == (None, None)
 
 
+async def test_kept_post_does_not_store_the_authors_occupation(database):
+    author = await create_user()
+    post = await create_post(author)
+
+    await delete_user(author)
+
+    assert (await reload_post(post)).author_occupation is None
+
+
 async def test_delete_content_removes_the_users_posts(client):
     author = await create_user()
     post = await create_post(author)

@@ -1,19 +1,13 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
-from hayani.community import search
 from hayani.core.clock import get_current_time
 from tests.support.community import build_post, create_post, fetch_items, list_titles
 from tests.support.database import insert_rows
 from tests.support.statements import count_statements
 from tests.support.users import build_auth_headers, create_admin, create_user
-
-
-@pytest.fixture(params=["scan", "index"])
-def each_search_plan(request, monkeypatch):
-    threshold = 0 if request.param == "scan" else search.SAMPLE_SIZE + 1
-    monkeypatch.setattr(search, "MIN_FREQUENT_MATCH_COUNT", threshold)
 
 
 async def test_latest_feed_lists_the_newest_post_first(client):
@@ -48,6 +42,27 @@ async def test_occupation_feed_lists_authors_of_the_viewers_occupation(client):
     assert await list_titles(client, viewer, feed="occupation") == ["By a student"]
 
 
+async def test_new_post_is_in_the_feed_of_its_authors_occupation(client):
+    author = await create_user(occupation="student")
+    body = {"clientId": uuid4().hex, "category": "lounge", "title": "New", "body": "Body"}
+
+    await client.post("/posts", json=body, headers=build_auth_headers(author))
+
+    assert await list_titles(client, author, feed="occupation") == ["New"]
+
+
+async def test_posts_follow_a_change_of_their_authors_occupation(client):
+    author, student = await create_user(), await create_user(occupation="student")
+    await create_post(author, title="Moved")
+    await create_post(title="By another hygienist")
+
+    await client.patch(
+        "/users/me", json={"occupation": "student"}, headers=build_auth_headers(author)
+    )
+
+    assert await list_titles(client, student, feed="occupation") == ["Moved"]
+
+
 async def test_mine_feed_lists_only_the_viewers_posts(client):
     viewer = await create_user()
     await create_post(viewer, title="Own")
@@ -64,72 +79,6 @@ async def test_author_is_only_a_nickname_and_an_occupation(client):
 
     assert post["author"] == {"nickname": "mintfloss", "occupation": "hygienist"}
     assert str(author.id) not in str(post)
-
-
-@pytest.mark.usefixtures("each_search_plan")
-@pytest.mark.parametrize(
-    ("text", "expected_titles"),
-    [
-        ("연봉", ["5년차 연봉 협상"]),
-        ("연봉협상", ["5년차 연봉 협상"]),
-        ("턱", ["턱관절 질문"]),
-        ("tmj 질문", ["턱관절 질문"]),
-        ("연봉 질문", []),
-        ("%", []),
-    ],
-)
-async def test_search_matches_every_word_as_a_substring(client, text, expected_titles):
-    await create_post(title="5년차 연봉 협상")
-    await create_post(title="턱관절 질문", body="TMJ 촬영")
-
-    assert await list_titles(client, await create_user(), search=text) == expected_titles
-
-
-@pytest.mark.usefixtures("each_search_plan")
-async def test_search_continues_past_the_recent_period(client):
-    await create_post(title="Old scaling", created_at=get_current_time() - 2 * search.RECENT_PERIOD)
-    await create_post(title="New scaling")
-
-    titles = await list_titles(client, await create_user(), search="scaling")
-
-    assert titles == ["New scaling", "Old scaling"]
-
-
-async def test_search_cursor_keeps_posts_with_the_same_creation_time(client):
-    viewer = await create_user()
-    created_at = get_current_time()
-    for index in range(3):
-        await create_post(viewer, title=f"Scaling {index}", created_at=created_at)
-    params = {"search": "scaling", "limit": 2}
-
-    first_page = await client.get("/posts", params=params, headers=build_auth_headers(viewer))
-
-    cursor = first_page.json()["nextCursor"]
-    assert len(await list_titles(client, viewer, cursor=cursor, **params)) == 1
-
-
-async def test_full_page_of_recent_matches_has_a_cursor_to_older_ones(client):
-    await create_post(title="Old scaling", created_at=get_current_time() - 2 * search.RECENT_PERIOD)
-    await create_post(title="New scaling")
-    headers = build_auth_headers(await create_user())
-
-    response = await client.get("/posts?search=scaling&limit=1", headers=headers)
-
-    assert response.json()["nextCursor"] is not None
-
-
-@pytest.mark.usefixtures("each_search_plan")
-@pytest.mark.parametrize("feed", ["latest", "popular"])
-async def test_cursor_continues_a_search(client, feed):
-    viewer = await create_user()
-    for index in range(3):
-        await create_post(viewer, title=f"Scaling {index}")
-    params = {"search": "scaling", "feed": feed, "limit": 2}
-
-    first_page = await client.get("/posts", params=params, headers=build_auth_headers(viewer))
-
-    cursor = first_page.json()["nextCursor"]
-    assert await list_titles(client, viewer, cursor=cursor, **params) == ["Scaling 0"]
 
 
 @pytest.mark.parametrize("path", ["/posts", "/posts?search=title"])

@@ -58,6 +58,16 @@ def test_migrations_keep_every_row(dumped_row_counts):
     assert count_rows_by_table(get_settings().database_url).items() >= dumped_row_counts.items()
 
 
+def test_every_post_has_its_authors_occupation(dumped_row_counts):
+    with psycopg.connect(get_settings().database_url) as connection:
+        comparisons = connection.execute("""
+            SELECT DISTINCT author_occupation IS NOT DISTINCT FROM occupation
+            FROM posts LEFT JOIN users ON users.id = author_id
+        """).fetchall()
+
+    assert comparisons == [(True,)]
+
+
 async def test_every_read_operation_decodes_its_rows(dumped_row_counts):
     async with open_transaction() as session:
         headers_by_login = await sign_in_test_logins(session)

@@ -6,7 +6,8 @@ from tests.support.users import build_auth_headers, create_user
 
 
 def build_post(author, *, category="lounge", title="Title", body="Body", **overrides):
-    post = Post(id=uuid4(), author_id=author.id, client_id=uuid4().hex, **overrides)
+    values = {"id": uuid4(), "client_id": uuid4().hex} | overrides
+    post = Post(author_id=author.id, author_occupation=author.occupation, **values)
     post.set_content(category=category, title=title, body=body)
     return post
 
