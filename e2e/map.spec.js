@@ -29,6 +29,18 @@ test('with location consent, the map centres on the device', async ({ app, accou
     await expect(app.page.getByTestId('map')).toHaveAttribute('data-centre', /^37\.557,126\.92/);
 });
 
+test('agreeing to the use of the location centres the map on the device', async ({
+    app,
+    accounts,
+}) => {
+    await openMap(app, await accounts.createUser());
+
+    await app.pressControl('Use my location');
+    await app.pressControl('Agree and use my location');
+
+    await expect(app.page.getByTestId('map')).toHaveAttribute('data-centre', /^37\.557,126\.92/);
+});
+
 test('a pin shows a card that opens the posting', async ({ app, accounts }) => {
     await openMap(app, await accounts.createUser());
 

@@ -86,6 +86,7 @@ defineJourney(
         await test.step('browses the map', async () => {
             await app.pressControl(t('career:sections.map'), 'tab');
             await app.pressControl(t('career:map.locate'));
+            await app.pressControl(t('career:map.consentAction'));
             await app.expectText(t('career:map.fromDevice'));
             await app.pressControl(t('career:distance', { distance: 5 }), 'radio');
             await app.pressControl(t('career:map.showList'));

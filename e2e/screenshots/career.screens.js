@@ -75,6 +75,7 @@ defineScreen('career-map', {
                 .dispatchEvent('click'),
         wide: ({ app }) => app.pressControl('10 km', 'radio'),
         list: ({ app }) => app.pressControl('List'),
+        consent: ({ app }) => app.pressControl('Use my location'),
         'no-key': { controls: { mapsKey: 'missing' } },
     },
 });

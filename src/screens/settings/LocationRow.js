@@ -6,6 +6,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useRequestPosition } from '../../hooks/useRequestPosition';
+import { useStoredValue } from '../../hooks/useStoredValue';
 import {
     generatedApi,
     useDeleteLocationMutation,
@@ -23,6 +24,7 @@ export function LocationRow() {
     const requestPosition = useRequestPosition();
     const [saveLocation] = useSaveLocationMutation();
     const [deleteLocation] = useDeleteLocationMutation();
+    const [, setLastMapArea] = useStoredValue('lastMapArea');
     const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false);
     const [requestedValue, setRequestedValue] = useState(false);
 
@@ -36,6 +38,7 @@ export function LocationRow() {
         setRequestedValue(hasConsent);
         if (!hasConsent) {
             await storeUpdatedUser(deleteLocation());
+            setLastMapArea(undefined);
             return;
         }
         if (!(await location.requestPermission())) {

@@ -6,6 +6,7 @@ import { useAdapters } from '../../../hooks/useAdapters';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useRegions } from '../../../hooks/useRegions';
 import { useGetSavedPostingIdsQuery } from '../../../services/generated/endpoints';
+import { LocationConsentSheet } from './LocationConsentSheet';
 import { NearbyListView } from './NearbyListView';
 import { NearbyMapView } from './NearbyMapView';
 import { useMapCentre } from './useMapCentre';
@@ -21,7 +22,8 @@ export function MapSection() {
     const { getRegionName } = useRegions();
     const [radiusKm, setRadiusKm] = useState(INITIAL_RADIUS_KM);
     const [prefersList, setPrefersList] = useState(false);
-    const { centre, locateDevice } = useMapCentre();
+    const [isConsentSheetOpen, setIsConsentSheetOpen] = useState(false);
+    const { centre, hasLocationConsent, locateDevice } = useMapCentre();
     const { query, postings, isTruncated } = useNearbyPostings(centre, radiusKm);
     useGetSavedPostingIdsQuery();
 
@@ -53,16 +55,27 @@ export function MapSection() {
         radiusControl: (
             <ChipGroup options={radiusOptions} value={radiusKm} onChange={setRadiusKm} />
         ),
-        onLocate: locateDevice,
+        onLocate: hasLocationConsent ? locateDevice : () => setIsConsentSheetOpen(true),
     };
 
-    if (!map.isAvailable) {
-        return <NearbyListView {...viewProps} />;
-    }
-    if (prefersList) {
-        return <NearbyListView {...viewProps} onShowMap={() => setPrefersList(false)} />;
-    }
     return (
-        <NearbyMapView {...viewProps} radiusKm={radiusKm} onShowList={() => setPrefersList(true)} />
+        <>
+            {map.isAvailable && !prefersList ? (
+                <NearbyMapView
+                    {...viewProps}
+                    radiusKm={radiusKm}
+                    onShowList={() => setPrefersList(true)}
+                />
+            ) : (
+                <NearbyListView
+                    {...viewProps}
+                    onShowMap={map.isAvailable ? () => setPrefersList(false) : undefined}
+                />
+            )}
+            <LocationConsentSheet
+                isOpen={isConsentSheetOpen}
+                onClose={() => setIsConsentSheetOpen(false)}
+            />
+        </>
     );
 }

@@ -6,8 +6,8 @@ import { useRequestPosition } from '../../../hooks/useRequestPosition';
 import { roundPosition } from '../../../utils/geography';
 
 /**
- * Returns the map's centre: the device's position if the user has consented and permitted it or
- * calls locateDevice, and the centre of the profile region otherwise.
+ * Returns the map's centre: the device's position if the user has consented and permitted it, and
+ * the centre of the profile region otherwise. Call locateDevice only if hasLocationConsent.
  */
 export function useMapCentre() {
     const { location } = useAdapters();
@@ -34,5 +34,9 @@ export function useMapCentre() {
         return { lat, lng, isRegionCentre: devicePosition === null };
     }, [devicePosition, region]);
 
-    return { centre, locateDevice: async () => setDevicePosition(await requestPosition()) };
+    return {
+        centre,
+        hasLocationConsent,
+        locateDevice: async () => setDevicePosition(await requestPosition()),
+    };
 }

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Switch } from 'react-native';
+import { useEffect } from 'react';
+import { Switch, Text } from 'react-native';
 import { pressControl } from '../../../__tests__/support/pressControl';
 import { buildUser } from '../../../__tests__/support/referenceData';
 import { mockApi, renderApp, renderScreen } from '../../../__tests__/support/renderApp';
 import { usePendingJournalCount } from '../../../hooks/usePendingJournalCount';
+import { useStoredValue } from '../../../hooks/useStoredValue';
 import { SettingsScreen } from '../SettingsScreen';
 
 jest.mock('../../../hooks/usePendingJournalCount');
@@ -50,6 +52,28 @@ test('withdrawing location consent erases the location', async () => {
 
     await screen.findByText(/Never shown to anyone/);
     expect(mockApi.history.delete).toHaveLength(1);
+});
+
+function SettingsWithMapArea() {
+    const [area, setArea] = useStoredValue('lastMapArea');
+    useEffect(() => setArea({ lat: 37.5, lng: 127, radiusKm: 3 }), [setArea]);
+    return (
+        <>
+            {area && <Text>Stored area</Text>}
+            <SettingsScreen />
+        </>
+    );
+}
+
+test('withdrawing location consent erases the last map area', async () => {
+    await renderScreen(SettingsWithMapArea, { user: locatedUser });
+    await screen.findByText('Stored area');
+    mockApi.onDelete('/users/me/location').reply(200, buildUser());
+    mockApi.onGet('/users/me').reply(200, buildUser());
+
+    setLocationSwitch(false);
+
+    await waitFor(() => expect(screen.queryByText('Stored area')).toBeNull());
 });
 
 test('the switch stays on when the withdrawal does not reach the server', async () => {

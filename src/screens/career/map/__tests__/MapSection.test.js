@@ -59,6 +59,17 @@ test('offers the next radius when the area is empty', async () => {
     expect(screen.getByRole('radio', { name: '5 km' })).toBeChecked();
 });
 
+test('does not read the position of a user who declines consent', async () => {
+    const location = { requestPermission: async () => true, getPosition: jest.fn() };
+    mockNearbyPostings([buildPosting()]);
+    await renderScreen(MapSection, { adapters: { location } });
+
+    await pressControl('Use my location');
+    await pressControl('Cancel');
+
+    expect(location.getPosition).not.toHaveBeenCalled();
+});
+
 test('says when only the nearest postings are shown', async () => {
     mockNearbyPostings([buildPosting({ id: 'a' }), buildPosting({ id: 'b' })], true);
 
