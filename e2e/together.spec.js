@@ -34,6 +34,24 @@ test('a published post shows its markup as text and joins the board', async ({ a
     await expect(app.getControl(new RegExp(title))).toHaveCount(1);
 });
 
+test('a search in "My occupation" lists only the posts of that occupation', async ({
+    app,
+    accounts,
+}) => {
+    const student = await accounts.createUser({ occupation: 'student' });
+    const topic = buildUniqueName('Topic');
+    await createPost(student, { title: `${topic} student` });
+    await createPost(await accounts.createUser(), { title: `${topic} hygienist` });
+    await openBoard(app, student);
+    await app.fillField('Search posts', topic);
+    await app.expectText(`${topic} hygienist`);
+
+    await app.pressControl('My occupation', 'radio');
+
+    await expect(app.getText(`${topic} hygienist`)).toBeHidden();
+    await app.expectText(`${topic} student`);
+});
+
 test('posting offline keeps the draft across a restart', async ({ app, accounts }) => {
     const title = buildUniqueName('Night shift question');
     await openBoard(app, await accounts.createUser());
