@@ -81,6 +81,8 @@ test('a linked provider opens the same account and is marked as last used', asyn
     await openSetting(app, 'Sign-in methods');
     await app.pressControl('Link Kakao');
     await app.expectText('Kakao is now linked.');
+    // The toast slides across the "Sign out" row, where it can intercept the click.
+    await expect(app.page.getByRole('alert')).toBeHidden();
     await signOut(app);
 
     await app.pressControl(BUTTONS_BY_PROVIDER.Kakao);
