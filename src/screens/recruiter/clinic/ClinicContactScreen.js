@@ -1,18 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-    ActionButton,
-    DiscardGuard,
-    FormLoader,
-    InlineBanner,
-    ScreenLayout,
-} from '../../../components/ui';
+import { ActionButton, DiscardGuard, InlineBanner, ScreenLayout } from '../../../components/ui';
 import { useEditorExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import {
-    useGetOwnClinicQuery,
-    useUpdateClinicContactMutation,
-} from '../../../services/generated/endpoints';
+import { useUpdateClinicContactMutation } from '../../../services/generated/endpoints';
+import { ClinicFormLoader } from './ClinicFormLoader';
 import { buildContactValues, ContactFields } from './ContactFields';
 
 function ContactForm({ title, clinic }) {
@@ -40,11 +32,5 @@ function ContactForm({ title, clinic }) {
 
 export function ClinicContactScreen() {
     const { t } = useTranslation('recruiter');
-    const clinicQuery = useGetOwnClinicQuery();
-    const title = t('clinic.editTitle');
-    return (
-        <FormLoader title={title} query={clinicQuery}>
-            {({ clinic }) => <ContactForm title={title} clinic={clinic} />}
-        </FormLoader>
-    );
+    return <ClinicFormLoader title={t('clinic.editTitle')} Form={ContactForm} />;
 }

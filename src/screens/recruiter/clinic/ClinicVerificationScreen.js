@@ -5,18 +5,15 @@ import {
     ActionButton,
     DiscardGuard,
     FormField,
-    FormLoader,
     FormSection,
     ScreenLayout,
 } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useEditorExit } from '../../../hooks/useEditorExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import {
-    useGetOwnClinicQuery,
-    useSubmitClinicMutation,
-} from '../../../services/generated/endpoints';
+import { useSubmitClinicMutation } from '../../../services/generated/endpoints';
 import { CONSTRAINTS } from '../../../services/generated/schemas';
+import { ClinicFormLoader } from './ClinicFormLoader';
 import { CertificateField } from './CertificateField';
 import { buildContactValues, ContactFields } from './ContactFields';
 
@@ -93,11 +90,5 @@ function VerificationForm({ title, clinic }) {
 
 export function ClinicVerificationScreen() {
     const { t } = useTranslation('recruiter');
-    const clinicQuery = useGetOwnClinicQuery();
-    const title = t('clinic.verificationTitle');
-    return (
-        <FormLoader title={title} query={clinicQuery}>
-            {({ clinic }) => <VerificationForm title={title} clinic={clinic} />}
-        </FormLoader>
-    );
+    return <ClinicFormLoader title={t('clinic.verificationTitle')} Form={VerificationForm} />;
 }
