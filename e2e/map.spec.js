@@ -41,6 +41,26 @@ test('agreeing to the use of the location centres the map on the device', async 
     await expect(app.page.getByTestId('map')).toHaveAttribute('data-centre', /^37\.557,126\.92/);
 });
 
+test('an open map sends no position after consent is withdrawn', async ({ app, accounts }) => {
+    const seeker = await accounts.createUser({ location: { lat: 37.5, lng: 127 } });
+    const region = (await seeker.callApi('GET', '/regions'))[seeker.user.region];
+    await openMap(app, seeker);
+    await app.expectText(app.t('career:map.fromDevice'));
+    await app.pressControl('Settings');
+    const sentLatitudes = [];
+    app.page.on('request', request =>
+        sentLatitudes.push(...new URL(request.url()).searchParams.getAll('lat')),
+    );
+
+    const withdrawal = app.page.waitForResponse('**/users/me/location');
+    await app.pressControl('Use my location', 'switch');
+    await withdrawal;
+    await app.goBack();
+
+    await app.expectText('From the centre of Mapo-gu');
+    expect(sentLatitudes.filter(latitude => Number(latitude) !== region.lat)).toEqual([]);
+});
+
 test('a pin shows a card that opens the posting', async ({ app, accounts }) => {
     await openMap(app, await accounts.createUser());
 

@@ -75,8 +75,24 @@ defineScreen('career-map', {
                 .dispatchEvent('click'),
         wide: ({ app }) => app.pressControl('10 km', 'radio'),
         list: ({ app }) => app.pressControl('List'),
-        consent: ({ app }) => app.pressControl('Use my location'),
         'no-key': { controls: { mapsKey: 'missing' } },
+    },
+});
+
+const submitLocationConsent = ({ app }) => app.pressControl(app.t('career:map.consentAction'));
+
+defineScreen('career-location-consent', {
+    async open({ app }) {
+        await app.openSection('Career', 'map');
+        await app.pressControl(app.t('career:map.locate'));
+    },
+    submit: submitLocationConsent,
+    states: {
+        denied: { controls: { locationPermission: 'denied' }, act: submitLocationConsent },
+        async offline({ app }) {
+            await app.setControls({ network: 'offline' });
+            await submitLocationConsent({ app });
+        },
     },
 });
 

@@ -1,4 +1,4 @@
-"""Keeps the board's counts exact when an account is deleted."""
+"""Removes a deleted account's data from the board and keeps the counts exact."""
 
 from collections import Counter
 from uuid import UUID
@@ -28,7 +28,7 @@ async def lock_affected_posts(session: AsyncSession, user_id: UUID) -> dict[UUID
 async def remove_user_activity(
     session: AsyncSession, user_id: UUID, *, delete_content: bool
 ) -> None:
-    """Remove the user's likes and, if delete_content is true, their comments and posts."""
+    """Remove the user's likes. Delete their content if delete_content, or else anonymize it."""
     # The user's row lock makes a like or comment from another device wait for the deletion.
     await lock_user(session, user_id, blocks_inserts=True)
     posts_by_id = await lock_affected_posts(session, user_id)

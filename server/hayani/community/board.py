@@ -75,8 +75,8 @@ async def list_post_ids(session: AsyncSession, query: BoardQuery, viewer: User) 
         is_listed &= Post.category == query.category
 
     terms = split_search_terms(query.search)
-    is_large_search = terms and query.feed in LARGE_FEEDS
-    if is_large_search and not await search.are_matches_frequent(session, terms):
+    is_large_feed_search = terms and query.feed in LARGE_FEEDS
+    if is_large_feed_search and not await search.are_matches_frequent(session, terms):
         columns = search.select_indexed_matches(is_listed, terms, query).c
         return await fetch_page(
             session, select(columns.id), query, sort_keys=[columns.created_at, columns.id]

@@ -5,15 +5,21 @@ import { ConfirmSheet, SwitchRow } from '../../components/ui';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useLastMapArea } from '../../hooks/useLastMapArea';
 import { useRequestPosition } from '../../hooks/useRequestPosition';
-import { useStoredValue } from '../../hooks/useStoredValue';
-import {
-    generatedApi,
-    useDeleteLocationMutation,
-    useSaveLocationMutation,
-} from '../../services/generated/endpoints';
+import { generatedApi, useSaveLocationMutation } from '../../services/generated/endpoints';
+import { sendOptimisticMutation } from '../../store/optimisticMutation';
 import { formatDate } from '../../utils/formatting';
 import { getKstDate } from '../../utils/kstDate';
+
+// The cached user changes first, or an open map would refetch with the device's position.
+function withdrawConsent() {
+    return sendOptimisticMutation({
+        query: generatedApi.endpoints.getCurrentUser,
+        updateData: user => ({ ...user, lat: null, lng: null, locationSavedAt: null }),
+        mutation: generatedApi.endpoints.deleteLocation,
+    });
+}
 
 /** Gives or withdraws consent to store the user's location. */
 export function LocationRow() {
@@ -23,8 +29,7 @@ export function LocationRow() {
     const { lat, locationSavedAt } = useCurrentUser();
     const requestPosition = useRequestPosition();
     const [saveLocation] = useSaveLocationMutation();
-    const [deleteLocation] = useDeleteLocationMutation();
-    const [, setLastMapArea] = useStoredValue('lastMapArea');
+    const [, setLastMapArea] = useLastMapArea();
     const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false);
     const [requestedValue, setRequestedValue] = useState(false);
 
@@ -37,7 +42,7 @@ export function LocationRow() {
     const [setConsent, isSaving] = useAsyncAction(async hasConsent => {
         setRequestedValue(hasConsent);
         if (!hasConsent) {
-            await storeUpdatedUser(deleteLocation());
+            await dispatch(withdrawConsent());
             setLastMapArea(undefined);
             return;
         }

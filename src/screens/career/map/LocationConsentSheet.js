@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ui';
 import { useRequestPosition } from '../../../hooks/useRequestPosition';
@@ -8,10 +9,15 @@ export function LocationConsentSheet({ isOpen, onClose }) {
     const { t } = useTranslation('career');
     const requestPosition = useRequestPosition();
     const [saveLocation] = useSaveLocationMutation();
+    const isOpenRef = useRef(isOpen);
+    useEffect(() => {
+        isOpenRef.current = isOpen;
+    }, [isOpen]);
 
     async function saveDevicePosition() {
         const coordinates = await requestPosition();
-        if (coordinates) {
+        // The user can cancel while the device determines its position.
+        if (coordinates && isOpenRef.current) {
             await saveLocation({ coordinates }).unwrap();
         }
     }

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
-import { useStoredValue } from '../../../hooks/useStoredValue';
+import { useLastMapArea } from '../../../hooks/useLastMapArea';
 import { isOfflineError } from '../../../services/apiError';
 import { useFindNearbyPostingsQuery } from '../../../services/generated/endpoints';
 import { calculateDistanceKm } from '../../../utils/geography';
@@ -11,7 +11,7 @@ export function useNearbyPostings(centre, radiusKm) {
         () => ({ lat: centre.lat, lng: centre.lng, radiusKm }),
         [centre, radiusKm],
     );
-    const [lastLoadedArea, setLastLoadedArea] = useStoredValue('lastMapArea');
+    const [lastLoadedArea, setLastLoadedArea] = useLastMapArea();
     const areaQuery = useFindNearbyPostingsQuery(area);
     const hasAreaData = areaQuery.currentData !== undefined;
 

@@ -4,8 +4,8 @@ import { Switch, Text } from 'react-native';
 import { pressControl } from '../../../__tests__/support/pressControl';
 import { buildUser } from '../../../__tests__/support/referenceData';
 import { mockApi, renderApp, renderScreen } from '../../../__tests__/support/renderApp';
+import { useLastMapArea } from '../../../hooks/useLastMapArea';
 import { usePendingJournalCount } from '../../../hooks/usePendingJournalCount';
-import { useStoredValue } from '../../../hooks/useStoredValue';
 import { SettingsScreen } from '../SettingsScreen';
 
 jest.mock('../../../hooks/usePendingJournalCount');
@@ -55,7 +55,7 @@ test('withdrawing location consent erases the location', async () => {
 });
 
 function SettingsWithMapArea() {
-    const [area, setArea] = useStoredValue('lastMapArea');
+    const [area, setArea] = useLastMapArea();
     useEffect(() => setArea({ lat: 37.5, lng: 127, radiusKm: 3 }), [setArea]);
     return (
         <>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { buildPosting } from '../../../../__tests__/support/careerData';
 import { pressControl } from '../../../../__tests__/support/pressControl';
@@ -68,6 +68,23 @@ test('does not read the position of a user who declines consent', async () => {
     await pressControl('Cancel');
 
     expect(location.getPosition).not.toHaveBeenCalled();
+});
+
+test('does not save a position that arrives after the consent sheet was cancelled', async () => {
+    let resolvePosition;
+    const position = new Promise(resolve => {
+        resolvePosition = resolve;
+    });
+    const location = { requestPermission: async () => true, getPosition: () => position };
+    mockNearbyPostings([buildPosting()]);
+    await renderScreen(MapSection, { adapters: { location } });
+    await pressControl('Use my location');
+    await pressControl('Agree and use my location');
+
+    await pressControl('Cancel');
+    await act(async () => resolvePosition({ lat: 37.5, lng: 127 }));
+
+    expect(mockApi.history.put).toEqual([]);
 });
 
 test('says when only the nearest postings are shown', async () => {
